@@ -1,0 +1,41 @@
+import type { Bounds, GeoPoint } from '../geometry/point';
+
+/** A tile is 0.01° of latitude by 0.02° of longitude: about 1.1 km square at 60° N. */
+export const TILE_ROWS_PER_DEGREE = 100;
+export const TILE_COLUMNS_PER_DEGREE = 50;
+
+/** `row:column`. A link belongs to every tile that its bounding box touches. */
+export type TileKey = string;
+
+export interface Tile {
+  row: number;
+  column: number;
+}
+
+export function getTile(point: GeoPoint): Tile {
+  return {
+    row: Math.floor(point.lat * TILE_ROWS_PER_DEGREE),
+    column: Math.floor(point.lon * TILE_COLUMNS_PER_DEGREE),
+  };
+}
+
+export function formatTileKey({ row, column }: Tile): TileKey {
+  return `${row}:${column}`;
+}
+
+export function parseTileKey(tileKey: TileKey): Tile {
+  const [row, column] = tileKey.split(':').map(Number);
+  return { row, column };
+}
+
+export function getTileKeysInBounds(bounds: Bounds): TileKey[] {
+  const southWest = getTile({ lat: bounds.south, lon: bounds.west });
+  const northEast = getTile({ lat: bounds.north, lon: bounds.east });
+  const tileKeys: TileKey[] = [];
+  for (let row = southWest.row; row <= northEast.row; row++) {
+    for (let column = southWest.column; column <= northEast.column; column++) {
+      tileKeys.push(formatTileKey({ row, column }));
+    }
+  }
+  return tileKeys;
+}

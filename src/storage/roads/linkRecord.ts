@@ -1,0 +1,81 @@
+import type { RoadLink } from '@/domain/road/roadLink';
+
+/** A link as a JSON array, which is less than half the size of the object. Append fields only. */
+export type LinkRecord = [
+  RoadLink['id'],
+  RoadLink['sequenceId'],
+  RoadLink['startPos'],
+  RoadLink['endPos'],
+  RoadLink['roadCategory'],
+  RoadLink['phase'],
+  RoadLink['roadNumber'],
+  RoadLink['section'],
+  RoadLink['subsection'],
+  RoadLink['fromMeter'],
+  RoadLink['toMeter'],
+  RoadLink['county'],
+  RoadLink['changedAt'],
+  RoadLink['municipalityNumber'],
+  RoadLink['referencePart'],
+  RoadLink['startNodeId'],
+  RoadLink['endNodeId'],
+  RoadLink['travelDirection'],
+  RoadLink['roadType'],
+  RoadLink['structureType'],
+  RoadLink['streetName'],
+  RoadLink['geometry'],
+];
+
+export function toLinkRecord(link: RoadLink): LinkRecord {
+  return [
+    link.id,
+    link.sequenceId,
+    link.startPos,
+    link.endPos,
+    link.roadCategory,
+    link.phase,
+    link.roadNumber,
+    link.section,
+    link.subsection,
+    link.fromMeter,
+    link.toMeter,
+    link.county,
+    link.changedAt,
+    link.municipalityNumber,
+    link.referencePart,
+    link.startNodeId,
+    link.endNodeId,
+    link.travelDirection,
+    link.roadType,
+    link.structureType,
+    link.streetName,
+    link.geometry,
+  ];
+}
+
+export function fromLinkRecord(record: LinkRecord): RoadLink {
+  return {
+    id: record[0],
+    sequenceId: record[1],
+    startPos: record[2],
+    endPos: record[3],
+    roadCategory: record[4],
+    phase: record[5],
+    roadNumber: record[6],
+    section: record[7],
+    subsection: record[8],
+    fromMeter: record[9],
+    toMeter: record[10],
+    county: record[11],
+    changedAt: record[12],
+    municipalityNumber: record[13],
+    referencePart: record[14],
+    startNodeId: record[15],
+    endNodeId: record[16],
+    travelDirection: record[17],
+    roadType: record[18],
+    structureType: record[19],
+    streetName: record[20],
+    geometry: record[21],
+  };
+}
