@@ -1,0 +1,41 @@
+"""Session tokens: signed JWTs that name a user and a session version."""
+
+from datetime import timedelta
+from uuid import UUID
+
+import jwt
+from sqlalchemy.orm import Session, joinedload
+
+from app.accounts.errors import InvalidTokenError
+from app.accounts.models import User
+from app.context import Context
+
+TOKEN_LIFETIME = timedelta(days=90)
+_ALGORITHM = "HS256"
+
+
+def issue_token(context: Context, user: User) -> str:
+    claims = {
+        "sub": str(user.id),
+        "ver": user.session_version,
+        "exp": context.get_current_time() + TOKEN_LIFETIME,
+    }
+    return jwt.encode(claims, context.settings.token_secret.get_secret_value(), _ALGORITHM)
+
+
+def authenticate_token(session: Session, context: Context, token: str) -> User:
+    secret = context.settings.token_secret.get_secret_value()
+    try:
+        # PyJWT would compare `exp` with the system clock; it is compared with the context's below.
+        claims = jwt.decode(token, secret, [_ALGORITHM], options={"verify_exp": False})
+    except jwt.InvalidTokenError as error:
+        raise InvalidTokenError("The bearer token is malformed or has a wrong signature") from error
+    if claims["exp"] <= context.get_current_time().timestamp():
+        raise InvalidTokenError("The bearer token has expired")
+
+    user = session.get(
+        User, UUID(claims["sub"]), options=[joinedload(User.trial), joinedload(User.organization)]
+    )
+    if user is None or user.session_version != claims["ver"]:
+        raise InvalidTokenError("The bearer token was revoked")
+    return user

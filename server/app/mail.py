@@ -1,0 +1,28 @@
+import smtplib
+import ssl
+from email.message import EmailMessage
+
+from app.settings import Settings
+
+SMTP_TIMEOUT_SECONDS = 20
+
+
+def send_smtp_mail(settings: Settings, message: EmailMessage) -> None:
+    """Raises OSError, the base class of smtplib's errors, if `message` is not accepted."""
+    with _connect_smtp(settings) as connection:
+        if settings.smtp_security == "starttls":
+            connection.starttls(context=ssl.create_default_context())
+        if settings.smtp_username is not None:
+            connection.login(settings.smtp_username, settings.smtp_password.get_secret_value())
+        connection.send_message(message)
+
+
+def _connect_smtp(settings: Settings) -> smtplib.SMTP:
+    if settings.smtp_security == "tls":
+        return smtplib.SMTP_SSL(
+            settings.smtp_host,
+            settings.smtp_port,
+            timeout=SMTP_TIMEOUT_SECONDS,
+            context=ssl.create_default_context(),
+        )
+    return smtplib.SMTP(settings.smtp_host, settings.smtp_port, timeout=SMTP_TIMEOUT_SECONDS)

@@ -1,0 +1,68 @@
+"""Application factory. Production runs `uvicorn --factory app.main:create_production_app`."""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
+from fastapi import FastAPI
+from pydantic.alias_generators import to_camel
+from starlette.middleware.body_limit import RequestBodyLimitMiddleware
+from starlette.middleware.gzip import GZipMiddleware
+
+from app.accounts.router import router as accounts_router
+from app.context import Context, create_context
+from app.error_handlers import add_error_handlers
+from app.errors import InvalidRequestError, describe_errors
+from app.health.router import router as health_router
+from app.jobs import Job, schedule_jobs
+from app.licenses.router import router as licenses_router
+from app.logs import configure_logging
+from app.organizations.router import router as organizations_router
+from app.quotes.router import router as quotes_router
+from app.settings import Settings
+
+MAX_REQUEST_BODY_BYTES = 32 * 1024
+GZIP_LEVEL = 4
+
+ROUTERS = (
+    accounts_router,
+    licenses_router,
+    organizations_router,
+    quotes_router,
+    health_router,
+)
+JOBS: tuple[Job, ...] = ()
+
+
+def create_api() -> FastAPI:
+    """Returns the routes and middleware without a context, which suffices for OpenAPI."""
+    api = FastAPI(
+        title="Rodestein",
+        version="1.0.0",
+        openapi_url=None,
+        lifespan=_run_jobs,
+        responses=describe_errors(InvalidRequestError),
+        generate_unique_id_function=lambda route: to_camel(route.name),
+    )
+    for router in ROUTERS:
+        api.include_router(router)
+    add_error_handlers(api)
+    api.add_middleware(GZipMiddleware, compresslevel=GZIP_LEVEL)
+    api.add_middleware(RequestBodyLimitMiddleware, max_body_size=MAX_REQUEST_BODY_BYTES)
+    return api
+
+
+def create_app(context: Context) -> FastAPI:
+    configure_logging()
+    app = create_api()
+    app.state.context = context
+    return app
+
+
+def create_production_app() -> FastAPI:
+    return create_app(create_context(Settings()))
+
+
+@asynccontextmanager
+async def _run_jobs(app: FastAPI) -> AsyncIterator[None]:
+    with schedule_jobs(app.state.context, JOBS):
+        yield
