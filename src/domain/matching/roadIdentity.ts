@@ -1,0 +1,32 @@
+import { isNumberedPerMunicipality } from '../reference/roadReference';
+import type { RoadLink } from '../road/roadLink';
+
+/**
+ * Whether two links belong to one road, in any section. Its ramps, roundabouts, lay-bys and cycle
+ * paths share its number, but are roads of their own.
+ */
+export function isSameRoad(a: RoadLink, b: RoadLink): boolean {
+  return (
+    a.roadNumber === b.roadNumber &&
+    a.roadCategory === b.roadCategory &&
+    a.phase === b.phase &&
+    (a.municipalityNumber === b.municipalityNumber || !isNumberedPerMunicipality(a.roadCategory)) &&
+    a.referencePart?.kind === b.referencePart?.kind &&
+    a.referencePart?.number === b.referencePart?.number &&
+    a.referencePart?.anchorMeter === b.referencePart?.anchorMeter &&
+    (a.roadType === 'footCycle') === (b.roadType === 'footCycle')
+  );
+}
+
+export function isSameSubsection(a: RoadLink, b: RoadLink): boolean {
+  return a.section === b.section && a.subsection === b.subsection && isSameRoad(a, b);
+}
+
+/** Whether two links of one road are one-way in opposite directions. */
+export function isOppositeCarriageway(a: RoadLink, b: RoadLink): boolean {
+  return (
+    a.travelDirection !== 'both' &&
+    b.travelDirection !== 'both' &&
+    a.travelDirection !== b.travelDirection
+  );
+}
