@@ -15,10 +15,10 @@ async function insertAndFail(transaction) {
 
 test('a later version applies only the new migrations and keeps the rows', async () => {
   const service = createMemoryDatabaseService();
-  const firstVersion = await openDatabase(service, 'notes.db', [CREATE_NOTES]);
+  const firstVersion = openDatabase(service, 'notes.db', [CREATE_NOTES]);
   await firstVersion.execute("INSERT INTO notes VALUES ('kept')");
 
-  const secondVersion = await openDatabase(service, 'notes.db', [CREATE_NOTES, ADD_AUTHOR]);
+  const secondVersion = openDatabase(service, 'notes.db', [CREATE_NOTES, ADD_AUTHOR]);
 
   expect(await secondVersion.query('SELECT * FROM notes')).toEqual([
     { text: 'kept', author: null },
@@ -27,15 +27,15 @@ test('a later version applies only the new migrations and keeps the rows', async
 
 test('a file from a newer version is refused', async () => {
   const service = createMemoryDatabaseService();
-  await openDatabase(service, 'notes.db', [CREATE_NOTES, ADD_AUTHOR]);
+  await openDatabase(service, 'notes.db', [CREATE_NOTES, ADD_AUTHOR]).query('SELECT 1');
 
-  await expect(openDatabase(service, 'notes.db', [CREATE_NOTES])).rejects.toThrow(
-    'schema version 2',
-  );
+  const olderVersion = openDatabase(service, 'notes.db', [CREATE_NOTES]);
+
+  await expect(olderVersion.query('SELECT 1')).rejects.toThrow('schema version 2');
 });
 
 test('a failed transaction does not roll back a concurrent write', async () => {
-  const database = await openNotes();
+  const database = openNotes();
 
   await Promise.allSettled([
     database.runTransaction(insertAndFail),
@@ -46,7 +46,7 @@ test('a failed transaction does not roll back a concurrent write', async () => {
 });
 
 test('a transaction on a full disk reports the full disk', async () => {
-  const database = await openNotes();
+  const database = openNotes();
   await database.executeScript('PRAGMA max_page_count = 5');
 
   const error = await database

@@ -2,12 +2,14 @@ import { Mutex } from 'async-mutex';
 
 import type { DatabaseService, SqlConnection } from '@/services/database';
 
+type ConnectionTask<Result> = (connection: SqlConnection) => Promise<Result>;
+
 export interface Database extends SqlConnection {
   /**
    * Commits what `task` does through its argument, or rolls it back if `task` throws.
    * Other callers wait meanwhile, so `task` must not use the `Database` itself.
    */
-  runTransaction<Result>(task: (transaction: SqlConnection) => Promise<Result>): Promise<Result>;
+  runTransaction<Result>(task: ConnectionTask<Result>): Promise<Result>;
 }
 
 /** Whether `error` is SQLite's SQLITE_FULL. */
@@ -24,42 +26,31 @@ async function rollBackTransaction(connection: SqlConnection): Promise<void> {
   }
 }
 
-/** Runs one caller at a time, so that nobody reads or joins another caller's open transaction. */
-function serializeConnection(connection: SqlConnection): Database {
-  const mutex = new Mutex();
-  return {
-    executeScript: (sql) => mutex.runExclusive(() => connection.executeScript(sql)),
-    execute: (sql, parameters) => mutex.runExclusive(() => connection.execute(sql, parameters)),
-    query: (sql, parameters) => mutex.runExclusive(() => connection.query(sql, parameters)),
-    runTransaction: (task) =>
-      mutex.runExclusive(async () => {
-        await connection.executeScript('BEGIN IMMEDIATE');
-        try {
-          const result = await task(connection);
-          await connection.executeScript('COMMIT');
-          return result;
-        } catch (error) {
-          await rollBackTransaction(connection);
-          throw error;
-        }
-      }),
-  };
+async function runInTransaction<Result>(
+  connection: SqlConnection,
+  task: ConnectionTask<Result>,
+): Promise<Result> {
+  await connection.executeScript('BEGIN IMMEDIATE');
+  try {
+    const result = await task(connection);
+    await connection.executeScript('COMMIT');
+    return result;
+  } catch (error) {
+    await rollBackTransaction(connection);
+    throw error;
+  }
 }
 
-/**
- * Opens the file `name` and applies the scripts of `migrations` that it lacks.
- * SQLite's `user_version` counts the applied scripts, so a released script never changes.
- */
-export async function openDatabase(
-  service: DatabaseService,
+/** SQLite's `user_version` counts the applied scripts, so a released script never changes. */
+async function applyMigrations(
+  connection: SqlConnection,
   name: string,
   migrations: string[],
-): Promise<Database> {
-  const database = serializeConnection(await service.openConnection(name));
-  await database.executeScript(
+): Promise<void> {
+  await connection.executeScript(
     'PRAGMA auto_vacuum = INCREMENTAL; PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON',
   );
-  const [{ user_version: version }] = await database.query<{ user_version: number }>(
+  const [{ user_version: version }] = await connection.query<{ user_version: number }>(
     'PRAGMA user_version',
   );
   if (version > migrations.length) {
@@ -68,9 +59,38 @@ export async function openDatabase(
     );
   }
   for (let index = version; index < migrations.length; index++) {
-    await database.runTransaction((transaction) =>
+    await runInTransaction(connection, (transaction) =>
       transaction.executeScript(`${migrations[index]}; PRAGMA user_version = ${index + 1}`),
     );
   }
-  return database;
+}
+
+/**
+ * The file `name`, opened and migrated on first use. One caller uses it at a time, so nobody
+ * reads or joins another caller's open transaction.
+ */
+export function openDatabase(
+  service: DatabaseService,
+  name: string,
+  migrations: string[],
+): Database {
+  const mutex = new Mutex();
+  let openConnection: SqlConnection | undefined;
+  let isMigrated = false;
+
+  function runExclusive<Result>(task: ConnectionTask<Result>): Promise<Result> {
+    return mutex.runExclusive(async () => {
+      openConnection ??= await service.openConnection(name);
+      if (!isMigrated) await applyMigrations(openConnection, name, migrations);
+      isMigrated = true;
+      return task(openConnection);
+    });
+  }
+
+  return {
+    executeScript: (sql) => runExclusive((connection) => connection.executeScript(sql)),
+    execute: (sql, parameters) => runExclusive((connection) => connection.execute(sql, parameters)),
+    query: (sql, parameters) => runExclusive((connection) => connection.query(sql, parameters)),
+    runTransaction: (task) => runExclusive((connection) => runInTransaction(connection, task)),
+  };
 }
