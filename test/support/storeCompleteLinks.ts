@@ -1,23 +1,29 @@
-import { getTileKeysInBounds, type TileKey } from '@/domain/coverage/tile';
-import { getBoundsAround } from '@/domain/geometry/point';
-import { getPolylineBounds } from '@/domain/geometry/polyline';
 import type { RoadLink } from '@/domain/road/roadLink';
 import type { RoadStore } from '@/storage/roads/roadStore';
 
-const PAGE_SIZE = 1000;
+import { createCoverageArea, getLinkTileKeys } from '../fixtures/coverage';
+
 const MARGIN_METERS = 500;
 
-function getTileKeysAround(link: RoadLink): TileKey[] {
-  const bounds = getPolylineBounds(link.geometry);
-  const { south, west } = getBoundsAround({ lat: bounds.south, lon: bounds.west }, MARGIN_METERS);
-  const { north, east } = getBoundsAround({ lat: bounds.north, lon: bounds.east }, MARGIN_METERS);
-  return getTileKeysInBounds({ south, west, north, east });
-}
-
-/** Stores `links` as a finished download that covers the ground within 500 m of each link. */
+/**
+ * Stores `links` as a finished download of each of their counties, which then covers the ground
+ * within 500 m of them. A second call replaces the county.
+ */
 export async function storeCompleteLinks(roadStore: RoadStore, links: RoadLink[]): Promise<void> {
-  for (let offset = 0; offset < links.length; offset += PAGE_SIZE) {
-    const page = links.slice(offset, offset + PAGE_SIZE);
-    await roadStore.storeTiles([...new Set(page.flatMap(getTileKeysAround))], page);
+  for (const countyNumber of new Set(links.map((link) => link.county))) {
+    const countyLinks = links.filter((link) => link.county === countyNumber);
+    const tileKeys = countyLinks.flatMap((link) => getLinkTileKeys(link, MARGIN_METERS));
+    const page = {
+      links: countyLinks,
+      deletedIds: [],
+      startsFullReload: true,
+      progress: 100,
+      nextCursor: null,
+      changeToken: 'stored-directly',
+      coverage: [createCoverageArea([countyNumber], tileKeys)],
+    };
+    await roadStore.beginCountySync(countyNumber);
+    await roadStore.syncCountyPage(countyNumber, async () => page, Date.now());
+    await roadStore.endCountySync(countyNumber);
   }
 }

@@ -39,3 +39,23 @@ export function getTileKeysInBounds(bounds: Bounds): TileKey[] {
   }
   return tileKeys;
 }
+
+export function getTileBounds({ row, column }: Tile): Bounds {
+  return {
+    south: row / TILE_ROWS_PER_DEGREE,
+    west: column / TILE_COLUMNS_PER_DEGREE,
+    north: (row + 1) / TILE_ROWS_PER_DEGREE,
+    east: (column + 1) / TILE_COLUMNS_PER_DEGREE,
+  };
+}
+
+/** The smallest bounds that contain every tile of `tileKeys`. */
+export function getCombinedBounds(tileKeys: TileKey[]): Bounds {
+  const tileBounds = tileKeys.map(parseTileKey).map(getTileBounds);
+  return {
+    south: Math.min(...tileBounds.map((bounds) => bounds.south)),
+    west: Math.min(...tileBounds.map((bounds) => bounds.west)),
+    north: Math.max(...tileBounds.map((bounds) => bounds.north)),
+    east: Math.max(...tileBounds.map((bounds) => bounds.east)),
+  };
+}

@@ -1,64 +1,75 @@
-import { getTileKeysInBounds, type TileKey } from '@/domain/coverage/tile';
-import type { Bounds } from '@/domain/geometry/point';
+import type { CountyPackage, Municipality } from '@/domain/coverage/county';
+import type { UncoveredTile } from '@/domain/coverage/lookAhead';
+import { getTile, getTileKeysInBounds, type TileKey } from '@/domain/coverage/tile';
+import type { Bounds, GeoPoint } from '@/domain/geometry/point';
 import type { RoadLink } from '@/domain/road/roadLink';
 import type { DatabaseService } from '@/services/database';
 
+import { type Catalog, getCatalog, updateCatalog } from './catalog';
+import { getCountyPackages, getDatabaseBytes } from './countyPackages';
+import { getMissingBorderTiles, getTileCounty, getUncoveredTiles } from './coverage';
 import {
   getLinksInBounds,
+  getRoadLinksInBounds,
   getSequenceLinks,
   getSubsectionLinks,
   type Subsection,
-  upsertLinks,
-} from './linkTable';
+} from './linkQueries';
+import { createRoadSync, type RoadSync } from './roadSync';
 import { ROAD_DATABASE_NAME, ROAD_MIGRATIONS } from './schema';
 import { openDatabase } from '../database';
 
-export interface Municipality {
-  number: number;
-  name: string;
-}
-
-export interface RoadStore {
+export interface RoadStore extends RoadSync {
   /** The links whose bounding box is within about 4 m of `bounds`, in no particular order. */
   getLinksInBounds(bounds: Bounds): Promise<RoadLink[]>;
+  /** As `getLinksInBounds`, for the roads of any category that have `roadNumber`. */
+  getRoadLinksInBounds(roadNumber: number | null, bounds: Bounds): Promise<RoadLink[]>;
   /** The links of every phase and municipality, junction and side facility parts included. */
   getSubsectionLinks(subsection: Subsection): Promise<RoadLink[]>;
   getSequenceLinks(sequenceId: number): Promise<RoadLink[]>;
-  /** Whether every road that exists in `bounds` is stored. */
+  /** Whether every road that exists in `bounds` is stored. Expired tiles count. */
   isComplete(bounds: Bounds): Promise<boolean>;
+  /** Those of `tileKeys` that ready counties do not cover, in the same order. */
+  getUncoveredTiles(tileKeys: TileKey[]): Promise<UncoveredTile[]>;
+  /** The tiles that the county shares with another county and that are not cached. */
+  getMissingBorderTiles(countyNumber: number): Promise<TileKey[]>;
+  /** Null where nothing is stored. */
+  getCountyAt(point: GeoPoint): Promise<number | null>;
+  getCountyPackages(): Promise<CountyPackage[]>;
+  getUsedBytes(): Promise<number>;
+  getCatalog(): Promise<Catalog>;
+  updateCatalog(entries: Partial<Catalog>): Promise<void>;
   getMunicipalities(): Promise<Municipality[]>;
   /** Calls `listener` after links or their completeness changed. Returns the unsubscriber. */
   subscribe(listener: () => void): () => void;
-  storeTiles(tileKeys: TileKey[], links: RoadLink[]): Promise<void>;
 }
 
-export async function openRoadStore(service: DatabaseService): Promise<RoadStore> {
-  const database = await openDatabase(service, ROAD_DATABASE_NAME, ROAD_MIGRATIONS);
+export function openRoadStore(service: DatabaseService): RoadStore {
+  const database = openDatabase(service, ROAD_DATABASE_NAME, ROAD_MIGRATIONS);
   const listeners = new Set<() => void>();
+
   return {
+    ...createRoadSync(database, () => listeners.forEach((listener) => listener())),
     getLinksInBounds: (bounds) => getLinksInBounds(database, bounds),
+    getRoadLinksInBounds: (roadNumber, bounds) =>
+      getRoadLinksInBounds(database, roadNumber, bounds),
     getSubsectionLinks: (subsection) => getSubsectionLinks(database, subsection),
     getSequenceLinks: (sequenceId) => getSequenceLinks(database, sequenceId),
     async isComplete(bounds) {
-      const missingTiles = await database.query(
-        'SELECT value FROM json_each(?) WHERE value NOT IN (SELECT tile_key FROM tiles)',
-        [JSON.stringify(getTileKeysInBounds(bounds))],
-      );
-      return missingTiles.length === 0;
+      const tiles = await getUncoveredTiles(database, getTileKeysInBounds(bounds));
+      return tiles.every((tile) => tile.fetchedAt !== null);
     },
-    getMunicipalities: () => database.query('SELECT number, name FROM municipalities'),
+    getUncoveredTiles: (tileKeys) => getUncoveredTiles(database, tileKeys),
+    getMissingBorderTiles: (countyNumber) => getMissingBorderTiles(database, countyNumber),
+    getCountyAt: (point) => getTileCounty(database, getTile(point)),
+    getCountyPackages: () => getCountyPackages(database),
+    getUsedBytes: () => getDatabaseBytes(database),
+    getCatalog: () => getCatalog(database),
+    updateCatalog: (entries) => updateCatalog(database, entries),
+    getMunicipalities: async () => (await getCatalog(database)).municipalities,
     subscribe(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);
-    },
-    async storeTiles(tileKeys, links) {
-      await database.runTransaction(async (transaction) => {
-        await upsertLinks(transaction, links);
-        await transaction.execute('INSERT OR IGNORE INTO tiles SELECT value FROM json_each(?)', [
-          JSON.stringify(tileKeys),
-        ]);
-      });
-      listeners.forEach((listener) => listener());
     },
   };
 }

@@ -3,11 +3,11 @@
  * A link is filed under the one cell that holds its south-west corner, on the finest level whose
  * cells are at least as large as the link. It therefore reaches at most one cell north and east.
  */
-import { TILE_COLUMNS_PER_DEGREE, TILE_ROWS_PER_DEGREE } from '@/domain/coverage/tile';
+import { type Tile, TILE_COLUMNS_PER_DEGREE, TILE_ROWS_PER_DEGREE } from '@/domain/coverage/tile';
 import type { Bounds } from '@/domain/geometry/point';
 
-/** About 4 m per unit. A power of two, so that units and tiles round identically. */
-export const UNITS_PER_TILE = 256;
+/** About 4 m per unit. A power of two, so that `units >> 8` is exactly the tile's row or column. */
+const UNITS_PER_TILE = 256;
 
 /** From about 140 m to one cell for the whole Earth. */
 const CELL_SIZES_IN_UNITS = [32, 128, 512, 4096, 2 ** 23];
@@ -26,6 +26,15 @@ export function toGridBounds(bounds: Bounds): GridBounds {
     west: Math.floor(bounds.west * TILE_COLUMNS_PER_DEGREE * UNITS_PER_TILE),
     north: Math.floor(bounds.north * TILE_ROWS_PER_DEGREE * UNITS_PER_TILE),
     east: Math.floor(bounds.east * TILE_COLUMNS_PER_DEGREE * UNITS_PER_TILE),
+  };
+}
+
+export function getTileGridBounds({ row, column }: Tile): GridBounds {
+  return {
+    south: row * UNITS_PER_TILE,
+    west: column * UNITS_PER_TILE,
+    north: (row + 1) * UNITS_PER_TILE - 1,
+    east: (column + 1) * UNITS_PER_TILE - 1,
   };
 }
 

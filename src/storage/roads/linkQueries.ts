@@ -1,11 +1,10 @@
 import type { Bounds } from '@/domain/geometry/point';
-import { getPolylineBounds } from '@/domain/geometry/polyline';
 import type { RoadReference } from '@/domain/reference/roadReference';
 import type { RoadLink } from '@/domain/road/roadLink';
 import type { SqlConnection, SqlValue } from '@/services/database';
 
-import { fromLinkRecord, type LinkRecord, toLinkRecord } from './linkRecord';
-import { getCellRanges, getLinkCell, type GridBounds, toGridBounds } from './spatialGrid';
+import { fromLinkRecord, type LinkRecord } from './linkRecord';
+import { getCellRanges, type GridBounds, toGridBounds } from './spatialGrid';
 
 export type Subsection = Pick<
   RoadReference,
@@ -18,7 +17,7 @@ interface LinkSelection {
   parameters: SqlValue[];
 }
 
-function selectInBounds(bounds: GridBounds): LinkSelection {
+export function selectInBounds(bounds: GridBounds): LinkSelection {
   const { south, west, north, east } = bounds;
   return {
     // CROSS JOIN fixes the loop order: one index range scan per cell range.
@@ -45,6 +44,19 @@ export function getLinksInBounds(connection: SqlConnection, bounds: Bounds): Pro
   return queryLinks(connection, selectInBounds(toGridBounds(bounds)));
 }
 
+export function getRoadLinksInBounds(
+  connection: SqlConnection,
+  roadNumber: number | null,
+  bounds: Bounds,
+): Promise<RoadLink[]> {
+  const { sql, parameters } = selectInBounds(toGridBounds(bounds));
+  // The unary plus keeps SQLite on the spatial index.
+  return queryLinks(connection, {
+    sql: `${sql} AND +road_number IS ?`,
+    parameters: [...parameters, roadNumber],
+  });
+}
+
 export async function getSubsectionLinks(
   connection: SqlConnection,
   { roadCategory, roadNumber, section, subsection }: Subsection,
@@ -63,24 +75,4 @@ export function getSequenceLinks(
   sequenceId: number,
 ): Promise<RoadLink[]> {
   return queryLinks(connection, { sql: 'links WHERE sequence_id = ?', parameters: [sequenceId] });
-}
-
-function toRow(link: RoadLink): unknown[] {
-  const { id, sequenceId, county, roadNumber, section } = link;
-  const bounds = toGridBounds(getPolylineBounds(link.geometry));
-  const { south, west, north, east } = bounds;
-  const cell = getLinkCell(bounds);
-  const record = toLinkRecord(link);
-  return [id, sequenceId, county, roadNumber, section, cell, south, west, north, east, record];
-}
-
-export function upsertLinks(connection: SqlConnection, links: RoadLink[]): Promise<void> {
-  return connection.execute(
-    `INSERT OR REPLACE INTO links
-       (id, sequence_id, county, road_number, section, cell, south, west, north, east, record)
-     SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5,
-       value ->> 6, value ->> 7, value ->> 8, value ->> 9, value -> 10
-     FROM json_each(?)`,
-    [JSON.stringify(links.map(toRow))],
-  );
 }

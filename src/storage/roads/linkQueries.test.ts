@@ -14,7 +14,7 @@ const EASTWARD = [
 ];
 
 async function openStoreWith(links) {
-  const roadStore = await openRoadStore(createMemoryDatabaseService());
+  const roadStore = openRoadStore(createMemoryDatabaseService());
   await storeCompleteLinks(roadStore, links);
   return roadStore;
 }
