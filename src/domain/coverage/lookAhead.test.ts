@@ -1,0 +1,57 @@
+import { getLookAheadTileKeys, selectTilesToRequest } from './lookAhead';
+import { createFix } from '../../../test/fixtures/drives';
+import { getGridPoint } from '../../../test/fixtures/links';
+
+// The grid origin is the centre of tile 6000:552, and a tile is 1,115 m square there.
+const STANDING = createFix([0, 0], { speed: 0, heading: null });
+const EASTBOUND = createFix([0, 0], { speed: 25, heading: 90 });
+const DAY = 86_400_000;
+
+test('standing still needs only the surrounding tiles', () => {
+  expect(getLookAheadTileKeys(STANDING, [], 5000)).toHaveLength(9);
+});
+
+test.each([
+  [2000, '6000:554'],
+  [5000, '6000:557'],
+  [20_000, '6000:570'],
+])('a look-ahead of %i m ends in tile %s', (lookAheadMeters, expectedTileKey) => {
+  expect(getLookAheadTileKeys(EASTBOUND, [], lookAheadMeters).at(-1)).toBe(expectedTileKey);
+});
+
+test('tiles are ordered nearest first', () => {
+  const fix = createFix([400, 200], { speed: 25, heading: 90 });
+
+  expect(getLookAheadTileKeys(fix, [], 5000).slice(0, 3)).toEqual([
+    '6000:552',
+    '6000:553',
+    '6001:552',
+  ]);
+});
+
+test('a road that bends away from the heading is included', () => {
+  expect(getLookAheadTileKeys(EASTBOUND, [getGridPoint(0, 3300)], 5000)).toContain('6003:552');
+});
+
+test.each([
+  ['is exactly 24 h old is not requested', DAY, []],
+  ['is over 24 h old is requested', DAY + 1, ['1:1']],
+  ['was fetched while the clock was days ahead is requested', -2 * DAY, ['1:1']],
+])('a tile that %s', (_, now, expectedTileKeys) => {
+  expect(selectTilesToRequest([{ tileKey: '1:1', fetchedAt: 0 }], now)).toEqual(expectedTileKeys);
+});
+
+test('missing tiles are requested before expired ones', () => {
+  const tiles = [
+    { tileKey: '1:1', fetchedAt: 0 },
+    { tileKey: '1:2', fetchedAt: null },
+  ];
+
+  expect(selectTilesToRequest(tiles, 2 * DAY)).toEqual(['1:2']);
+});
+
+test('a request holds at most 128 tiles', () => {
+  const tiles = Array.from({ length: 129 }, (_, row) => ({ tileKey: `${row}:1`, fetchedAt: null }));
+
+  expect(selectTilesToRequest(tiles, 0)).toHaveLength(128);
+});

@@ -1,0 +1,61 @@
+import type { TileKey } from '@/domain/coverage/tile';
+import { getBoundsAround } from '@/domain/geometry/point';
+import type { RoadLink } from '@/domain/road/roadLink';
+import { openRoadStore, type RoadStore } from '@/storage/roads/roadStore';
+
+import { createMemoryDatabaseService } from '../../dev/fakes/memoryDatabase';
+import { createRoadServer } from '../fakes/roadServer';
+import { createLink, getGridPoint, GRID_ORIGIN } from '../fixtures/links';
+
+/** A link of 20 m that starts `eastMeters` east of the grid origin. */
+export function createLinkAt(id: string, eastMeters: number, fields: Partial<RoadLink> = {}) {
+  return createLink(
+    id,
+    [
+      [eastMeters, 0],
+      [eastMeters + 20, 0],
+    ],
+    fields,
+  );
+}
+
+export function sortById(links: RoadLink[]) {
+  return [...links].sort((a, b) => a.id.localeCompare(b.id));
+}
+
+export async function getStoredLinks(roadStore: RoadStore) {
+  return sortById(await roadStore.getLinksInBounds(getBoundsAround(GRID_ORIGIN, 50_000)));
+}
+
+/** A road store that syncs from the fake road server without HTTP or Redux between them. */
+export function createDirectRoadSync(links: RoadLink[]) {
+  const databaseService = createMemoryDatabaseService();
+  const roadStore = openRoadStore(databaseService);
+  const server = createRoadServer(links);
+
+  async function syncPage(countyNumber: number) {
+    await roadStore.beginCountySync(countyNumber);
+    return roadStore.syncCountyPage(
+      countyNumber,
+      async ({ since, cursor }) => server.getCountyPage(countyNumber, since, cursor),
+      1000,
+    );
+  }
+
+  return {
+    databaseService,
+    roadStore,
+    server,
+    syncPage,
+    async syncCounty(countyNumber: number) {
+      let isLastPage = false;
+      while (!isLastPage) ({ isLastPage } = await syncPage(countyNumber));
+      await roadStore.endCountySync(countyNumber);
+    },
+    syncTiles: (tileKeys: TileKey[]) =>
+      roadStore.syncTiles(tileKeys, async (since) => server.getCorridor(tileKeys, since), 1000),
+    getStoredIds: async () => (await getStoredLinks(roadStore)).map((link) => link.id),
+    isCompleteAt: (eastMeters: number) =>
+      roadStore.isComplete(getBoundsAround(getGridPoint(eastMeters, 0), 50)),
+  };
+}
