@@ -1,13 +1,21 @@
 """The operator's command line. Commands read the Context from `typer.Context.obj`."""
 
 import typer
+from sqlalchemy.exc import OperationalError
 
-from app.context import create_context
+from app.accounts.commands import commands as account_commands
+from app.context import Context, create_context
 from app.database import migrate_database
+from app.errors import ApiError
 from app.logs import configure_logging
-from app.settings import Settings
+from app.organizations.commands import commands as organization_commands
+from app.quotes.commands import commands as quote_commands
+from app.settings import load_settings
 
 cli = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
+cli.add_typer(account_commands, name="accounts")
+cli.add_typer(organization_commands, name="organizations")
+cli.add_typer(quote_commands, name="quotes")
 
 
 @cli.callback()
@@ -15,7 +23,7 @@ def load_context(invocation: typer.Context) -> None:
     """Operate a Rodestein server."""
     configure_logging()
     if invocation.obj is None:
-        invocation.obj = create_context(Settings())
+        invocation.obj = create_context(load_settings())
 
 
 @cli.command("migrate")
@@ -25,5 +33,11 @@ def apply_migrations(invocation: typer.Context) -> None:
     typer.echo("The database schema is up to date.")
 
 
-def main() -> None:
-    cli()
+def main(context: Context | None = None) -> None:
+    """Runs the command in `sys.argv`, on `context` or else on the environment's settings."""
+    try:
+        cli(obj=context)
+    except ApiError as error:
+        raise SystemExit(f"Error: {error}") from None
+    except OperationalError as error:
+        raise SystemExit(f"Error: cannot use the database in DATABASE_URL: {error.orig}") from None

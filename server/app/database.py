@@ -4,7 +4,7 @@ from typing import Any, ClassVar
 from alembic import command
 from alembic.config import Config
 from sqlalchemy import DateTime, Engine, MetaData, Text, create_engine, make_url
-from sqlalchemy.orm import DeclarativeBase
+from sqlalchemy.orm import DeclarativeBase, Session
 
 CONNECT_TIMEOUT_SECONDS = 5
 
@@ -31,6 +31,13 @@ def create_database_engine(database_url: str) -> Engine:
         # Statement parameters contain addresses and positions, which must not reach the log.
         hide_parameters=True,
     )
+
+
+def lock_row(session: Session, row: Base) -> None:
+    """Reloads `row` and blocks its other writers until the transaction ends."""
+    session.flush()
+    # FOR NO KEY UPDATE, which does not block the insertion of rows that refer to `row`.
+    session.refresh(row, with_for_update={"key_share": True, "of": type(row)})
 
 
 def create_alembic_config(database_url: str) -> Config:

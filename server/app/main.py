@@ -8,29 +8,38 @@ from pydantic.alias_generators import to_camel
 from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 from starlette.middleware.gzip import GZipMiddleware
 
+from app.accounts.jobs import LINK_MAIL_JOB
+from app.accounts.password_page import router as password_page_router
 from app.accounts.router import router as accounts_router
 from app.context import Context, create_context
 from app.error_handlers import add_error_handlers
 from app.errors import InvalidRequestError, describe_errors
 from app.health.router import router as health_router
-from app.jobs import Job, schedule_jobs
+from app.jobs import schedule_jobs
 from app.licenses.router import router as licenses_router
 from app.logs import configure_logging
 from app.organizations.router import router as organizations_router
+from app.quotes.jobs import QUOTE_MAIL_JOB
 from app.quotes.router import router as quotes_router
-from app.settings import Settings
+from app.rate_limits import COUNTER_CLEANUP_JOB
+from app.settings import load_settings
 
 MAX_REQUEST_BODY_BYTES = 32 * 1024
 GZIP_LEVEL = 4
 
 ROUTERS = (
     accounts_router,
+    password_page_router,
     licenses_router,
     organizations_router,
     quotes_router,
     health_router,
 )
-JOBS: tuple[Job, ...] = ()
+JOBS = (
+    LINK_MAIL_JOB,
+    QUOTE_MAIL_JOB,
+    COUNTER_CLEANUP_JOB,
+)
 
 
 def create_api() -> FastAPI:
@@ -59,7 +68,7 @@ def create_app(context: Context) -> FastAPI:
 
 
 def create_production_app() -> FastAPI:
-    return create_app(create_context(Settings()))
+    return create_app(create_context(load_settings()))
 
 
 @asynccontextmanager

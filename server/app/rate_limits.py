@@ -40,7 +40,7 @@ def enforce_rate_limit(session: Session, context: Context, limit: RateLimit, sub
     request_count, expires_at = session.execute(
         insert(RateLimitCounter)
         .values(
-            key=compute_keyed_hash(context.settings, f"{limit.name}:{subject}"),
+            key=_get_counter_key(context, limit, subject),
             request_count=1,
             expires_at=now + limit.window,
         )
@@ -61,6 +61,15 @@ def enforce_rate_limit(session: Session, context: Context, limit: RateLimit, sub
             f"Rate limit {limit.name} allows {limit.max_count} requests in {limit.window}",
             headers={"Retry-After": str(math.ceil((expires_at - now).total_seconds()))},
         )
+
+
+def reset_rate_limit(session: Session, context: Context, limit: RateLimit, subject: str) -> None:
+    key = _get_counter_key(context, limit, subject)
+    session.execute(delete(RateLimitCounter).where(RateLimitCounter.key == key))
+
+
+def _get_counter_key(context: Context, limit: RateLimit, subject: str) -> bytes:
+    return compute_keyed_hash(context.settings, f"{limit.name}:{subject}")
 
 
 def delete_expired_counters(context: Context) -> None:

@@ -2,7 +2,7 @@
 
 from typing import Annotated, Literal
 
-from pydantic import EmailStr, Field, HttpUrl, SecretStr
+from pydantic import EmailStr, Field, HttpUrl, SecretStr, ValidationError
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 # RFC 7518 requires an HMAC-SHA256 key of at least 256 bits.
@@ -20,6 +20,7 @@ class Settings(DatabaseSettings):
     token_secret: HmacSecret
     # Separate from token_secret, so that rotating that one restarts no trial.
     address_hash_secret: HmacSecret
+    bcrypt_rounds: int = Field(default=12, ge=4, le=16)
 
     smtp_host: str
     smtp_port: int = 587
@@ -28,3 +29,12 @@ class Settings(DatabaseSettings):
     smtp_password: SecretStr = SecretStr("")
     mail_from: EmailStr
     quote_recipient: EmailStr
+
+
+def load_settings() -> Settings:
+    """Exits with one line per missing or invalid environment variable."""
+    try:
+        return Settings()
+    except ValidationError as error:
+        lines = [f"  {str(item['loc'][0]).upper()}: {item['msg']}" for item in error.errors()]
+        raise SystemExit("\n".join(["Invalid environment variables:", *lines])) from None

@@ -4,14 +4,19 @@ from datetime import UTC, datetime, timedelta
 import pytest
 from fastapi.testclient import TestClient
 
-from app.accounts.models import User
+from app.accounts.jobs import send_password_links
 from app.accounts.tokens import issue_token
 from app.context import create_context
 from app.database import Base
-from app.licenses.models import Trial
 from app.main import create_app
+from app.organizations.service import create_organization
+from app.quotes.jobs import send_quotes
 from dev.databases import create_temporary_database
+from dev.inbox import parse_message
+from dev.logins import seed_user
 from dev.settings import create_dev_settings
+
+LICENSE_EXPIRY = datetime(2030, 3, 1, tzinfo=UTC)
 
 
 @dataclass
@@ -72,20 +77,75 @@ def client(app):
     return TestClient(app)
 
 
-def _create_client(app, context, session, days):
-    now = context.get_current_time()
-    trial = Trial(address_hash=bytes([days]), started_at=now, expires_at=now + timedelta(days=days))
-    user = User(email=f"worker{days}@example.com", trial=trial)
-    session.add(user)
+@pytest.fixture
+def create_client(app, context, session):
+    """Returns a function that creates an account (see seed_user) and a client signed in to it."""
+
+    def create_signed_in_client(email, **user_fields):
+        user = seed_user(session, context, email, **user_fields)
+        session.commit()
+        return TestClient(app, headers={"Authorization": f"Bearer {issue_token(context, user)}"})
+
+    return create_signed_in_client
+
+
+@pytest.fixture
+def trial_client(create_client):
+    return create_client("worker@example.com")
+
+
+@pytest.fixture
+def expired_client(create_client):
+    return create_client("expired@example.com", trial_age=timedelta(days=31))
+
+
+@pytest.fixture
+def organization(session):
+    organization = create_organization(
+        session, name="Contractor AS", seat_limit=3, expires_at=LICENSE_EXPIRY
+    )
     session.commit()
-    return TestClient(app, headers={"Authorization": f"Bearer {issue_token(context, user)}"})
+    return organization
 
 
 @pytest.fixture
-def trial_client(app, context, session):
-    return _create_client(app, context, session, 30)
+def admin_client(create_client, organization):
+    return create_client("admin@contractor.example.com", organization=organization, is_admin=True)
 
 
 @pytest.fixture
-def expired_client(app, context, session):
-    return _create_client(app, context, session, 0)
+def member_client(create_client, organization):
+    return create_client("member@contractor.example.com", organization=organization)
+
+
+@pytest.fixture
+def other_admin_client(create_client, session):
+    organization = create_organization(
+        session, name="Other AS", seat_limit=3, expires_at=LICENSE_EXPIRY
+    )
+    return create_client("admin@other.example.com", organization=organization, is_admin=True)
+
+
+@pytest.fixture
+def deliver_mail(context, sent_mail):
+    """Returns a function that runs the mail jobs and returns the messages that they sent."""
+
+    def run_mail_jobs():
+        sent_mail.clear()
+        send_password_links(context)
+        send_quotes(context)
+        return [parse_message(message) for message in sent_mail]
+
+    return run_mail_jobs
+
+
+@pytest.fixture
+def request_link(client, deliver_mail):
+    """Returns a function that requests a password link and returns the mail with it."""
+
+    def request_and_deliver_link(email, language="en"):
+        body = {"email": email, "language": language}
+        client.post("/auth/password-link", json=body).raise_for_status()
+        return deliver_mail()[-1]
+
+    return request_and_deliver_link

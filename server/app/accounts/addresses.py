@@ -1,5 +1,6 @@
 """Normalization of e-mail addresses and their domains."""
 
+import re
 from typing import Annotated
 
 from email_validator import validate_email
@@ -10,10 +11,16 @@ from app.settings import Settings
 
 MAX_ADDRESS_LENGTH = 254
 
+# Narrower than RFC 5322. With `%`, `!` or `=?…?=`, mail software can deliver to another domain than
+# the one after the @, and that recipient would take a seat of the domain's organization.
+_LOCAL_PART_PATTERN = re.compile(r"[\w.+'&-]+")
+
 
 def normalize_address(text: str) -> str:
     """Returns `text` trimmed and in lower case. Raises ValueError if it is not an address."""
     address = validate_email(text.strip(), check_deliverability=False, allow_smtputf8=False)
+    if not _LOCAL_PART_PATTERN.fullmatch(address.local_part):
+        raise ValueError("Only letters, digits and . _ + ' & - are supported before the @-sign.")
     return address.normalized.lower()
 
 

@@ -41,6 +41,8 @@ class PasswordLink(OutboxRow):
     # The token is generated when the mail is composed, so it is never stored in clear text.
     token_hash: Mapped[bytes | None] = mapped_column(unique=True)
     expires_at: Mapped[datetime]
-    inviting_organization_id: Mapped[UUID | None] = mapped_column(ForeignKey(Organization.id))
+    inviting_organization_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey(Organization.id, ondelete="CASCADE")
+    )
 
     inviting_organization: Mapped[Organization | None] = relationship()

@@ -2,13 +2,15 @@ from fastapi import APIRouter
 
 from app.accounts.dependencies import CurrentUser
 from app.accounts.errors import InvalidTokenError
+from app.dependencies import AppContext, DatabaseSession
 from app.errors import describe_errors
 from app.licenses.schemas import LicenseStatus
+from app.licenses.service import check_license
 
 router = APIRouter(tags=["license"])
 
 
 @router.get("/license", responses=describe_errors(InvalidTokenError))
-def get_license(user: CurrentUser) -> LicenseStatus:
+def get_license(session: DatabaseSession, context: AppContext, user: CurrentUser) -> LicenseStatus:
     """Renews the token and, like a sign-in, takes a free seat of the user's domain."""
-    raise NotImplementedError
+    return check_license(session, context, user)

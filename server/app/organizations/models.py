@@ -6,6 +6,9 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from app.database import Base
 
+MAX_NAME_LENGTH = 120
+MAX_SEAT_COUNT = 10_000
+
 
 class Organization(Base):
     """The holder of a site license. Each user that refers to it occupies one seat."""
@@ -22,7 +25,9 @@ class OrganizationDomain(Base):
     __tablename__ = "organization_domains"
 
     domain: Mapped[str] = mapped_column(primary_key=True)
-    organization_id: Mapped[UUID] = mapped_column(ForeignKey(Organization.id), index=True)
+    organization_id: Mapped[UUID] = mapped_column(
+        ForeignKey(Organization.id, ondelete="CASCADE"), index=True
+    )
 
 
 class SeatRemoval(Base):
@@ -30,5 +35,7 @@ class SeatRemoval(Base):
 
     __tablename__ = "seat_removals"
 
-    organization_id: Mapped[UUID] = mapped_column(ForeignKey(Organization.id), primary_key=True)
+    organization_id: Mapped[UUID] = mapped_column(
+        ForeignKey(Organization.id, ondelete="CASCADE"), primary_key=True
+    )
     address_hash: Mapped[bytes] = mapped_column(primary_key=True)

@@ -41,6 +41,7 @@ def upgrade() -> None:
             ["organization_id"],
             ["organizations.id"],
             name=op.f("fk_organization_domains_organization_id"),
+            ondelete="CASCADE",
         ),
         sa.PrimaryKeyConstraint("domain", name=op.f("pk_organization_domains")),
     )
@@ -59,11 +60,12 @@ def upgrade() -> None:
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("inviting_organization_id", sa.Uuid(), nullable=True),
         sa.Column("send_at", sa.DateTime(timezone=True), nullable=True),
-        sa.Column("failed_attempt_count", sa.Integer(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
         sa.ForeignKeyConstraint(
             ["inviting_organization_id"],
             ["organizations.id"],
             name=op.f("fk_password_links_inviting_organization_id"),
+            ondelete="CASCADE",
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_password_links")),
         sa.UniqueConstraint("token_hash", name=op.f("uq_password_links_token_hash")),
@@ -75,7 +77,10 @@ def upgrade() -> None:
         sa.Column("organization_id", sa.Uuid(), nullable=False),
         sa.Column("address_hash", sa.LargeBinary(), nullable=False),
         sa.ForeignKeyConstraint(
-            ["organization_id"], ["organizations.id"], name=op.f("fk_seat_removals_organization_id")
+            ["organization_id"],
+            ["organizations.id"],
+            name=op.f("fk_seat_removals_organization_id"),
+            ondelete="CASCADE",
         ),
         sa.PrimaryKeyConstraint("organization_id", "address_hash", name=op.f("pk_seat_removals")),
     )
@@ -106,7 +111,7 @@ def upgrade() -> None:
         sa.Column("message", sa.Text(), nullable=False),
         sa.Column("requested_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("send_at", sa.DateTime(timezone=True), nullable=True),
-        sa.Column("failed_attempt_count", sa.Integer(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
         sa.ForeignKeyConstraint(
             ["user_id"], ["users.id"], name=op.f("fk_quotes_user_id"), ondelete="CASCADE"
         ),
