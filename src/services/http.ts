@@ -1,0 +1,4 @@
+export interface HttpService {
+  baseUrl: string;
+  fetch(request: Request): Promise<Response>;
+}
