@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { ScrollView, type ScrollViewProps, StyleSheet } from 'react-native';
+
+import { SPACING } from '@/theme/metrics';
+
+/** The scrolling body of a page, with the page margins and a gap between its children. */
+export function ScrollContent({
+  contentContainerStyle,
+  ...scrollProps
+}: ScrollViewProps): ReactElement {
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps='handled'
+      contentContainerStyle={[styles.content, contentContainerStyle]}
+      {...scrollProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.xs,
+    paddingBottom: SPACING.xxl,
+  },
+});

@@ -1,0 +1,136 @@
+import {
+  BottomSheetBackdrop,
+  type BottomSheetBackdropProps,
+  BottomSheetModal,
+  BottomSheetScrollView,
+} from '@gorhom/bottom-sheet';
+import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHandler, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createStylesHook } from '@/theme/createStylesHook';
+import { RADIUS, SPACING } from '@/theme/metrics';
+
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+
+const MAX_WINDOW_FRACTION = 0.75;
+
+interface SheetProps {
+  isOpen: boolean;
+  title: string;
+  caption?: string;
+  onDismiss(): void;
+  children: ReactNode;
+}
+
+function SheetBackdrop(props: BottomSheetBackdropProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      accessibilityLabel={t('common.dismiss')}
+      accessibilityHint={t('common.close')}
+    />
+  );
+}
+
+function SheetHandle(): ReactElement {
+  const styles = useStyles();
+  return <View style={styles.handle} />;
+}
+
+/** A modal bottom sheet that is as tall as its content. */
+export function Sheet({ isOpen, title, caption, onDismiss, children }: SheetProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
+  const sheetRef = useRef<BottomSheetModal>(null);
+  const isPresentedRef = useRef(false);
+
+  useEffect(() => {
+    if (!isOpen) return;
+    const sheet = sheetRef.current;
+    sheet?.present();
+    isPresentedRef.current = true;
+    const backSubscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      sheet?.dismiss();
+      return true;
+    });
+    return () => {
+      backSubscription.remove();
+      // Dismissing a sheet that the user has already closed would block its next presentation.
+      if (isPresentedRef.current) sheet?.dismiss();
+    };
+  }, [isOpen]);
+
+  function handleDismiss(): void {
+    isPresentedRef.current = false;
+    onDismiss();
+  }
+
+  return (
+    <BottomSheetModal
+      ref={sheetRef}
+      accessible={false}
+      maxDynamicContentSize={height * MAX_WINDOW_FRACTION}
+      backdropComponent={SheetBackdrop}
+      backgroundComponent={null}
+      handleComponent={SheetHandle}
+      style={styles.sheet}
+      onDismiss={handleDismiss}
+    >
+      <BottomSheetScrollView>
+        <View style={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}>
+          <View style={styles.header}>
+            <View style={styles.titles}>
+              <AppText role='heading' variant='title'>
+                {title}
+              </AppText>
+              {caption !== undefined && (
+                <AppText variant='caption' color='textSecondary'>
+                  {caption}
+                </AppText>
+              )}
+            </View>
+            <IconButton
+              icon='close'
+              color='textSecondary'
+              label={t('common.close')}
+              onPress={onDismiss}
+            />
+          </View>
+          {children}
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}
+
+const useStyles = createStylesHook((palette) => ({
+  sheet: {
+    borderTopLeftRadius: RADIUS.lg,
+    borderTopRightRadius: RADIUS.lg,
+    backgroundColor: palette.surface,
+  },
+  handle: {
+    width: 42,
+    height: 5,
+    alignSelf: 'center',
+    marginVertical: SPACING.sm,
+    borderRadius: RADIUS.pill,
+    backgroundColor: palette.border,
+  },
+  content: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginRight: -SPACING.sm,
+    marginBottom: SPACING.xs,
+  },
+  titles: { flex: 1 },
+}));
