@@ -1,0 +1,38 @@
+import { isInNorway } from '@/domain/geometry/norway';
+import { type GeoPoint, getBoundsAround } from '@/domain/geometry/point';
+import { projectOntoPolyline } from '@/domain/geometry/polyline';
+import { CANDIDATE_RADIUS_METERS } from '@/domain/matching/candidates';
+import { createLinkIndex, type LinkIndex } from '@/domain/matching/linkIndex';
+import type { PositionReading } from '@/domain/position/position';
+
+import type { AppStorage } from './appStorage';
+
+/** A position this near a Norwegian road is supported even beyond the border polygon. */
+const BORDER_TOLERANCE_METERS = 2000;
+
+export interface Surroundings {
+  roadData: PositionReading['roadData'];
+  /** Empty unless the data is complete: with some roads missing, a neighbouring road would match. */
+  linkIndex: LinkIndex;
+}
+
+async function isSupported({ roads }: AppStorage, point: GeoPoint): Promise<boolean> {
+  if (isInNorway(point)) return true;
+  const links = await roads.getLinksInBounds(getBoundsAround(point, BORDER_TOLERANCE_METERS));
+  return links.some(
+    (link) => projectOntoPolyline(link.geometry, point).distanceMeters <= BORDER_TOLERANCE_METERS,
+  );
+}
+
+/** The links that a fix at `point` may be matched to. */
+export async function loadSurroundings(
+  storage: AppStorage,
+  point: GeoPoint,
+): Promise<Surroundings> {
+  if (!(await isSupported(storage, point)))
+    return { roadData: 'outsideNorway', linkIndex: createLinkIndex([]) };
+  if (!(await storage.roads.isComplete(getBoundsAround(point, CANDIDATE_RADIUS_METERS)))) {
+    return { roadData: 'missing', linkIndex: createLinkIndex([]) };
+  }
+  return { roadData: 'complete', linkIndex: await storage.nearbyLinks.getLinkIndex(point) };
+}

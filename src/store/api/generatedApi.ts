@@ -1,0 +1,210 @@
+import { baseApi as api } from './baseApi';
+const injectedRtkApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    signIn: build.mutation<SignInApiResponse, SignInApiArg>({
+      query: (queryArg) => ({ url: `/auth/login`, method: 'POST', body: queryArg.loginRequest }),
+    }),
+    requestPasswordLink: build.mutation<RequestPasswordLinkApiResponse, RequestPasswordLinkApiArg>({
+      query: (queryArg) => ({
+        url: `/auth/password-link`,
+        method: 'POST',
+        body: queryArg.passwordLinkRequest,
+      }),
+    }),
+    deleteAccount: build.mutation<DeleteAccountApiResponse, DeleteAccountApiArg>({
+      query: (queryArg) => ({
+        url: `/auth/delete-account`,
+        method: 'POST',
+        body: queryArg.accountDeletionRequest,
+      }),
+    }),
+    getLicense: build.query<GetLicenseApiResponse, GetLicenseApiArg>({
+      query: () => ({ url: `/license` }),
+    }),
+    getSeats: build.query<GetSeatsApiResponse, GetSeatsApiArg>({
+      query: () => ({ url: `/org/seats` }),
+    }),
+    addSeat: build.mutation<AddSeatApiResponse, AddSeatApiArg>({
+      query: (queryArg) => ({ url: `/org/seats`, method: 'POST', body: queryArg.seatRequest }),
+    }),
+    updateSeat: build.mutation<UpdateSeatApiResponse, UpdateSeatApiArg>({
+      query: (queryArg) => ({
+        url: `/org/seats/${queryArg.memberId}`,
+        method: 'PATCH',
+        body: queryArg.seatUpdate,
+      }),
+    }),
+    removeSeat: build.mutation<RemoveSeatApiResponse, RemoveSeatApiArg>({
+      query: (queryArg) => ({ url: `/org/seats/${queryArg.memberId}`, method: 'DELETE' }),
+    }),
+    addDomain: build.mutation<AddDomainApiResponse, AddDomainApiArg>({
+      query: (queryArg) => ({ url: `/org/domains`, method: 'POST', body: queryArg.domainRequest }),
+    }),
+    removeDomain: build.mutation<RemoveDomainApiResponse, RemoveDomainApiArg>({
+      query: (queryArg) => ({ url: `/org/domains/${queryArg.domain}`, method: 'DELETE' }),
+    }),
+    requestQuote: build.mutation<RequestQuoteApiResponse, RequestQuoteApiArg>({
+      query: (queryArg) => ({ url: `/quotes`, method: 'POST', body: queryArg.quoteRequest }),
+    }),
+    getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
+      query: () => ({ url: `/health` }),
+    }),
+  }),
+  overrideExisting: false,
+});
+export { injectedRtkApi as generatedApi };
+export type SignInApiResponse = /** status 200 Successful Response */ LicenseStatus;
+export type SignInApiArg = {
+  loginRequest: LoginRequest;
+};
+export type RequestPasswordLinkApiResponse = unknown;
+export type RequestPasswordLinkApiArg = {
+  passwordLinkRequest: PasswordLinkRequest;
+};
+export type DeleteAccountApiResponse = unknown;
+export type DeleteAccountApiArg = {
+  accountDeletionRequest: AccountDeletionRequest;
+};
+export type GetLicenseApiResponse = /** status 200 Successful Response */ LicenseStatus;
+export type GetLicenseApiArg = void;
+export type GetSeatsApiResponse = /** status 200 Successful Response */ OrganizationSeats;
+export type GetSeatsApiArg = void;
+export type AddSeatApiResponse = /** status 201 Successful Response */ OrganizationSeats;
+export type AddSeatApiArg = {
+  seatRequest: SeatRequest;
+};
+export type UpdateSeatApiResponse = /** status 200 Successful Response */ OrganizationSeats;
+export type UpdateSeatApiArg = {
+  memberId: string;
+  seatUpdate: SeatUpdate;
+};
+export type RemoveSeatApiResponse = /** status 200 Successful Response */ OrganizationSeats;
+export type RemoveSeatApiArg = {
+  memberId: string;
+};
+export type AddDomainApiResponse = /** status 201 Successful Response */ OrganizationSeats;
+export type AddDomainApiArg = {
+  domainRequest: DomainRequest;
+};
+export type RemoveDomainApiResponse = /** status 200 Successful Response */ OrganizationSeats;
+export type RemoveDomainApiArg = {
+  domain: string;
+};
+export type RequestQuoteApiResponse = /** status 201 Successful Response */ QuoteReceipt;
+export type RequestQuoteApiArg = {
+  quoteRequest: QuoteRequest;
+};
+export type GetHealthApiResponse = /** status 200 Successful Response */ Health;
+export type GetHealthApiArg = void;
+export type UserRecord = {
+  id: string;
+  email: string;
+  orgId: string | null;
+  isAdmin: boolean;
+  trialStart: string;
+  licenseState: 'trial' | 'active' | 'expired';
+  /** The first instant at which the trial or site license is no longer valid. */
+  licenseExpiry: string;
+};
+export type LicenseStatus = {
+  /** A newly issued bearer token that replaces the stored one. */
+  token: string;
+  serverTime: string;
+  user: UserRecord;
+  /** What `user.licenseExpiry` refers to, also after it has expired. */
+  kind: 'trial' | 'site';
+  organizationName: string | null;
+  /** The user's e-mail domain has a site license, but all its seats are in use. */
+  isDomainSeatUnavailable: boolean;
+};
+export type ErrorBody = {
+  code:
+    | 'invalid_request'
+    | 'not_found'
+    | 'rate_limited'
+    | 'database_unavailable'
+    | 'internal_error'
+    | 'invalid_email'
+    | 'invalid_credentials'
+    | 'invalid_token'
+    | 'wrong_password'
+    | 'license_expired'
+    | 'not_administrator'
+    | 'seat_limit_reached'
+    | 'already_member'
+    | 'member_of_other_organization'
+    | 'last_administrator'
+    | 'invalid_domain'
+    | 'public_domain'
+    | 'domain_not_own'
+    | 'domain_taken'
+    | 'county_not_found'
+    | 'county_not_imported';
+  /** Technical English for developers; not shown to users. */
+  message: string;
+};
+export type LoginRequest = {
+  email: string;
+  password: string;
+};
+export type PasswordLinkRequest = {
+  email: string;
+  /** Language of the mail and of the page that it links to. */
+  language: 'en' | 'nb';
+};
+export type AccountDeletionRequest = {
+  password: string;
+};
+export type Member = {
+  id: string;
+  email: string;
+  isAdmin: boolean;
+  /** The member has not opened the app since being added. The seat is in use nevertheless. */
+  isPending: boolean;
+};
+export type OrganizationSeats = {
+  id: string;
+  name: string;
+  /** The number of licensed seats. Each member occupies one. */
+  seats: number;
+  licenseExpiry: string;
+  /** Administrators first, then by address. */
+  members: Member[];
+  domains: string[];
+};
+export type SeatRequest = {
+  email: string;
+  /** Language of the invitation, which only an address without an account receives. */
+  language: 'en' | 'nb';
+};
+export type SeatUpdate = {
+  isAdmin: boolean;
+};
+export type DomainRequest = {
+  domain: string;
+};
+export type QuoteReceipt = {
+  sentAt: string;
+};
+export type QuoteRequest = {
+  company: string;
+  seats: number;
+  message: string;
+};
+export type Health = {
+  status: 'ok';
+};
+export const {
+  useSignInMutation,
+  useRequestPasswordLinkMutation,
+  useDeleteAccountMutation,
+  useGetLicenseQuery,
+  useGetSeatsQuery,
+  useAddSeatMutation,
+  useUpdateSeatMutation,
+  useRemoveSeatMutation,
+  useAddDomainMutation,
+  useRemoveDomainMutation,
+  useRequestQuoteMutation,
+  useGetHealthQuery,
+} = injectedRtkApi;

@@ -1,0 +1,15 @@
+import { combineSlices } from '@reduxjs/toolkit';
+
+import { baseApi } from './api/baseApi';
+import { positionSlice } from './slices/positionSlice';
+import { sessionSlice } from './slices/sessionSlice';
+import { settingsSlice } from './slices/settingsSlice';
+import { systemSlice } from './slices/systemSlice';
+
+export const rootReducer = combineSlices(
+  baseApi,
+  positionSlice,
+  sessionSlice,
+  settingsSlice,
+  systemSlice,
+);

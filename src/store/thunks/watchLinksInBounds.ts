@@ -1,0 +1,30 @@
+import type { Bounds } from '@/domain/geometry/point';
+import type { RoadLink } from '@/domain/road/roadLink';
+import type { Unsubscribe } from '@/services/subscription';
+
+import { reportUnexpectedError } from './reportUnexpectedError';
+import type { AppThunk } from '../storeTypes';
+
+/** Calls `onLinks` with the stored links in `bounds`, and again after each change to them. */
+export function watchLinksInBounds(
+  bounds: Bounds,
+  onLinks: (links: RoadLink[]) => void,
+): AppThunk<Unsubscribe> {
+  return (dispatch, _getState, { storage }) => {
+    let isWatching = true;
+
+    function loadLinks(): void {
+      storage.roads.getLinksInBounds(bounds).then(
+        (links) => isWatching && onLinks(links),
+        (error) => dispatch(reportUnexpectedError(error)),
+      );
+    }
+
+    loadLinks();
+    const unsubscribe = storage.roads.subscribe(loadLinks);
+    return () => {
+      isWatching = false;
+      unsubscribe();
+    };
+  };
+}
