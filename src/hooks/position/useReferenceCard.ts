@@ -1,0 +1,65 @@
+import type { TFunction } from 'i18next';
+import { useTranslation } from 'react-i18next';
+import { shallowEqual } from 'react-redux';
+
+import type { LaneSide, MeterDirection } from '@/domain/matching/roadMatch';
+import { getShownMatch, isInaccurate, type Position } from '@/domain/position/position';
+import {
+  formatReference,
+  formatShortReference,
+  splitReference,
+} from '@/domain/reference/formatReference';
+import { getReference } from '@/domain/reference/roadReference';
+import type { RoadLink } from '@/domain/road/roadLink';
+import { selectPosition } from '@/store/slices/positionSlice';
+
+import { formatAge } from './formatAge';
+import { joinDetails } from '../common/joinDetails';
+import { useAppSelector } from '../common/useAppStore';
+
+export interface ReferenceCardContent {
+  link: RoadLink;
+  prefix: string;
+  meter: number | null;
+  spokenText: string;
+  copiedText: string;
+  side: LaneSide | null;
+  direction: MeterDirection | null;
+  isPinned: boolean;
+  /** Why the reference is less than reliable; null when it is reliable. */
+  qualifier: string | null;
+}
+
+function getQualifier(position: Position, t: TFunction): string | null {
+  if (position.status === 'estimated') return t('position.estimated');
+  if (position.status === 'lost')
+    return joinDetails([t('position.lastKnown'), formatAge(position.ageSeconds, t)]);
+  return position.status === 'matched' && isInaccurate(position.fix)
+    ? t('position.uncertain')
+    : null;
+}
+
+function getContent(position: Position, t: TFunction): ReferenceCardContent | null {
+  const match = getShownMatch(position);
+  if (match === null) return null;
+
+  const reference = getReference(match);
+  const { prefix, meter } = splitReference(reference);
+  return {
+    link: match.link,
+    prefix: prefix || t('road.unnumbered'),
+    meter,
+    spokenText: formatShortReference(reference) || t('road.unnumbered'),
+    copiedText: formatReference(reference),
+    side: match.side,
+    direction: match.direction,
+    isPinned: match.mode === 'manual',
+    qualifier: getQualifier(position, t),
+  };
+}
+
+/** Null without a reference to show. A fix that changes none of the values causes no render. */
+export function useReferenceCard(): ReferenceCardContent | null {
+  const { t } = useTranslation();
+  return useAppSelector((state) => getContent(selectPosition(state), t), shallowEqual);
+}

@@ -1,0 +1,22 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+
+export type TabParamList = {
+  Navigate: undefined;
+  Saved: undefined;
+  Position: undefined;
+  LockedLicense: undefined;
+  Offline: undefined;
+  Settings: undefined;
+};
+
+export type RootStackParamList = {
+  Tabs: NavigatorScreenParams<TabParamList>;
+  PositionMap: undefined;
+};
+
+// Types `useNavigation` in screens and hooks, which do not import the navigators.
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends RootStackParamList {}
+  }
+}

@@ -1,0 +1,63 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { RoadPlate } from '@/components/reference/RoadPlate';
+import { AppText } from '@/components/ui/AppText';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { SelectableCard } from '@/components/ui/SelectableCard';
+import { Sheet } from '@/components/ui/Sheet';
+import { type RoadRow, useChooseRoad } from '@/hooks/position/useChooseRoad';
+
+function RoadOptionCard({ row, onPress }: { row: RoadRow; onPress(): void }): ReactElement {
+  return (
+    <SelectableCard isSelected={row.isMatched} onPress={onPress}>
+      <RoadPlate road={row.link} />
+      <View style={styles.text}>
+        <AppText variant='bodyStrong' isTabular>
+          {row.reference}
+        </AppText>
+        <AppText variant='caption' color='textSecondary'>
+          {row.details}
+        </AppText>
+      </View>
+      <AppText variant='bodyStrong' isTabular style={styles.distance}>
+        {row.distance}
+      </AppText>
+    </SelectableCard>
+  );
+}
+
+export function ChooseRoadSheet(): ReactElement {
+  const { t } = useTranslation();
+  const { isOpen, rows, isPinned, handlePin, handleRelease, handleDismiss } = useChooseRoad();
+  return (
+    <Sheet
+      isOpen={isOpen}
+      title={t('override.choose')}
+      caption={t('override.caption')}
+      onDismiss={handleDismiss}
+    >
+      {rows.map((row) => (
+        <RoadOptionCard key={row.key} row={row} onPress={() => handlePin(row.link)} />
+      ))}
+      {rows.length === 0 && (
+        <Banner
+          tone='neutral'
+          icon='trail-sign-outline'
+          title={t('override.emptyTitle')}
+          message={t('override.emptyMessage')}
+        />
+      )}
+      {isPinned && (
+        <Button variant='tonal' label={t('override.releaseToAutomatic')} onPress={handleRelease} />
+      )}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  text: { flex: 1 },
+  distance: { minWidth: 40, textAlign: 'right' },
+});

@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { ActionTile } from '@/components/ui/ActionTile';
+import { useAppDispatch } from '@/hooks/common/useAppStore';
+import { roadOptionsRequested } from '@/store/slices/positionSlice';
+import { SPACING, TAB_BAR_OVERHANG } from '@/theme/metrics';
+
+export function PositionActions(): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  return (
+    <View style={styles.actions}>
+      <View style={styles.tiles}>
+        <ActionTile
+          icon='git-branch-outline'
+          label={t('override.choose')}
+          onPress={() => dispatch(roadOptionsRequested())}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: {
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingBottom: TAB_BAR_OVERHANG + SPACING.xs,
+  },
+  tiles: { flexDirection: 'row', gap: SPACING.sm },
+});
