@@ -10,12 +10,14 @@ from app.errors import ApiError
 from app.logs import configure_logging
 from app.organizations.commands import commands as organization_commands
 from app.quotes.commands import commands as quote_commands
+from app.roads.commands import commands as road_commands
 from app.settings import load_settings
 
 cli = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
 cli.add_typer(account_commands, name="accounts")
 cli.add_typer(organization_commands, name="organizations")
 cli.add_typer(quote_commands, name="quotes")
+cli.add_typer(road_commands, name="roads")
 
 
 @cli.callback()

@@ -22,6 +22,8 @@ from app.organizations.router import router as organizations_router
 from app.quotes.jobs import QUOTE_MAIL_JOB
 from app.quotes.router import router as quotes_router
 from app.rate_limits import COUNTER_CLEANUP_JOB
+from app.roads.jobs import EXPIRE_TOMBSTONES_JOB, UPDATE_MIRROR_JOB
+from app.roads.router import router as roads_router
 from app.settings import load_settings
 
 MAX_REQUEST_BODY_BYTES = 32 * 1024
@@ -33,12 +35,15 @@ ROUTERS = (
     licenses_router,
     organizations_router,
     quotes_router,
+    roads_router,
     health_router,
 )
 JOBS = (
     LINK_MAIL_JOB,
     QUOTE_MAIL_JOB,
     COUNTER_CLEANUP_JOB,
+    UPDATE_MIRROR_JOB,
+    EXPIRE_TOMBSTONES_JOB,
 )
 
 

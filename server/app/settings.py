@@ -5,6 +5,8 @@ from typing import Annotated, Literal
 from pydantic import EmailStr, Field, HttpUrl, SecretStr, ValidationError
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
+from app.nvdb.settings import NvdbSettings
+
 # RFC 7518 requires an HMAC-SHA256 key of at least 256 bits.
 HmacSecret = Annotated[SecretStr, Field(min_length=32)]
 
@@ -15,7 +17,7 @@ class DatabaseSettings(BaseSettings):
     database_url: str = Field(pattern=r"^postgres(ql)?(\+psycopg)?://", repr=False)
 
 
-class Settings(DatabaseSettings):
+class Settings(NvdbSettings, DatabaseSettings):
     public_url: HttpUrl
     token_secret: HmacSecret
     # Separate from token_secret, so that rotating that one restarts no trial.

@@ -4,6 +4,7 @@ from app.settings import Settings
 
 DEFAULT_DATABASE_URL = "postgresql://postgres:postgres@localhost:5432/rodestein_dev"
 DEFAULT_PORT = 8000
+STAND_IN_NVDB_PATH = "/dev/nvdb"
 
 
 def get_database_url() -> str:
@@ -16,12 +17,14 @@ def get_port() -> int:
 
 def create_dev_settings(database_url: str) -> Settings:
     """Returns settings for development, tests and benchmarks. The secrets are public."""
+    stand_in_nvdb_url = f"http://127.0.0.1:{get_port()}{STAND_IN_NVDB_PATH}"
     return Settings(
         database_url=database_url,
         public_url=f"http://localhost:{get_port()}",
         token_secret="token-secret-for-development-only",
         address_hash_secret="address-hash-secret-for-development-only",
         bcrypt_rounds=4,
+        nvdb_url=os.environ.get("NVDB_URL") or stand_in_nvdb_url,
         smtp_host="localhost",
         mail_from="no-reply@rodestein.example.com",
         quote_recipient="sales@rodestein.example.com",

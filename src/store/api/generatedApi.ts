@@ -46,6 +46,53 @@ const injectedRtkApi = api.injectEndpoints({
     requestQuote: build.mutation<RequestQuoteApiResponse, RequestQuoteApiArg>({
       query: (queryArg) => ({ url: `/quotes`, method: 'POST', body: queryArg.quoteRequest }),
     }),
+    getCorridor: build.query<GetCorridorApiResponse, GetCorridorApiArg>({
+      query: (queryArg) => ({
+        url: `/roads/corridor`,
+        params: {
+          bbox: queryArg.bbox,
+          tiles: queryArg.tiles,
+          since: queryArg.since,
+        },
+      }),
+    }),
+    getCountyPage: build.query<GetCountyPageApiResponse, GetCountyPageApiArg>({
+      query: (queryArg) => ({
+        url: `/roads/county/${queryArg.countyNumber}`,
+        params: {
+          since: queryArg.since,
+          cursor: queryArg.cursor,
+        },
+      }),
+    }),
+    listCounties: build.query<ListCountiesApiResponse, ListCountiesApiArg>({
+      query: (queryArg) => ({
+        url: `/roads/counties`,
+        params: {
+          tile: queryArg.tile,
+        },
+      }),
+    }),
+    listMunicipalities: build.query<ListMunicipalitiesApiResponse, ListMunicipalitiesApiArg>({
+      query: () => ({ url: `/roads/municipalities` }),
+    }),
+    getReferenceLinks: build.query<GetReferenceLinksApiResponse, GetReferenceLinksApiArg>({
+      query: (queryArg) => ({
+        url: `/roads/reference`,
+        params: {
+          roadCategory: queryArg.roadCategory,
+          phase: queryArg.phase,
+          roadNumber: queryArg.roadNumber,
+          section: queryArg.section,
+          subsection: queryArg.subsection,
+          meter: queryArg.meter,
+          municipalityNumber: queryArg.municipalityNumber,
+          partKind: queryArg.partKind,
+          partNumber: queryArg.partNumber,
+          partMeter: queryArg.partMeter,
+        },
+      }),
+    }),
     getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
       query: () => ({ url: `/health` }),
     }),
@@ -93,6 +140,43 @@ export type RemoveDomainApiArg = {
 export type RequestQuoteApiResponse = /** status 201 Successful Response */ QuoteReceipt;
 export type RequestQuoteApiArg = {
   quoteRequest: QuoteRequest;
+};
+export type GetCorridorApiResponse = /** status 200 Successful Response */ Corridor;
+export type GetCorridorApiArg = {
+  /** west,south,east,north in degrees */
+  bbox: string;
+  /** Comma-separated `row:column` keys within `bbox`, nearest first */
+  tiles?: string | null;
+  /** The `changeToken` of an earlier response */
+  since?: string | null;
+};
+export type GetCountyPageApiResponse = /** status 200 Successful Response */ CountyPage;
+export type GetCountyPageApiArg = {
+  countyNumber: number;
+  /** The `changeToken` of an earlier response */
+  since?: string | null;
+  /** The `nextCursor` of the last page */
+  cursor?: string | null;
+};
+export type ListCountiesApiResponse = /** status 200 Successful Response */ CountyList;
+export type ListCountiesApiArg = {
+  /** row:column */
+  tile?: string | null;
+};
+export type ListMunicipalitiesApiResponse = /** status 200 Successful Response */ Municipality[];
+export type ListMunicipalitiesApiArg = void;
+export type GetReferenceLinksApiResponse = /** status 200 Successful Response */ ReferenceLinks;
+export type GetReferenceLinksApiArg = {
+  roadCategory: 'E' | 'R' | 'F' | 'K' | 'P' | 'S';
+  phase: 'V' | 'A' | 'P' | 'F';
+  roadNumber: number;
+  section: number;
+  subsection: number;
+  meter: number;
+  municipalityNumber?: number | null;
+  partKind?: ('KD' | 'SD') | null;
+  partNumber?: number | null;
+  partMeter?: number | null;
 };
 export type GetHealthApiResponse = /** status 200 Successful Response */ Health;
 export type GetHealthApiArg = void;
@@ -191,8 +275,101 @@ export type QuoteRequest = {
   seats: number;
   message: string;
 };
+export type ReferencePart = {
+  kind: 'KD' | 'SD';
+  number: number;
+  anchorMeter: number;
+};
+export type RoadLink = {
+  id: string;
+  sequenceId: number;
+  startPos: number;
+  endPos: number;
+  roadCategory: ('E' | 'R' | 'F' | 'K' | 'P' | 'S') | null;
+  phase: ('V' | 'A' | 'P' | 'F') | null;
+  roadNumber: number | null;
+  section: number | null;
+  subsection: number | null;
+  fromMeter: number | null;
+  toMeter: number | null;
+  /** Latitude and longitude. */
+  geometry: [number, number][];
+  county: number;
+  changedAt: string;
+  municipalityNumber: number;
+  referencePart: ReferencePart | null;
+  startNodeId: string;
+  endNodeId: string;
+  travelDirection: 'both' | 'forward' | 'backward';
+  roadType: 'road' | 'ramp' | 'roundabout' | 'footCycle' | 'ferry';
+  structureType: ('tunnel' | 'bridge') | null;
+  streetName: string | null;
+};
+export type CorridorTile = {
+  key: string;
+  /** The county with most links in the tile, or the nearest one; null far from Norway. */
+  county: number | null;
+  /** False if a county that is not imported yet might reach the tile. No links are sent. */
+  isComplete: boolean;
+};
+export type Corridor = {
+  links: RoadLink[];
+  /** The first of the requested tiles. The others did not fit and must be requested again. */
+  tiles: CorridorTile[];
+  deletedIds: string[];
+  /** False without a usable `since`: `links` is then the full content of the complete tiles. */
+  isDelta: boolean;
+  changeToken: string;
+};
+export type CoverageArea = {
+  /** The tiles are complete once all of these counties are downloaded. */
+  counties: number[];
+  /** Row, first column and last column. */
+  runs: [number, number, number][];
+};
+export type CountyPage = {
+  links: RoadLink[];
+  deletedIds: string[];
+  /** If true, the county consists only of the links from this page on. */
+  startsFullReload: boolean;
+  /** Percent, including this page. */
+  progress: number;
+  nextCursor: string | null;
+  /** Set on the last page. */
+  changeToken: string | null;
+  /** Set on the last page, unless it is unchanged since `since`. */
+  coverage: CoverageArea[] | null;
+};
+export type County = {
+  number: number;
+  name: string;
+  linkCount: number;
+  /** Estimated size of a compressed full download. */
+  downloadBytes: number;
+  /** Size of the links as JSON. */
+  storageBytes: number;
+  /** Null until the county is imported. */
+  changeToken: string | null;
+};
+export type CountyList = {
+  counties: County[];
+  /** The county of the `tile` parameter. */
+  tileCounty: number | null;
+};
+export type Municipality = {
+  number: number;
+  name: string;
+  county: number;
+};
+export type ReferenceLinks = {
+  links: RoadLink[];
+  /** False if a county that is not imported yet might have the reference. */
+  isComplete: boolean;
+};
 export type Health = {
   status: 'ok';
+  /** How far the road network is behind NVDB; null until a county is imported. */
+  mirrorAgeSeconds: number | null;
 };
 export const {
   useSignInMutation,
@@ -206,5 +383,10 @@ export const {
   useAddDomainMutation,
   useRemoveDomainMutation,
   useRequestQuoteMutation,
+  useGetCorridorQuery,
+  useGetCountyPageQuery,
+  useListCountiesQuery,
+  useListMunicipalitiesQuery,
+  useGetReferenceLinksQuery,
   useGetHealthQuery,
 } = injectedRtkApi;

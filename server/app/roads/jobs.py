@@ -1,0 +1,85 @@
+import logging
+import time
+from collections.abc import Iterator
+from contextlib import contextmanager
+from datetime import timedelta
+from itertools import chain
+
+from sqlalchemy.orm import Session
+
+from app.context import Context
+from app.jobs import Job, try_advisory_lock
+from app.nvdb.client import NvdbClient, NvdbError, open_nvdb_client
+from app.roads.coverage import update_coverage_if_stale
+from app.roads.importer import import_county, list_due_counties
+from app.roads.mirror import create_mirror_if_missing, expire_tombstones
+from app.roads.sync import get_next_sequence, is_poll_due, poll_change_feeds, replace_sequence
+
+logger = logging.getLogger(__name__)
+
+# Shutdown waits for a running job, so hours of importing are spread over short runs.
+MAX_RUN_DURATION = timedelta(seconds=20)
+LOCK_POLL_SECONDS = 0.2
+
+
+@contextmanager
+def open_exclusive_session(context: Context) -> Iterator[Session]:
+    """Waits until UPDATE_MIRROR_JOB is idle in every process, and suspends it for the block."""
+    while True:
+        with try_advisory_lock(context.engine, UPDATE_MIRROR_JOB.name) as is_acquired:
+            if is_acquired:
+                with context.open_session() as session:
+                    create_mirror_if_missing(session)
+                    yield session
+                return
+        time.sleep(LOCK_POLL_SECONDS)
+
+
+def update_mirror(context: Context, nvdb: NvdbClient) -> None:
+    """Does the work that is due, for up to MAX_RUN_DURATION. The next run continues it."""
+    deadline = context.get_current_time() + MAX_RUN_DURATION
+    with context.open_session() as session:
+        create_mirror_if_missing(session)
+        steps = chain(_sync_changes(context, session, nvdb), _import_due(context, session, nvdb))
+        for _ in steps:
+            if context.get_current_time() >= deadline:
+                break
+        update_coverage_if_stale(session)
+        session.commit()
+
+
+def _sync_changes(context: Context, session: Session, nvdb: NvdbClient) -> Iterator[None]:
+    """Yields after each sequence."""
+    try:
+        if is_poll_due(session, context.get_current_time()):
+            poll_change_feeds(session, nvdb, context.get_current_time())
+        while sequence := get_next_sequence(session):
+            replace_sequence(session, nvdb, sequence, context.get_current_time())
+            yield
+    except NvdbError as error:
+        logger.error("Synchronization with NVDB failed: %s", error)
+
+
+def _import_due(context: Context, session: Session, nvdb: NvdbClient) -> Iterator[object]:
+    """Yields after each page and each failure."""
+    for county_number in list_due_counties(session, context.get_current_time()):
+        try:
+            yield from import_county(session, nvdb, county_number, context.get_current_time)
+        except NvdbError as error:
+            logger.error("The import of county %d failed: %s", county_number, error)
+            yield None
+
+
+def _run_mirror_update(context: Context) -> None:
+    with open_nvdb_client(context.settings) as nvdb:
+        update_mirror(context, nvdb)
+
+
+def _run_tombstone_expiry(context: Context) -> None:
+    with context.open_session() as session:
+        expire_tombstones(session, context.get_current_time())
+        session.commit()
+
+
+UPDATE_MIRROR_JOB = Job("update_mirror", timedelta(seconds=30), _run_mirror_update)
+EXPIRE_TOMBSTONES_JOB = Job("expire_tombstones", timedelta(days=1), _run_tombstone_expiry)

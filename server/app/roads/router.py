@@ -1,0 +1,86 @@
+from typing import Annotated
+
+from fastapi import APIRouter, Depends, Path, Query, Response
+
+from app.dependencies import DatabaseSession
+from app.errors import describe_errors
+from app.licenses.dependencies import LICENSE_ERRORS, require_license
+from app.roads.catalog import get_county_list, get_municipalities
+from app.roads.corridor import encode_corridor, select_tiles
+from app.roads.county_pages import encode_county_page
+from app.roads.errors import CountyNotFoundError, CountyNotImportedError
+from app.roads.references import encode_reference_links
+from app.roads.schemas import (
+    Corridor,
+    CountyList,
+    CountyPage,
+    Municipality,
+    ReferenceLinks,
+    ReferenceQuery,
+)
+from app.roads.tiles import Tile
+
+router = APIRouter(
+    prefix="/roads",
+    tags=["roads"],
+    dependencies=[Depends(require_license)],
+    responses=describe_errors(*LICENSE_ERRORS),
+)
+
+_TILE_KEY = "-?[0-9]{1,4}:-?[0-9]{1,4}"
+
+Since = Annotated[str | None, Query(description="The `changeToken` of an earlier response")]
+
+
+class EncodedJsonResponse(Response):
+    media_type = "application/json"
+
+
+@router.get("/corridor", response_model=Corridor)
+def get_corridor(
+    session: DatabaseSession,
+    bbox: Annotated[str, Query(description="west,south,east,north in degrees")],
+    tiles: Annotated[
+        str | None,
+        Query(
+            pattern=f"^{_TILE_KEY}(,{_TILE_KEY})*$",
+            description="Comma-separated `row:column` keys within `bbox`, nearest first",
+        ),
+    ] = None,
+    since: Since = None,
+) -> Response:
+    return EncodedJsonResponse(encode_corridor(session, select_tiles(bbox, tiles), since))
+
+
+@router.get(
+    "/county/{countyNumber}",
+    response_model=CountyPage,
+    responses=describe_errors(CountyNotFoundError, CountyNotImportedError),
+)
+def get_county_page(
+    session: DatabaseSession,
+    county_number: Annotated[int, Path(alias="countyNumber")],
+    since: Since = None,
+    cursor: Annotated[str | None, Query(description="The `nextCursor` of the last page")] = None,
+) -> Response:
+    return EncodedJsonResponse(encode_county_page(session, county_number, since, cursor))
+
+
+@router.get("/counties")
+def list_counties(
+    session: DatabaseSession,
+    tile: Annotated[str | None, Query(pattern=f"^{_TILE_KEY}$", description="row:column")] = None,
+) -> CountyList:
+    return get_county_list(session, Tile.from_key(tile) if tile else None)
+
+
+@router.get("/municipalities")
+def list_municipalities(session: DatabaseSession) -> list[Municipality]:
+    return get_municipalities(session)
+
+
+@router.get("/reference", response_model=ReferenceLinks)
+def get_reference_links(
+    session: DatabaseSession, reference: Annotated[ReferenceQuery, Query()]
+) -> Response:
+    return EncodedJsonResponse(encode_reference_links(session, reference))
