@@ -12,6 +12,7 @@ from app.main import create_app
 from dev import logins
 from dev.databases import prepare_dev_database
 from dev.inbox import create_inbox_router
+from dev.roads import add_roads
 from dev.settings import create_dev_settings, get_port
 
 PREVIEW_ORIGIN_PATTERN = r"http://(localhost|127\.0\.0\.1)(:\d+)?"
@@ -24,6 +25,7 @@ def run_dev_server() -> None:
     app = create_app(context)
     app.include_router(create_inbox_router(sent_mail))
     logins.seed_logins(context)
+    add_roads(app, context)
 
     print(f"Mail inbox: {settings.public_url}dev/inbox", flush=True)
     uvicorn.run(
