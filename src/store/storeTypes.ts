@@ -1,11 +1,9 @@
 import type {
-  Action,
   ListenerEffectAPI,
   ThunkAction,
   ThunkDispatch,
   TypedStartListening,
   UnknownAction,
-  UnsubscribeListener,
 } from '@reduxjs/toolkit';
 
 import type { Services } from '@/services/services';
@@ -19,11 +17,8 @@ export interface StoreDependencies {
   storage: AppStorage;
 }
 
-type AddListenerDispatch = (action: Action<'listenerMiddleware/add'>) => UnsubscribeListener;
-
 export type RootState = ReturnType<typeof rootReducer>;
-export type AppDispatch = AddListenerDispatch &
-  ThunkDispatch<RootState, StoreDependencies, UnknownAction>;
+export type AppDispatch = ThunkDispatch<RootState, StoreDependencies, UnknownAction>;
 export type AppThunk<Result = Promise<void>> = ThunkAction<
   Result,
   RootState,

@@ -1,4 +1,4 @@
-import { addListener } from '@reduxjs/toolkit';
+import { addListener, removeListener } from '@reduxjs/toolkit';
 import { type ReactElement, useEffect } from 'react';
 import { Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -58,18 +58,20 @@ const TOAST_CONFIG: ToastConfig = {
   notice: ({ isVisible, props }) => isVisible && <ToastCard {...props} />,
 };
 
+const NOTICE_LISTENER = {
+  actionCreator: noticeRaised,
+  effect: ({ payload }: ReturnType<typeof noticeRaised>) => showToast(payload),
+};
+
 /** Draws toasts, and shows each notice that the store raises as one. */
 export function ToastHost(): ReactElement {
   const dispatch = useAppDispatch();
   const insets = useSafeAreaInsets();
 
-  useEffect(
-    () =>
-      dispatch(
-        addListener({ actionCreator: noticeRaised, effect: ({ payload }) => showToast(payload) }),
-      ),
-    [dispatch],
-  );
+  useEffect(() => {
+    dispatch(addListener(NOTICE_LISTENER));
+    return () => void dispatch(removeListener(NOTICE_LISTENER));
+  }, [dispatch]);
 
   return <Toast type='notice' config={TOAST_CONFIG} topOffset={insets.top + SPACING.sm} />;
 }
