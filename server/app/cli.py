@@ -1,5 +1,7 @@
 """The operator's command line. Commands read the Context from `typer.Context.obj`."""
 
+from typing import NoReturn
+
 import typer
 from sqlalchemy.exc import OperationalError
 
@@ -13,7 +15,12 @@ from app.quotes.commands import commands as quote_commands
 from app.roads.commands import commands as road_commands
 from app.settings import load_settings
 
-cli = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
+cli = typer.Typer(
+    no_args_is_help=True,
+    add_completion=False,
+    pretty_exceptions_enable=False,
+    rich_markup_mode=None,
+)
 cli.add_typer(account_commands, name="accounts")
 cli.add_typer(organization_commands, name="organizations")
 cli.add_typer(quote_commands, name="quotes")
@@ -40,6 +47,11 @@ def main(context: Context | None = None) -> None:
     try:
         cli(obj=context)
     except ApiError as error:
-        raise SystemExit(f"Error: {error}") from None
+        _exit_with_error(str(error))
     except OperationalError as error:
-        raise SystemExit(f"Error: cannot use the database in DATABASE_URL: {error.orig}") from None
+        _exit_with_error(f"Cannot use the database in DATABASE_URL: {error.orig}")
+
+
+def _exit_with_error(message: str) -> NoReturn:
+    typer.echo(f"Error: {message}", err=True)
+    raise SystemExit(1)

@@ -7,6 +7,8 @@ from sqlalchemy import DateTime, Engine, MetaData, Text, create_engine, make_url
 from sqlalchemy.orm import DeclarativeBase, Session
 
 CONNECT_TIMEOUT_SECONDS = 5
+MAX_REQUEST_CONNECTIONS = 10
+MAX_JOB_CONNECTIONS = 10
 
 
 class Base(DeclarativeBase):
@@ -26,6 +28,8 @@ def create_database_engine(database_url: str) -> Engine:
     return create_engine(
         make_url(database_url).set(drivername="postgresql+psycopg"),
         connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS, "options": "-c timezone=UTC"},
+        pool_size=MAX_REQUEST_CONNECTIONS,
+        max_overflow=MAX_JOB_CONNECTIONS,
         # Replaces the pooled connections that a PostgreSQL restart has closed.
         pool_pre_ping=True,
         # Statement parameters contain addresses and positions, which must not reach the log.

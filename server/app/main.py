@@ -3,6 +3,7 @@
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
+import anyio
 from fastapi import FastAPI
 from pydantic.alias_generators import to_camel
 from starlette.middleware.body_limit import RequestBodyLimitMiddleware
@@ -12,6 +13,7 @@ from app.accounts.jobs import LINK_MAIL_JOB
 from app.accounts.password_page import router as password_page_router
 from app.accounts.router import router as accounts_router
 from app.context import Context, create_context
+from app.database import MAX_REQUEST_CONNECTIONS
 from app.error_handlers import add_error_handlers
 from app.errors import InvalidRequestError, describe_errors
 from app.health.router import router as health_router
@@ -69,6 +71,7 @@ def create_app(context: Context) -> FastAPI:
     configure_logging()
     app = create_api()
     app.state.context = context
+    app.state.connection_semaphore = anyio.Semaphore(MAX_REQUEST_CONNECTIONS)
     return app
 
 
