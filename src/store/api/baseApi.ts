@@ -1,22 +1,77 @@
 import {
+  type BaseQueryApi,
   type BaseQueryFn,
   createApi,
   type FetchArgs,
   fetchBaseQuery,
-  type FetchBaseQueryError,
 } from '@reduxjs/toolkit/query/react';
 
 import type { Services } from '@/services/services';
 
-const baseQuery: BaseQueryFn<FetchArgs, unknown, FetchBaseQueryError> = (args, api, options) => {
-  const { http } = (api.extra as { services: Services }).services;
-  const { token } = (api.getState() as { session: { token: string | null } }).session;
-  const headers = token === null ? undefined : { Authorization: `Bearer ${token}` };
-  return fetchBaseQuery({
+import { type ApiError, convertFetchError } from './apiError';
+import { licenseInvalidated, selectToken, signedOut, tokenRejected } from '../slices/sessionSlice';
+import { selectLanguage } from '../slices/settingsSlice';
+
+const DEFAULT_TIMEOUT_MS = 15_000;
+
+export interface ApiRequest extends Pick<FetchArgs, 'url' | 'method' | 'params' | 'body'> {
+  timeoutMs?: number;
+}
+
+/** `RootState` is derived from this module, so it cannot be used here. */
+type State = Parameters<typeof selectToken>[0] & Parameters<typeof selectLanguage>[0];
+
+type FetchResult = Awaited<ReturnType<ReturnType<typeof fetchBaseQuery>>>;
+
+async function fetchWithTimeout(
+  { timeoutMs = DEFAULT_TIMEOUT_MS, ...request }: ApiRequest,
+  token: string | null,
+  api: BaseQueryApi,
+): Promise<FetchResult> {
+  const { clock, http } = (api.extra as { services: Services }).services;
+  const fetchJson = fetchBaseQuery({
     baseUrl: http.baseUrl,
-    fetchFn: (request) => http.fetch(request as Request),
-    headers,
-  })(args, api, options);
+    fetchFn: (input) => http.fetch(input as Request),
+  });
+  const headers = {
+    'Accept-Language': selectLanguage(api.getState() as State),
+    Authorization: token === null ? undefined : `Bearer ${token}`,
+  };
+
+  const controller = new AbortController();
+  const cancelTimer = clock.setTimer(timeoutMs, () => controller.abort());
+  api.signal.addEventListener('abort', () => controller.abort());
+  try {
+    return await fetchJson({ ...request, headers, signal: controller.signal }, api, {});
+  } finally {
+    cancelTimer();
+  }
+}
+
+/** Never retries: downloads, look-ahead and the license check have schedules of their own. */
+const baseQuery: BaseQueryFn<ApiRequest, unknown, ApiError> = async (request, api) => {
+  const token = selectToken(api.getState() as State);
+  const { data, error } = await fetchWithTimeout(request, token, api);
+  if (error === undefined) return { data };
+
+  // A late response to a previous token says nothing about the current session.
+  const isCurrentToken = token !== null && token === selectToken(api.getState() as State);
+  const apiError = convertFetchError(error);
+  if (isCurrentToken && error.status === 401) {
+    api.dispatch(tokenRejected());
+    api.dispatch(signedOut());
+  }
+  if (isCurrentToken && ['license_expired', 'not_administrator'].includes(apiError.apiErrorCode)) {
+    api.dispatch(licenseInvalidated());
+  }
+  return { error: apiError };
 };
 
-export const baseApi = createApi({ baseQuery, endpoints: () => ({}) });
+export const baseApi = createApi({
+  baseQuery,
+  // Whatever has to outlive a screen is in SQLite or the secure store.
+  keepUnusedDataFor: 0,
+  refetchOnFocus: true,
+  refetchOnReconnect: true,
+  endpoints: () => ({}),
+});

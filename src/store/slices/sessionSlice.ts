@@ -1,31 +1,74 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import { generatedApi } from '../api/generatedApi';
+import { advanceLicenseTime, getLicenseValidity } from '@/domain/license/license';
+import type { Session } from '@/storage/sessionStorage';
 
 interface SessionState {
-  token: string | null;
-  userId: string | null;
+  current: Session | null;
+  /** The address whose token the server rejected, until the next sign-in. */
+  rejectedEmail: string | null;
 }
 
-const initialState: SessionState = { token: null, userId: null };
+type AccessLevel = 'signedOut' | 'locked' | 'active';
+
+const initialState: SessionState = { current: null, rejectedEmail: null };
+
+function getAccessLevel({ current }: SessionState): AccessLevel {
+  if (current === null) return 'signedOut';
+  return getLicenseValidity(current.license) === 'valid' ? 'active' : 'locked';
+}
+
+/** A response has shown that the stored license or role is out of date. */
+export const licenseInvalidated = createAction('session/licenseInvalidated');
 
 export const sessionSlice = createSlice({
   name: 'session',
   initialState,
   reducers: {
-    signedOut: () => initialState,
+    sessionRestored(state, { payload }: PayloadAction<Session>) {
+      state.current = payload;
+    },
+    licenseChecked: (state, { payload }: PayloadAction<Omit<Session, 'dismissedNoticeIds'>>) => ({
+      current: { dismissedNoticeIds: [], ...state.current, ...payload },
+      rejectedEmail: null,
+    }),
+    deviceTimeRead({ current }, { payload: deviceTimeMs }: PayloadAction<number>) {
+      if (current !== null) current.license = advanceLicenseTime(current.license, deviceTimeMs);
+    },
+    licenseNoticeDismissed({ current }, { payload: noticeId }: PayloadAction<string>) {
+      current?.dismissedNoticeIds.push(noticeId);
+    },
+    tokenRejected(state) {
+      state.rejectedEmail = state.current?.account.email ?? null;
+    },
+    signedOut(state) {
+      state.current = null;
+    },
   },
-  extraReducers: (builder) =>
-    builder.addMatcher(generatedApi.endpoints.signIn.matchFulfilled, (_state, { payload }) => ({
-      token: payload.token,
-      userId: payload.user.id,
-    })),
   selectors: {
-    selectUserId: (state) => state.userId,
+    selectSession: (state) => state.current,
+    selectToken: (state) => state.current?.token ?? null,
+    selectUserId: (state) => state.current?.account.id ?? null,
+    selectRejectedEmail: (state) => state.rejectedEmail,
+    selectAccessLevel: getAccessLevel,
     /** Whether a user is signed in with a valid trial or license. */
-    selectHasAccess: (state) => state.token !== null,
+    selectHasAccess: (state) => getAccessLevel(state) === 'active',
   },
 });
 
-export const { signedOut } = sessionSlice.actions;
-export const { selectUserId, selectHasAccess } = sessionSlice.selectors;
+export const {
+  sessionRestored,
+  licenseChecked,
+  deviceTimeRead,
+  licenseNoticeDismissed,
+  tokenRejected,
+  signedOut,
+} = sessionSlice.actions;
+export const {
+  selectSession,
+  selectToken,
+  selectUserId,
+  selectRejectedEmail,
+  selectAccessLevel,
+  selectHasAccess,
+} = sessionSlice.selectors;

@@ -1,38 +1,30 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { TFunction } from 'i18next';
 
-import type { CoordinateFormat } from '@/domain/geometry/formatCoordinates';
-import type { UnitSystem } from '@/domain/settings/units';
 import { I18N_INSTANCES } from '@/i18n/i18n';
-import type { Language } from '@/i18n/language';
-import type { ColorScheme } from '@/theme/palettes';
-
-interface Settings {
-  coordinateFormat: CoordinateFormat;
-  unitSystem: UnitSystem;
-  lookAheadKilometers: number;
-  isScreenOffLookAheadEnabled: boolean;
-  themeMode: ColorScheme | 'system';
-  language: Language;
-}
+import type { Settings } from '@/storage/settingsStorage';
 
 const initialState: Settings = {
   coordinateFormat: 'decimal',
   unitSystem: 'metric',
   lookAheadKilometers: 5,
   isScreenOffLookAheadEnabled: false,
+  isKeepAwakeEnabled: true,
   themeMode: 'system',
   language: 'en',
 };
+
+function mergeSettings(state: Settings, { payload }: PayloadAction<Partial<Settings>>): Settings {
+  return { ...state, ...payload };
+}
 
 export const settingsSlice = createSlice({
   name: 'settings',
   initialState,
   reducers: {
-    settingsChanged: (state, { payload }: { payload: Partial<Settings> }) => ({
-      ...state,
-      ...payload,
-    }),
+    settingsRestored: mergeSettings,
+    /** A choice by the user, which a listener stores. */
+    settingsChanged: mergeSettings,
   },
   selectors: {
     selectSettings: (state) => state,
@@ -42,5 +34,5 @@ export const settingsSlice = createSlice({
   },
 });
 
-export const { settingsChanged } = settingsSlice.actions;
+export const { settingsRestored, settingsChanged } = settingsSlice.actions;
 export const { selectSettings, selectLanguage, selectTranslator } = settingsSlice.selectors;

@@ -1,0 +1,3 @@
+export function getEmailDomain(email: string): string {
+  return email.slice(email.lastIndexOf('@') + 1);
+}

@@ -1,0 +1,58 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
+export const TRIAL_DAYS = 30;
+export const GRACE_DAYS = 7;
+const CHECK_INTERVAL_MS = millisecondsInDay;
+/** Ascending, so that the first threshold that is reached is the most urgent. */
+const NOTICE_THRESHOLD_DAYS = [1, 7];
+
+export const LICENSE_KINDS = ['trial', 'site'] as const;
+
+/** The result of the last license check. All times but `deviceTimeMs` are on the server's clock. */
+export interface License {
+  kind: (typeof LICENSE_KINDS)[number];
+  /** The first instant at which the license is no longer valid. */
+  expiresAtMs: number;
+  checkedAtMs: number;
+  /** `checkedAtMs` plus the time that has elapsed on the phone since the check. */
+  currentTimeMs: number;
+  /** The phone's clock at `currentTimeMs`. */
+  deviceTimeMs: number;
+}
+
+export type LicenseValidity = 'valid' | 'expired' | 'checkOverdue';
+
+/**
+ * A clock that was set back hides an unknown duration, so a change in either direction counts as
+ * elapsed time. The next check replaces the estimate with the server's time.
+ */
+export function advanceLicenseTime(license: License, deviceTimeMs: number): License {
+  const elapsedMs = Math.abs(deviceTimeMs - license.deviceTimeMs);
+  return { ...license, currentTimeMs: license.currentTimeMs + elapsedMs, deviceTimeMs };
+}
+
+/** When both the expiry and the end of the grace period have passed, the earlier is the cause. */
+export function getLicenseValidity(license: License): LicenseValidity {
+  const graceEndMs = license.checkedAtMs + GRACE_DAYS * millisecondsInDay;
+  if (license.currentTimeMs < Math.min(license.expiresAtMs, graceEndMs)) return 'valid';
+  return license.expiresAtMs <= graceEndMs ? 'expired' : 'checkOverdue';
+}
+
+/** A check is due after 24 hours, and at the expiry, since the license may have been renewed. */
+export function isCheckDue({ checkedAtMs, currentTimeMs, expiresAtMs }: License): boolean {
+  const hasExpiredSinceCheck = checkedAtMs < expiresAtMs && expiresAtMs <= currentTimeMs;
+  return hasExpiredSinceCheck || currentTimeMs - checkedAtMs >= CHECK_INTERVAL_MS;
+}
+
+/** A partial day counts as one, so the result is 0 only after the expiry. */
+export function getDaysLeft(license: License): number {
+  return Math.max(0, Math.ceil((license.expiresAtMs - license.currentTimeMs) / millisecondsInDay));
+}
+
+/** The time at which the most recent expiry notice became due, or null if none applies. */
+export function getExpiryNoticeTimeMs(license: License): number | null {
+  if (getLicenseValidity(license) !== 'valid') return null;
+  const thresholdDays = NOTICE_THRESHOLD_DAYS.find((days) => getDaysLeft(license) <= days);
+  if (thresholdDays === undefined) return null;
+  return license.expiresAtMs - thresholdDays * millisecondsInDay;
+}

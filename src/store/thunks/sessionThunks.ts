@@ -1,0 +1,48 @@
+import { type ApiErrorCode, getApiErrorCode } from '../api/apiError';
+import { generatedApi, type LicenseStatus, type LoginRequest } from '../api/generatedApi';
+import { requestApi } from '../api/requestApi';
+import { licenseChecked, selectUserId } from '../slices/sessionSlice';
+import type { AppThunk } from '../storeTypes';
+
+function applyLicenseStatus(status: LicenseStatus): AppThunk<void> {
+  return (dispatch, _getState, { services }) => {
+    const { token, kind, organizationName, isDomainSeatUnavailable } = status;
+    const { id, email, isAdmin, licenseExpiry } = status.user;
+    const serverTimeMs = Date.parse(status.serverTime);
+    dispatch(
+      licenseChecked({
+        token,
+        account: { id, email, isAdmin, organizationName, isDomainSeatUnavailable },
+        license: {
+          kind,
+          expiresAtMs: Date.parse(licenseExpiry),
+          checkedAtMs: serverTimeMs,
+          currentTimeMs: serverTimeMs,
+          deviceTimeMs: services.clock.getTimeMs(),
+        },
+      }),
+    );
+  };
+}
+
+/** Resolves to the error code, or to null on success. */
+export function signIn(loginRequest: LoginRequest): AppThunk<Promise<ApiErrorCode | null>> {
+  return async (dispatch) => {
+    const { data, error } = await dispatch(
+      generatedApi.endpoints.signIn.initiate({ loginRequest }, { track: false }),
+    );
+    if (error !== undefined) return getApiErrorCode(error);
+    dispatch(applyLicenseStatus(data));
+    return null;
+  };
+}
+
+/** Renews the license and the token; a failure keeps both. Resolves like `signIn`. */
+export function checkLicense(): AppThunk<Promise<ApiErrorCode | null>> {
+  return async (dispatch, getState) => {
+    const { data, errorCode } = await dispatch(requestApi<LicenseStatus>({ url: '/license' }));
+    // The user can sign out while the request is pending.
+    if (data?.user.id === selectUserId(getState())) dispatch(applyLicenseStatus(data));
+    return errorCode ?? null;
+  };
+}
