@@ -1,0 +1,66 @@
+import type { Axis, CoordinateToken, NumberToken } from './coordinateTokens';
+
+/** Degrees or metres, and the axis if a label names it. */
+export interface Coordinate {
+  value: number;
+  axis: Axis | null;
+}
+
+export type CoordinatePair = [Coordinate, Coordinate];
+
+const MAX_DEGREES = 180;
+
+function getNumbers(tokens: CoordinateToken[]): NumberToken[] {
+  return tokens.filter((token) => token.kind === 'number');
+}
+
+function startsNextCoordinate(group: CoordinateToken[], token: CoordinateToken): boolean {
+  if (getNumbers(group).length === 0) return false;
+  switch (token.kind) {
+    case 'axisName':
+      return true;
+    case 'hemisphere':
+      return group.some(({ kind }) => kind === 'hemisphere');
+    case 'number':
+      return token.hasDegreeSign || group[group.length - 1].kind === 'hemisphere' || isComplete(group);
+  }
+}
+
+/** Minutes or seconds follow neither decimals nor metres. */
+function isComplete(group: CoordinateToken[]): boolean {
+  return getNumbers(group).some(({ hasDecimals, magnitude }) => hasDecimals || magnitude > MAX_DEGREES);
+}
+
+function groupByCoordinate(tokens: CoordinateToken[]): CoordinateToken[][] {
+  const groups: CoordinateToken[][] = [[]];
+  for (const token of tokens) {
+    if (startsNextCoordinate(groups[groups.length - 1], token)) groups.push([]);
+    groups[groups.length - 1].push(token);
+  }
+  if (groups.length > 1) return groups;
+  // Nothing marks the boundary in `59 54 46 10 44 46`.
+  const middle = tokens.length / 2;
+  return Number.isInteger(middle) ? [tokens.slice(0, middle), tokens.slice(middle)] : groups;
+}
+
+function readCoordinate(group: CoordinateToken[]): Coordinate | null {
+  const numbers = getNumbers(group);
+  const subdivisions = numbers.slice(1);
+  if (numbers.length === 0 || subdivisions.length > 2) return null;
+  if (subdivisions.some(({ magnitude, isNegative }) => magnitude >= 60 || isNegative)) return null;
+
+  const magnitude = numbers.reduce((sum, number, index) => sum + number.magnitude / 60 ** index, 0);
+  return {
+    value: group.some((token) => token.isNegative) ? -magnitude : magnitude,
+    axis: group.find((token) => token.kind !== 'number')?.axis ?? null,
+  };
+}
+
+/** Reads two coordinates in written order. A third value is an altitude and is ignored. */
+export function readCoordinatePair(tokens: CoordinateToken[]): CoordinatePair | null {
+  const groups = groupByCoordinate(tokens);
+  if (groups.length > 3) return null;
+  const [first, second] = groups.map(readCoordinate);
+  if (!first || !second || (first.axis !== null && first.axis === second.axis)) return null;
+  return [first, second];
+}
