@@ -1,0 +1,37 @@
+import type { RecordedPosition } from './recordedPosition';
+import { type CoordinateFormat, formatCoordinates } from '../geometry/formatCoordinates';
+import type { LaneSide } from '../matching/roadMatch';
+
+/** What a reader must know before relying on a position. */
+type PositionMark = 'uncertain' | 'manual' | 'pinned';
+
+/** The user's coordinate format, and the words of their language. */
+export interface PositionWording {
+  coordinateFormat: CoordinateFormat;
+  labels: Record<PositionMark | LaneSide | 'noReference', string>;
+}
+
+export interface PositionDescription {
+  reference: string;
+  side: string | null;
+  coordinates: string;
+  accuracy: string | null;
+  marks: string[];
+}
+
+/** The one source of a position's text for the list, the stamp and the export. */
+export function describePosition(
+  { quality, point, fix, road }: RecordedPosition,
+  { coordinateFormat, labels }: PositionWording,
+): PositionDescription {
+  const marks: string[] = [];
+  if (quality !== 'measured') marks.push(labels[quality]);
+  if (road?.isPinned) marks.push(labels.pinned);
+  return {
+    reference: road?.referenceText || labels.noReference,
+    side: road?.side ? labels[road.side] : null,
+    coordinates: formatCoordinates(point, coordinateFormat),
+    accuracy: fix?.accuracy ? `±${Math.max(1, Math.round(fix.accuracy))} m` : null,
+    marks,
+  };
+}
