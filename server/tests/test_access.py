@@ -22,6 +22,12 @@ EXPECTED_STATUSES = {
     "DELETE /org/seats/{member_id}": (401, 403, 403, 404, 200),
     "POST /org/domains": (401, 403, 403, 422, 201),
     "DELETE /org/domains/{domain}": (401, 403, 403, 404, 200),
+    "GET /roads/corridor": (401, 403, 200, 200, 200),
+    "GET /roads/counties": (401, 403, 200, 200, 200),
+    "GET /roads/municipalities": (401, 403, 200, 200, 200),
+    "GET /roads/reference": (401, 403, 200, 200, 200),
+    # 409, because no county is imported.
+    "GET /roads/county/{countyNumber}": (401, 403, 409, 409, 409),
 }
 
 REQUEST_ARGUMENTS = {
@@ -32,13 +38,21 @@ REQUEST_ARGUMENTS = {
     "POST /org/seats": {"json": {"email": "new@example.com", "language": "en"}},
     "PATCH /org/seats/{member_id}": {"json": {"isAdmin": True}},
     "POST /org/domains": {"json": {"domain": "contractor.example.com"}},
+    "GET /roads/corridor": {"params": "bbox=10.50,59.89,10.51,59.90"},
+    "GET /roads/reference": {
+        "params": "roadCategory=E&phase=V&roadNumber=18&section=52&subsection=1&meter=0"
+    },
 }
 
 
 @pytest.fixture
 def call_route(admin_client, member_client):
     add_domain(admin_client, "contractor.example.com")
-    path_values = {"member_id": get_user(member_client)["id"], "domain": "contractor.example.com"}
+    path_values = {
+        "member_id": get_user(member_client)["id"],
+        "domain": "contractor.example.com",
+        "countyNumber": 3,
+    }
 
     def send_request(client, route):
         method, path = route.split()

@@ -7,7 +7,7 @@ from fastapi import APIRouter, Form, status
 from fastapi.responses import HTMLResponse
 
 from app.accounts.password_links import PASSWORD_PAGE_PATH, consume_link, find_link_address
-from app.accounts.passwords import PasswordProblem, find_password_problem
+from app.accounts.passwords import MIN_PASSWORD_LENGTH, PasswordProblem, find_password_problem
 from app.accounts.service import set_password
 from app.accounts.translations import PAGE_TEXTS
 from app.dependencies import AppContext, DatabaseSession
@@ -55,6 +55,7 @@ def _render_form(language: str, email: str, problem: PasswordProblem | None) -> 
         status.HTTP_422_UNPROCESSABLE_CONTENT if problem else status.HTTP_200_OK,
         email=email,
         problem=problem,
+        min_length=MIN_PASSWORD_LENGTH,
     )
 
 

@@ -37,7 +37,7 @@ class PageText:
 MAIL_TEXTS: dict[tuple[Language, LinkPurpose], MailText] = {
     ("en", "registration"): MailText(
         subject="Create your Rodestein account",
-        introduction="Choose a password to create your account, then sign in in the app.",
+        introduction="Choose a password to create your account, then open the app and sign in.",
         action="Choose a password",
         footnote=f"The link works once and expires after {LINK_LIFETIME_HOURS} hours. "
         "If you did not ask for it, you can ignore this e-mail.",

@@ -11,6 +11,7 @@
     <label for="password">{{ text.password_label }}</label>
     <input id="password" name="password" type="password" autocomplete="new-password"
       autocapitalize="none" autocorrect="off" spellcheck="false" autofocus
+      required minlength="{{ min_length }}"
       aria-describedby="password-note" {% if problem %}aria-invalid="true"{% endif %}>
     {% if problem %}
     <p id="password-note" role="alert">{{ text[problem] }}</p>

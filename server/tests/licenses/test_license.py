@@ -2,7 +2,7 @@ from unittest.mock import ANY
 
 import pytest
 
-from tests.api import get_user, sign_in, submit_password
+from tests.api import get_error, get_user, remove_seat, sign_in, submit_password
 
 
 def get_summary(client):
@@ -78,3 +78,18 @@ def test_remaining_trial_outlasts_an_expired_site_license(
     session.commit()
 
     assert get_summary(member_client) == ("trial", "trial", "2030-01-31T12:00:00Z")
+
+
+@pytest.mark.parametrize(("offset_seconds", "expected_status"), [(-1, 200), (0, 403)])
+def test_road_data_ends_with_the_trial(trial_client, clock, offset_seconds, expected_status):
+    clock.advance(days=30, seconds=offset_seconds)
+
+    assert trial_client.get("/roads/counties").status_code == expected_status
+
+
+def test_removed_member_loses_road_data_with_a_valid_token(admin_client, member_client, clock):
+    clock.advance(days=31)
+
+    remove_seat(admin_client, "member@contractor.example.com")
+
+    assert get_error(member_client.get("/roads/counties")) == (403, "license_expired")
