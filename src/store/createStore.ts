@@ -4,8 +4,11 @@ import type { Services } from '@/services/services';
 import { createAppStorage } from '@/storage/appStorage';
 
 import { baseApi } from './api/baseApi';
+import { addApiListeners } from './listeners/apiListeners';
 import { addLocationListeners } from './listeners/locationListeners';
 import { addMatchingListeners } from './listeners/matchingListeners';
+import { addSessionListeners } from './listeners/sessionListeners';
+import { addSettingsListeners } from './listeners/settingsListeners';
 import { addSignalLossListeners } from './listeners/signalLossListeners';
 import { rootReducer } from './rootReducer';
 import { connectionChanged, foregroundChanged, storedRoadsChanged } from './slices/systemSlice';
@@ -13,7 +16,14 @@ import type { AppDispatch, RootState, StoreDependencies } from './storeTypes';
 import { reportUnexpectedError } from './thunks/reportUnexpectedError';
 import { startApp } from './thunks/startApp';
 
-const LISTENER_GROUPS = [addLocationListeners, addMatchingListeners, addSignalLossListeners];
+const LISTENER_GROUPS = [
+  addApiListeners,
+  addLocationListeners,
+  addMatchingListeners,
+  addSessionListeners,
+  addSettingsListeners,
+  addSignalLossListeners,
+];
 
 export type AppStore = Store<RootState> & { dispatch: AppDispatch };
 

@@ -3,12 +3,14 @@ import { createElement } from 'react';
 
 import type { MapViewProps } from '@/services/map';
 
+import { createAccountServer } from '../../dev/fakes/accountServer';
 import { createFakeLocation } from '../../dev/fakes/fakeLocation';
 import { createFakeNetwork } from '../../dev/fakes/fakeNetwork';
 import { createFakeSystem } from '../../dev/fakes/fakeSystem';
 import { createManualClock } from '../../dev/fakes/manualClock';
 import { createMemoryDatabaseService } from '../../dev/fakes/memoryDatabase';
 import { createMemoryKeyValueStore } from '../../dev/fakes/memoryKeyValueStore';
+import { createRoadServer } from '../fakes/roadServer';
 import { getFixTime } from '../fixtures/drives';
 
 /** Tests read and call the props of `getByTestId('map')`. */
@@ -21,9 +23,13 @@ export type TestServices = ReturnType<typeof createTestServices>;
 /** One phone and its servers. Passing the same value to a second launch restarts the app. */
 export function createTestServices() {
   const clock = createManualClock(Date.parse(getFixTime(0)), () => setImmediate());
-  const network = createFakeNetwork(async () => new Response(null, { status: 404 }));
+  const roadServer = createRoadServer([]);
+  const accountServer = createAccountServer(clock, roadServer.fetch);
+  const network = createFakeNetwork(accountServer.fetch);
   let idCount = 0;
   return {
+    accountServer,
+    roadServer,
     clock,
     createId: () => `id-${++idCount}`,
     database: createMemoryDatabaseService(),

@@ -43,35 +43,22 @@ function SheetHandle(): ReactElement {
   return <View style={styles.handle} />;
 }
 
-/** A modal bottom sheet that is as tall as its content. */
-export function Sheet({ isOpen, title, caption, onDismiss, children }: SheetProps): ReactElement {
+/** Slides in when it mounts. The library slides it out after it unmounts. */
+function OpenSheet({ title, caption, onDismiss, children }: SheetProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   const sheetRef = useRef<BottomSheetModal>(null);
-  const isPresentedRef = useRef(false);
 
   useEffect(() => {
-    if (!isOpen) return;
-    const sheet = sheetRef.current;
-    sheet?.present();
-    isPresentedRef.current = true;
+    sheetRef.current?.present();
     const backSubscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      sheet?.dismiss();
+      sheetRef.current?.dismiss();
       return true;
     });
-    return () => {
-      backSubscription.remove();
-      // Dismissing a sheet that the user has already closed would block its next presentation.
-      if (isPresentedRef.current) sheet?.dismiss();
-    };
-  }, [isOpen]);
-
-  function handleDismiss(): void {
-    isPresentedRef.current = false;
-    onDismiss();
-  }
+    return () => backSubscription.remove();
+  }, []);
 
   return (
     <BottomSheetModal
@@ -82,7 +69,7 @@ export function Sheet({ isOpen, title, caption, onDismiss, children }: SheetProp
       backgroundComponent={null}
       handleComponent={SheetHandle}
       style={styles.sheet}
-      onDismiss={handleDismiss}
+      onDismiss={onDismiss}
     >
       <BottomSheetScrollView>
         <View style={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}>
@@ -109,6 +96,11 @@ export function Sheet({ isOpen, title, caption, onDismiss, children }: SheetProp
       </BottomSheetScrollView>
     </BottomSheetModal>
   );
+}
+
+/** A modal bottom sheet that is as tall as its content. */
+export function Sheet(props: SheetProps): ReactElement | null {
+  return props.isOpen ? <OpenSheet {...props} /> : null;
 }
 
 const useStyles = createStylesHook((palette) => ({
