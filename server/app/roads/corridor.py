@@ -2,7 +2,7 @@
 
 from math import dist
 
-from sqlalchemy import Integer, bindparam, func, select
+from sqlalchemy import Integer, Select, func, literal, select
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Session
 
@@ -19,20 +19,6 @@ MAX_WIDTH_DEGREES = 2
 MAX_HEIGHT_DEGREES = 1
 # A response ends with the tile in which it reaches this count, so that a phone parses it quickly.
 TARGET_LINK_COUNT = 1500
-
-_requested_tiles = (
-    func.unnest(bindparam("tile_ids", type_=ARRAY(Integer)))
-    .table_valued("id", with_ordinality="position")
-    .render_derived()
-)
-_SELECT_LINKS = (
-    select(LinkTile.tile_id, StoredLink.id, StoredLink.document)
-    .join_from(_requested_tiles, LinkTile, LinkTile.tile_id == _requested_tiles.c.id)
-    .join(StoredLink)
-    .where(StoredLink.revision > bindparam("since_revision"))
-    .order_by(_requested_tiles.c.position)
-    .fetch(TARGET_LINK_COUNT, with_ties=True)
-)
 
 
 def select_tiles(bbox: str, tile_keys: str | None) -> list[Tile]:
@@ -60,8 +46,7 @@ def encode_corridor(session: Session, tiles: list[Tile], since: str | None) -> s
     descriptions = describe_tiles(session, tiles)
     tile_ids = [tile.id for tile, item in zip(tiles, descriptions, strict=True) if item.is_complete]
 
-    parameters = {"tile_ids": tile_ids, "since_revision": since_revision or 0}
-    link_rows = session.execute(_SELECT_LINKS, parameters).all()
+    link_rows = session.execute(_select_links(tile_ids, since_revision or 0)).all()
     if len(link_rows) >= TARGET_LINK_COUNT:
         last_tile = Tile.from_id(link_rows[-1].tile_id)
         descriptions = descriptions[: tiles.index(last_tile) + 1]
@@ -81,6 +66,23 @@ def encode_corridor(session: Session, tiles: list[Tile], since: str | None) -> s
         is_delta=since_revision is not None,
         change_token=encode_token(mirror, mirror.revision),
     ).encode_with_links(changes.documents)
+
+
+def _select_links(tile_ids: list[int], since_revision: int) -> Select[int, str, str]:
+    """WITH TIES completes the tile in which the rows reach TARGET_LINK_COUNT."""
+    tiles = (
+        func.unnest(literal(tile_ids, ARRAY(Integer)))
+        .table_valued("id", with_ordinality="position")
+        .render_derived()
+    )
+    return (
+        select(LinkTile.tile_id, StoredLink.id, StoredLink.document)
+        .join_from(tiles, LinkTile, LinkTile.tile_id == tiles.c.id)
+        .join(StoredLink)
+        .where(StoredLink.revision > since_revision)
+        .order_by(tiles.c.position)
+        .fetch(TARGET_LINK_COUNT, with_ties=True)
+    )
 
 
 def _parse_bbox(bbox: str) -> Bounds:

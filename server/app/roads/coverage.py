@@ -3,9 +3,10 @@
 from collections import defaultdict
 from collections.abc import Sequence
 
-from sqlalchemy import delete, func, insert, select
+from sqlalchemy import delete, func, select
 from sqlalchemy.orm import Session
 
+from app.roads.bulk_insert import copy_rows
 from app.roads.counties import COUNTIES
 from app.roads.coverage_grid import Run, TileLinkCount, compute_runs
 from app.roads.mirror import get_county_states, lock_mirror
@@ -31,9 +32,7 @@ def update_coverage(session: Session) -> None:
     runs = compute_runs(_count_links(session), imported_counties)
     changed_runs = runs ^ {Run._make(row) for row in session.execute(_SELECT_RUNS)}
     if changed_runs:
-        rows = {run.row for run in changed_runs}
-        session.execute(delete(TileRun).where(TileRun.row.in_(rows)))
-        session.execute(insert(TileRun), [run._asdict() for run in sorted(runs) if run.row in rows])
+        _replace_rows(session, {run.row for run in changed_runs}, runs)
         mirror.revision += 1
     for number in {number for run in changed_runs for number in run.required_counties}:
         counties[number].revision = counties[number].coverage_revision = mirror.revision
@@ -81,3 +80,13 @@ def _count_links(session: Session) -> list[TileLinkCount]:
     group = (LinkTile.tile_id, LinkTile.county)
     rows = session.execute(select(*group, func.count()).group_by(*group))
     return [TileLinkCount(Tile.from_id(tile_id), county, count) for tile_id, county, count in rows]
+
+
+def _replace_rows(session: Session, tile_rows: set[int], runs: set[Run]) -> None:
+    session.execute(delete(TileRun).where(TileRun.row.in_(tile_rows)))
+    new_runs = [
+        run._asdict() | {"required_counties": list(run.required_counties)}
+        for run in sorted(runs)
+        if run.row in tile_rows
+    ]
+    copy_rows(session, TileRun, new_runs)

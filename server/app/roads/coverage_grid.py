@@ -10,12 +10,12 @@ from numpy.typing import NDArray
 from app.roads.counties import COUNTIES, NATIONAL_BOUNDS
 from app.roads.tiles import Bounds, Tile
 
-Grid = NDArray[np.int32]
+Grid = NDArray[np.int16]
 
 _ROWS, _COLUMNS = NATIONAL_BOUNDS.rows, NATIONAL_BOUNDS.columns
 _GRID_SHAPE = (len(_ROWS), len(_COLUMNS))
 _MAX_DISTANCE = sum(_GRID_SHAPE)
-# A grid cell holds a set of counties as a bit mask.
+# A grid cell holds a set of the 15 counties as a bit mask.
 _COUNTY_BITS = {number: 1 << index for index, number in enumerate(COUNTIES)}
 
 
@@ -41,7 +41,7 @@ def compute_runs(link_counts: Collection[TileLinkCount], imported_counties: set[
     imported and whose bounds touch it.
     """
     owners = _find_nearest_counties(link_counts)
-    required = np.zeros(_GRID_SHAPE, np.int32)
+    required = np.zeros(_GRID_SHAPE, np.int16)
     for tile, county, _ in sorted(link_counts, key=lambda item: (item.link_count, item.county)):
         cell = (tile.row - _ROWS.start, tile.column - _COLUMNS.start)
         owners[cell] = _COUNTY_BITS[county]
@@ -53,8 +53,8 @@ def compute_runs(link_counts: Collection[TileLinkCount], imported_counties: set[
 
 
 def _find_nearest_counties(link_counts: Collection[TileLinkCount]) -> Grid:
-    nearest_counties = np.zeros(_GRID_SHAPE, np.int32)
-    nearest_distances = np.full(_GRID_SHAPE, _MAX_DISTANCE, np.int32)
+    nearest_counties = np.zeros(_GRID_SHAPE, np.int16)
+    nearest_distances = np.full(_GRID_SHAPE, _MAX_DISTANCE, np.int16)
     for county, area in COUNTIES.items():
         tiles = [item.tile for item in link_counts if item.county == county]
         distances = _measure_distances(tiles, area.bounds)
@@ -72,12 +72,12 @@ def _measure_distances(sources: Iterable[Tile], bounds: Bounds) -> Grid:
         for row, column in sources
         if row in rows and column in columns
     ]
-    distances = np.full((len(rows), len(columns)), _MAX_DISTANCE, np.int32)
+    distances = np.full((len(rows), len(columns)), _MAX_DISTANCE, np.int16)
     for cell in cells or [(len(rows) // 2, len(columns) // 2)]:
         distances[cell] = 0
     # A distance transform: one sweep in each of the four directions.
     for view in (distances, distances[:, ::-1], distances.T, distances.T[:, ::-1]):
-        steps = np.arange(view.shape[1], dtype=np.int32)
+        steps = np.arange(view.shape[1], dtype=np.int16)
         view[:] = np.minimum.accumulate(view - steps, axis=1) + steps
     return distances
 
@@ -94,17 +94,17 @@ def _encode_runs(owners: Grid, required: Grid, imported_counties: set[int]) -> s
     is_boundary = (np.diff(owners) != 0) | (np.diff(required) != 0)
     is_boundary = np.pad(is_boundary, ((0, 0), (1, 1)), constant_values=True)
     has_owner = owners != 0
-    first_cells = np.argwhere(is_boundary[:, :-1] & has_owner).tolist()
-    last_cells = np.argwhere(is_boundary[:, 1:] & has_owner).tolist()
+    first_indexes = np.flatnonzero(is_boundary[:, :-1] & has_owner).tolist()
+    last_indexes = np.flatnonzero(is_boundary[:, 1:] & has_owner).tolist()
     runs = set()
-    for (row, first_column), (_, last_column) in zip(first_cells, last_cells, strict=True):
-        (county,) = _list_counties(owners.item(row, first_column))
-        required_counties = _list_counties(required.item(row, first_column))
+    for first_index, last_index in zip(first_indexes, last_indexes, strict=True):
+        (county,) = _list_counties(owners.item(first_index))
+        required_counties = _list_counties(required.item(first_index))
         runs.add(
             Run(
-                _ROWS[row],
-                _COLUMNS[first_column],
-                _COLUMNS[last_column],
+                _ROWS[first_index // len(_COLUMNS)],
+                _COLUMNS[first_index % len(_COLUMNS)],
+                _COLUMNS[last_index % len(_COLUMNS)],
                 county,
                 required_counties,
                 is_complete=imported_counties.issuperset(required_counties),

@@ -6,9 +6,10 @@ from hashlib import blake2b
 from secrets import token_hex
 from typing import Any, NamedTuple
 
-from sqlalchemy import delete, func, insert, select
+from sqlalchemy import delete, func, select
 from sqlalchemy.orm import Session
 
+from app.roads.bulk_insert import copy_rows
 from app.roads.counties import COUNTIES
 from app.roads.models import CountyState, LinkTile, Mirror, StoredLink, Tombstone
 from app.roads.schemas import RoadLink
@@ -80,10 +81,8 @@ def write_links(
             _count_change(counties[link.county], mirror.revision, 1, len(row["document"].encode()))
 
     session.execute(delete(StoredLink).where(StoredLink.id.in_(replaced_ids)))
-    if link_rows:
-        # Without render_nulls, rows are batched only while the same columns are null.
-        session.execute(insert(StoredLink).execution_options(render_nulls=True), link_rows)
-        session.execute(insert(LinkTile), tile_rows)
+    copy_rows(session, StoredLink, link_rows)
+    copy_rows(session, LinkTile, tile_rows)
 
 
 def expire_tombstones(session: Session, now: datetime) -> None:
