@@ -11,6 +11,17 @@ function deleteIfPresent(entry: File | Directory): void {
   if (entry.exists) entry.delete();
 }
 
+/** Through a handle, because on a full disk `File.write` with `append` raises an NSException. */
+function appendToFile(file: File, bytes: Uint8Array): void {
+  if (bytes.length === 0) return;
+  const handle = file.open(FileMode.Append);
+  try {
+    handle.writeBytes(bytes);
+  } finally {
+    handle.close();
+  }
+}
+
 /** The file at `path`, after its directory has been created. */
 export function prepareFile(path: FilePath): File {
   const file = new File(getUri(path));
@@ -21,15 +32,13 @@ export function prepareFile(path: FilePath): File {
 export const deviceFiles: FileService = {
   getUri,
   readBytes: async (path) => new File(getUri(path)).bytes(),
-  writeBytes: async (path, bytes) => prepareFile(path).write(bytes),
+  async writeBytes(path, bytes) {
+    const file = prepareFile(path);
+    file.create({ overwrite: true });
+    appendToFile(file, bytes);
+  },
   async appendBytes(path, bytes) {
-    // On a full disk, iOS raises an Objective-C exception from `write` with `append`.
-    const handle = new File(getUri(path)).open(FileMode.Append);
-    try {
-      handle.writeBytes(bytes);
-    } finally {
-      handle.close();
-    }
+    appendToFile(new File(getUri(path)), bytes);
     // Writing is synchronous, so a series of appends would otherwise block rendering and input.
     await new Promise((resolve) => setTimeout(resolve, 0));
   },

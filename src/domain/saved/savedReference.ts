@@ -36,12 +36,17 @@ export interface SavedReference {
 
 export type ReferenceText = Pick<SavedReference, 'name' | 'note'>;
 
-/** A captured picture that is not yet stamped. The photo that it becomes has the same `id`. */
-export interface PhotoDraft {
-  id: string;
+/** Who was where at one moment. */
+export interface Observation {
   userId: string;
+  /** ISO 8601. */
   takenAt: string;
   snapshot: PositionSnapshot;
+}
+
+/** A captured picture that is not yet stamped. The photo that it becomes has the same `id`. */
+export interface PhotoDraft extends Observation {
+  id: string;
   comment: string;
   /** Null attaches the photo to a new reference. */
   savedRefId: string | null;

@@ -1,0 +1,20 @@
+import { createSelector } from '@reduxjs/toolkit';
+
+import type { PositionWording } from '@/domain/saved/describePosition';
+
+import { selectSettings, selectTranslator } from './settingsSlice';
+
+export const selectPositionWording = createSelector(
+  [selectSettings, selectTranslator],
+  ({ coordinateFormat }, t): PositionWording => ({
+    coordinateFormat,
+    labels: {
+      uncertain: t('positionMark.uncertain'),
+      manual: t('positionMark.manual'),
+      pinned: t('positionMark.pinned'),
+      noReference: t('positionMark.noReference'),
+      left: t('road.left'),
+      right: t('road.right'),
+    },
+  }),
+);
