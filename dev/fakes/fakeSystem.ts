@@ -8,6 +8,7 @@ export interface FakeSystem extends SystemService {
   clipboardText: string;
   isKeptAwake: boolean;
   settingsOpenCount: number;
+  openedUrls: string[];
   vibrations: string[];
   setForeground(isForeground: boolean): void;
 }
@@ -21,6 +22,7 @@ export function createFakeSystem(): FakeSystem {
     clipboardText: '',
     isKeptAwake: false,
     settingsOpenCount: 0,
+    openedUrls: [],
     vibrations: [],
     setForeground(value) {
       isForeground = value;
@@ -34,6 +36,9 @@ export function createFakeSystem(): FakeSystem {
     },
     async openSettings() {
       system.settingsOpenCount++;
+    },
+    async openUrl(url) {
+      system.openedUrls.push(url);
     },
     async copyText(text) {
       system.clipboardText = text;

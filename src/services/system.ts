@@ -8,6 +8,7 @@ export interface SystemService {
   watchForeground(onChange: (isForeground: boolean) => void): Unsubscribe;
   setKeepAwake(isEnabled: boolean): Promise<void>;
   openSettings(): Promise<void>;
+  openUrl(url: string): Promise<void>;
   copyText(text: string): Promise<void>;
   readClipboardText(): Promise<string>;
   /** `confirmation` is a short tap; `alert` is noticeable in a vehicle. */

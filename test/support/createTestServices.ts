@@ -1,15 +1,20 @@
 import { setImmediate } from 'node:timers/promises';
 import { createElement } from 'react';
 
+import { createSkiaStamp } from '@/device/skiaStamp';
 import type { MapViewProps } from '@/services/map';
 
 import { createAccountServer } from '../../dev/fakes/accountServer';
+import { createFakeCamera } from '../../dev/fakes/fakeCamera';
 import { createFakeLocation } from '../../dev/fakes/fakeLocation';
 import { createFakeNetwork } from '../../dev/fakes/fakeNetwork';
+import { createFakeShare } from '../../dev/fakes/fakeShare';
 import { createFakeSystem } from '../../dev/fakes/fakeSystem';
 import { createManualClock } from '../../dev/fakes/manualClock';
 import { createMemoryDatabaseService } from '../../dev/fakes/memoryDatabase';
+import { createMemoryFiles } from '../../dev/fakes/memoryFiles';
 import { createMemoryKeyValueStore } from '../../dev/fakes/memoryKeyValueStore';
+import { loadNodeSkia } from '../../dev/fakes/nodeSkia';
 import { createRoadServer } from '../fakes/roadServer';
 import { getFixTime } from '../fixtures/drives';
 
@@ -26,19 +31,24 @@ export function createTestServices() {
   const roadServer = createRoadServer([]);
   const accountServer = createAccountServer(clock, roadServer.fetch);
   const network = createFakeNetwork(accountServer.fetch);
+  const files = createMemoryFiles();
   let idCount = 0;
   return {
     accountServer,
     roadServer,
+    camera: createFakeCamera(files, loadNodeSkia),
     clock,
     createId: () => `id-${++idCount}`,
     database: createMemoryDatabaseService(),
+    files,
     http: { baseUrl: 'https://api.example.com', fetch: network.fetch },
     location: createFakeLocation(),
     MapView: TestMapView,
     network,
+    photoStamp: createSkiaStamp(loadNodeSkia),
     preferences: createMemoryKeyValueStore(),
     secureStore: createMemoryKeyValueStore(),
+    share: createFakeShare(files),
     system: createFakeSystem(),
   };
 }
