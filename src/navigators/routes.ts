@@ -12,6 +12,10 @@ export type TabParamList = {
 export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList>;
   PositionMap: undefined;
+  Guidance: undefined;
+  SavedDetail: { referenceId: string; isRenaming?: boolean };
+  SavedPhoto: { referenceId: string; photoId: string };
+  Camera: { referenceId: string } | undefined;
 };
 
 // Types `useNavigation` in screens and hooks, which do not import the navigators.
