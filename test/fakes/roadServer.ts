@@ -1,10 +1,13 @@
-import type {
-  CountyChanges as CountyPage,
-  CoverageArea,
-  TileChanges as Corridor,
-} from '@/domain/coverage/roadChanges';
 import type { TileKey } from '@/domain/coverage/tile';
 import type { RoadLink } from '@/domain/road/roadLink';
+import type {
+  Corridor,
+  CountyList,
+  CountyPage,
+  CoverageArea,
+  Municipality,
+  ReferenceLinks,
+} from '@/store/api/generatedApi';
 
 import { createRoadMirror, type RoadMirror, type ScopeEntry } from './roadMirror';
 import { createCoverageArea, getLinkTileKeys } from '../fixtures/coverage';
@@ -27,7 +30,7 @@ const COUNTY_NAMES = new Map([
   [56, 'Finnmark'],
 ]);
 
-const MUNICIPALITIES = [
+const MUNICIPALITIES: Municipality[] = [
   { number: 301, name: 'Oslo', county: 3 },
   { number: 3201, name: 'Bærum', county: 32 },
   { number: 3203, name: 'Asker', county: 32 },
@@ -146,7 +149,7 @@ export function createRoadServer(initialLinks: RoadLink[] = []): RoadServer {
     return { ...mirror.getChanges(entries), tiles, isDelta, changeToken };
   }
 
-  function listCounties(tileKey: TileKey | null): object {
+  function listCounties(tileKey: TileKey | null): CountyList {
     const counties = [...COUNTY_NAMES].map(([number, name]) => ({
       number,
       name,
@@ -159,7 +162,7 @@ export function createRoadServer(initialLinks: RoadLink[] = []): RoadServer {
   }
 
   /** Returns the whole subsection, which is a superset of the real server's answer. */
-  function getReferenceLinks(query: URLSearchParams): object {
+  function getReferenceLinks(query: URLSearchParams): ReferenceLinks {
     const fields = [
       'roadCategory',
       'phase',

@@ -1,6 +1,6 @@
-export const STALE_AFTER_MILLISECONDS = 7 * 24 * 3600 * 1000;
-export const RETRY_DELAYS_MILLISECONDS = [5000, 15_000, 45_000];
-export const LOW_STORAGE_BYTES = 200e6;
+const STALE_AFTER_MS = 7 * 24 * 3600 * 1000;
+export const RETRY_DELAYS_MS = [5000, 15_000, 45_000];
+const LOW_STORAGE_BYTES = 200e6;
 
 /** A county as the server lists it. */
 export interface County {
@@ -33,29 +33,39 @@ export interface CountyPackage {
 
 export type SyncFailure = 'connection' | 'server' | 'diskFull' | 'unexpected';
 
-/** A sync that was requested since the app was launched, and has not succeeded. */
-export type SyncStatus =
-  { kind: 'queued' | 'running' | 'retrying' } | { kind: 'failed'; failure: SyncFailure };
+/** What the running app is doing with a county, or last failed to do. */
+export type CountyActivity =
+  | { kind: 'queued' | 'syncing' | 'retrying' | 'deleting' }
+  | { kind: 'failed'; failure: SyncFailure };
 
 export type CountyState = 'none' | 'downloading' | 'ready' | 'stale' | 'error' | 'deleting';
 
-export function isSyncOverdue({ lastSyncAt }: CountyPackage, now: number): boolean {
-  return lastSyncAt !== null && now - Date.parse(lastSyncAt) > STALE_AFTER_MILLISECONDS;
+/** Whether a download has completed. The county then stays usable during every later sync. */
+export function isUsable(countyPackage: CountyPackage | undefined): boolean {
+  return countyPackage !== undefined && countyPackage.lastChangeToken !== null;
+}
+
+export function isSyncOverdue({ lastSyncAt }: CountyPackage, nowMs: number): boolean {
+  return lastSyncAt !== null && nowMs - Date.parse(lastSyncAt) > STALE_AFTER_MS;
+}
+
+export function isAwaitingConnection(activity: CountyActivity | undefined): boolean {
+  return activity?.kind === 'failed' && activity.failure === 'connection';
 }
 
 export function getCountyState(
   county: County,
   countyPackage: CountyPackage | undefined,
-  syncStatus: SyncStatus | undefined,
-  now: number,
+  activity: CountyActivity | undefined,
+  nowMs: number,
 ): CountyState {
-  if (syncStatus) return syncStatus.kind === 'failed' ? 'error' : 'downloading';
-  if (!countyPackage) return 'none';
-  if (countyPackage.pendingTask === 'delete') return 'deleting';
-  if (countyPackage.pendingTask === 'sync') return 'downloading';
+  if (activity?.kind === 'failed') return 'error';
+  if (activity?.kind === 'deleting') return 'deleting';
+  if (activity) return 'downloading';
+  if (!countyPackage || !isUsable(countyPackage)) return 'none';
   const hasUpstreamChanges =
     county.changeToken !== null && county.changeToken !== countyPackage.lastChangeToken;
-  return hasUpstreamChanges || isSyncOverdue(countyPackage, now) ? 'stale' : 'ready';
+  return hasUpstreamChanges || isSyncOverdue(countyPackage, nowMs) ? 'stale' : 'ready';
 }
 
 export function isStorageLow(freeBytes: number, county: County): boolean {

@@ -38,20 +38,23 @@ test.each([
   ['is over 24 h old is requested', DAY + 1, ['1:1']],
   ['was fetched while the clock was days ahead is requested', -2 * DAY, ['1:1']],
 ])('a tile that %s', (_, now, expectedTileKeys) => {
-  expect(selectTilesToRequest([{ tileKey: '1:1', fetchedAt: 0 }], now)).toEqual(expectedTileKeys);
+  expect(selectTilesToRequest([{ tileKey: '1:1', fetchedAtMs: 0 }], now)).toEqual(expectedTileKeys);
 });
 
 test('missing tiles are requested before expired ones', () => {
   const tiles = [
-    { tileKey: '1:1', fetchedAt: 0 },
-    { tileKey: '1:2', fetchedAt: null },
+    { tileKey: '1:1', fetchedAtMs: 0 },
+    { tileKey: '1:2', fetchedAtMs: null },
   ];
 
   expect(selectTilesToRequest(tiles, 2 * DAY)).toEqual(['1:2']);
 });
 
 test('a request holds at most 128 tiles', () => {
-  const tiles = Array.from({ length: 129 }, (_, row) => ({ tileKey: `${row}:1`, fetchedAt: null }));
+  const tiles = Array.from({ length: 129 }, (_, row) => ({
+    tileKey: `${row}:1`,
+    fetchedAtMs: null,
+  }));
 
   expect(selectTilesToRequest(tiles, 0)).toHaveLength(128);
 });

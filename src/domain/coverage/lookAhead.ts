@@ -1,12 +1,15 @@
-import { getTileBounds, getTileKeysInBounds, parseTileKey, type TileKey } from './tile';
+import {
+  getRequestBatch,
+  getTileBounds,
+  getTileKeysInBounds,
+  parseTileKey,
+  type TileKey,
+} from './tile';
 import { type GeoPoint, getBoundsAround, getDistanceMeters, movePoint } from '../geometry/point';
 import type { PositionFix } from '../position/positionFix';
 
-export const LOOK_AHEAD_INTERVAL_MILLISECONDS = 10_000;
-export const TILE_LIFETIME_MILLISECONDS = 24 * 3600 * 1000;
-
-/** The server's limit. */
-export const MAX_TILES_PER_REQUEST = 128;
+export const LOOK_AHEAD_INTERVAL_MS = 10_000;
+const TILE_LIFETIME_MS = 24 * 3600 * 1000;
 
 /** Fetched in every direction, also when standing still. */
 const SURROUNDINGS_RADIUS_METERS = 1000;
@@ -58,20 +61,19 @@ export function getLookAheadTileKeys(
 /** A tile that no ready county covers. */
 export interface UncoveredTile {
   tileKey: TileKey;
-  /** Milliseconds since the epoch; null when the tile is not cached. */
-  fetchedAt: number | null;
+  /** Null when the tile is not cached. */
+  fetchedAtMs: number | null;
 }
 
 /**
  * The missing tiles, or the expired ones when none is missing. One request cannot hold both,
  * because its change token applies to all of its tiles.
  */
-export function selectTilesToRequest(tiles: UncoveredTile[], now: number): TileKey[] {
-  const missingTiles = tiles.filter(({ fetchedAt }) => fetchedAt === null);
+export function selectTilesToRequest(tiles: UncoveredTile[], nowMs: number): TileKey[] {
+  const missingTiles = tiles.filter(({ fetchedAtMs }) => fetchedAtMs === null);
   const expiredTiles = tiles.filter(
-    ({ fetchedAt }) => fetchedAt !== null && Math.abs(now - fetchedAt) > TILE_LIFETIME_MILLISECONDS,
+    ({ fetchedAtMs }) => fetchedAtMs !== null && Math.abs(nowMs - fetchedAtMs) > TILE_LIFETIME_MS,
   );
-  return (missingTiles.length > 0 ? missingTiles : expiredTiles)
-    .slice(0, MAX_TILES_PER_REQUEST)
-    .map(({ tileKey }) => tileKey);
+  const dueTiles = missingTiles.length > 0 ? missingTiles : expiredTiles;
+  return getRequestBatch(dueTiles.map(({ tileKey }) => tileKey));
 }

@@ -4,6 +4,10 @@ import type { Bounds, GeoPoint } from '../geometry/point';
 export const TILE_ROWS_PER_DEGREE = 100;
 export const TILE_COLUMNS_PER_DEGREE = 50;
 
+/** The server accepts 128 tiles in a bounding box of 100 by 100 tiles. */
+const MAX_TILES_PER_REQUEST = 128;
+const MAX_REQUEST_RADIUS_TILES = 48;
+
 /** `row:column`. A link belongs to every tile that its bounding box touches. */
 export type TileKey = string;
 
@@ -58,4 +62,13 @@ export function getCombinedBounds(tileKeys: TileKey[]): Bounds {
     north: Math.max(...tileBounds.map((bounds) => bounds.north)),
     east: Math.max(...tileBounds.map((bounds) => bounds.east)),
   };
+}
+
+/** The first of `tileKeys`, and as many of the following ones as fit in the same request. */
+export function getRequestBatch(tileKeys: TileKey[]): TileKey[] {
+  const tiles = tileKeys.map(parseTileKey);
+  const isNearFirstTile = ({ row, column }: Tile): boolean =>
+    Math.abs(row - tiles[0].row) <= MAX_REQUEST_RADIUS_TILES &&
+    Math.abs(column - tiles[0].column) <= MAX_REQUEST_RADIUS_TILES;
+  return tiles.filter(isNearFirstTile).slice(0, MAX_TILES_PER_REQUEST).map(formatTileKey);
 }

@@ -63,7 +63,7 @@ async function completeSync(
   transaction: SqlConnection,
   countyNumber: number,
   lastPage: CountyChanges,
-  now: number,
+  nowMs: number,
 ): Promise<void> {
   await transaction.execute(
     `DELETE FROM links WHERE county = ?
@@ -81,7 +81,7 @@ async function completeSync(
     `UPDATE county_packages
      SET change_token = ?, last_sync_at = ?, bytes = ?, obsolete_write_order = NULL
      WHERE county = ?`,
-    [lastPage.changeToken, new Date(now).toISOString(), bytes, countyNumber],
+    [lastPage.changeToken, new Date(nowMs).toISOString(), bytes, countyNumber],
   );
 }
 
@@ -89,7 +89,7 @@ export async function applyCountyPage(
   transaction: SqlConnection,
   countyNumber: number,
   page: CountyChanges,
-  now: number,
+  nowMs: number,
 ): Promise<void> {
   const previousWriteOrder = await applyLinkChanges(transaction, page);
   await transaction.execute(
@@ -103,7 +103,7 @@ export async function applyCountyPage(
       countyNumber,
     ],
   );
-  if (page.nextCursor === null) await completeSync(transaction, countyNumber, page, now);
+  if (page.nextCursor === null) await completeSync(transaction, countyNumber, page, nowMs);
 }
 
 /** Makes the county unusable at once. `deleteCountyLinks` then frees its space. */

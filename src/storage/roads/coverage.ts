@@ -20,9 +20,9 @@ export async function getUncoveredTiles(
   connection: SqlConnection,
   tileKeys: TileKey[],
 ): Promise<UncoveredTile[]> {
-  const rows = await connection.query<{ listIndex: number; fetchedAt: number | null }>(
+  const rows = await connection.query<{ listIndex: number; fetchedAtMs: number | null }>(
     `${WITH_REQUESTED_TILES}
-     SELECT list_index AS listIndex, fetched_at AS fetchedAt
+     SELECT list_index AS listIndex, fetched_at AS fetchedAtMs
      FROM requested LEFT JOIN tiles USING (tile_row, tile_column)
      WHERE NOT EXISTS (
        SELECT 1 FROM coverage_runs AS run
@@ -36,7 +36,7 @@ export async function getUncoveredTiles(
      ORDER BY list_index`,
     [encodeTileKeys(tileKeys)],
   );
-  return rows.map(({ listIndex, fetchedAt }) => ({ tileKey: tileKeys[listIndex], fetchedAt }));
+  return rows.map(({ listIndex, fetchedAtMs }) => ({ tileKey: tileKeys[listIndex], fetchedAtMs }));
 }
 
 export async function getTileCounty(connection: SqlConnection, tile: Tile): Promise<number | null> {

@@ -76,3 +76,10 @@ export function getSequenceLinks(
 ): Promise<RoadLink[]> {
   return queryLinks(connection, { sql: 'links WHERE sequence_id = ?', parameters: [sequenceId] });
 }
+
+export function getLinksByIds(connection: SqlConnection, linkIds: string[]): Promise<RoadLink[]> {
+  return queryLinks(connection, {
+    sql: 'links WHERE id IN (SELECT value FROM json_each(?))',
+    parameters: [JSON.stringify(linkIds)],
+  });
+}

@@ -1,6 +1,6 @@
 import type { LinkChanges } from '@/domain/coverage/roadChanges';
 import type { Tile } from '@/domain/coverage/tile';
-import { getPolylineBounds } from '@/domain/geometry/polyline';
+import { getLengthMeters, getPolylineBounds } from '@/domain/geometry/polyline';
 import type { RoadLink } from '@/domain/road/roadLink';
 import type { SqlConnection } from '@/services/database';
 
@@ -20,20 +20,30 @@ export const IS_UNREFERENCED = `
   )`;
 
 function toRow(link: RoadLink): unknown[] {
-  const { id, sequenceId, county, roadNumber, section } = link;
   const bounds = toGridBounds(getPolylineBounds(link.geometry));
-  const { south, west, north, east } = bounds;
-  const cell = getLinkCell(bounds);
-  const record = toLinkRecord(link);
-  return [id, sequenceId, county, roadNumber, section, cell, south, west, north, east, record];
+  return [
+    link.id,
+    link.sequenceId,
+    link.county,
+    link.roadNumber,
+    link.section,
+    getLinkCell(bounds),
+    bounds.south,
+    bounds.west,
+    bounds.north,
+    bounds.east,
+    Math.round(getLengthMeters(link.geometry) * 100) / 100,
+    toLinkRecord(link),
+  ];
 }
 
 function upsertLinks(connection: SqlConnection, links: RoadLink[]): Promise<void> {
   return connection.execute(
     `INSERT OR REPLACE INTO links
-       (id, sequence_id, county, road_number, section, cell, south, west, north, east, record)
+       (id, sequence_id, county, road_number, section, cell,
+        south, west, north, east, length_meters, record)
      SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5,
-       value ->> 6, value ->> 7, value ->> 8, value ->> 9, value -> 10
+       value ->> 6, value ->> 7, value ->> 8, value ->> 9, value ->> 10, value -> 11
      FROM json_each(?)`,
     [JSON.stringify(links.map(toRow))],
   );

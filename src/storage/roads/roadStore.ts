@@ -9,6 +9,7 @@ import { type Catalog, getCatalog, updateCatalog } from './catalog';
 import { getCountyPackages, getDatabaseBytes } from './countyPackages';
 import { getMissingBorderTiles, getTileCounty, getUncoveredTiles } from './coverage';
 import {
+  getLinksByIds,
   getLinksInBounds,
   getRoadLinksInBounds,
   getSequenceLinks,
@@ -27,6 +28,8 @@ export interface RoadStore extends RoadSync {
   /** The links of every phase and municipality, junction and side facility parts included. */
   getSubsectionLinks(subsection: Subsection): Promise<RoadLink[]>;
   getSequenceLinks(sequenceId: number): Promise<RoadLink[]>;
+  /** In no particular order, without the ids that are not stored. */
+  getLinksByIds(linkIds: string[]): Promise<RoadLink[]>;
   /** Whether every road that exists in `bounds` is stored. Expired tiles count. */
   isComplete(bounds: Bounds): Promise<boolean>;
   /** Those of `tileKeys` that ready counties do not cover, in the same order. */
@@ -55,9 +58,10 @@ export function openRoadStore(service: DatabaseService): RoadStore {
       getRoadLinksInBounds(database, roadNumber, bounds),
     getSubsectionLinks: (subsection) => getSubsectionLinks(database, subsection),
     getSequenceLinks: (sequenceId) => getSequenceLinks(database, sequenceId),
+    getLinksByIds: (linkIds) => getLinksByIds(database, linkIds),
     async isComplete(bounds) {
       const tiles = await getUncoveredTiles(database, getTileKeysInBounds(bounds));
-      return tiles.every((tile) => tile.fetchedAt !== null);
+      return tiles.every((tile) => tile.fetchedAtMs !== null);
     },
     getUncoveredTiles: (tileKeys) => getUncoveredTiles(database, tileKeys),
     getMissingBorderTiles: (countyNumber) => getMissingBorderTiles(database, countyNumber),

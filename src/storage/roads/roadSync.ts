@@ -15,7 +15,7 @@ import {
 import { applyTileChanges, getOldestChangeToken } from './tileCache';
 import type { Database } from '../database';
 
-/** The operations that change stored roads. `now` is in milliseconds since the epoch. */
+/** The operations that change stored roads. */
 export interface RoadSync {
   /** Records that the county is to be synced, so that a killed app resumes. */
   beginCountySync(countyNumber: number): Promise<void>;
@@ -23,7 +23,7 @@ export interface RoadSync {
   syncCountyPage(
     countyNumber: number,
     fetchPage: (position: SyncPosition) => Promise<CountyChanges>,
-    now: number,
+    nowMs: number,
   ): Promise<{ isLastPage: boolean }>;
   /** Records that the sync is finished or cancelled. A cancelled sync keeps its cursor. */
   endCountySync(countyNumber: number): Promise<void>;
@@ -33,7 +33,7 @@ export interface RoadSync {
   syncTiles(
     tileKeys: TileKey[],
     fetchTiles: (since: string | null) => Promise<TileChanges>,
-    now: number,
+    nowMs: number,
   ): Promise<TileChanges['tiles']>;
 }
 
@@ -44,12 +44,12 @@ export function createRoadSync(database: Database, notifyListeners: () => void):
 
   return {
     beginCountySync: (countyNumber) => beginCountySync(database, countyNumber),
-    syncCountyPage: (countyNumber, fetchPage, now) =>
+    syncCountyPage: (countyNumber, fetchPage, nowMs) =>
       requestMutex.runExclusive(async () => {
         const position = await getSyncPosition(database, countyNumber);
         const page = await fetchPage(position);
         await database.runTransaction((transaction) =>
-          applyCountyPage(transaction, countyNumber, page, now),
+          applyCountyPage(transaction, countyNumber, page, nowMs),
         );
         const isLastPage = page.nextCursor === null;
         const isCountyReady = isLastPage || position.since !== null;
@@ -64,10 +64,12 @@ export function createRoadSync(database: Database, notifyListeners: () => void):
       notifyListeners();
       await deleteCountyLinks(database, countyNumber);
     },
-    syncTiles: (tileKeys, fetchTiles, now) =>
+    syncTiles: (tileKeys, fetchTiles, nowMs) =>
       requestMutex.runExclusive(async () => {
         const changes = await fetchTiles(await getOldestChangeToken(database, tileKeys));
-        await database.runTransaction((transaction) => applyTileChanges(transaction, changes, now));
+        await database.runTransaction((transaction) =>
+          applyTileChanges(transaction, changes, nowMs),
+        );
         notifyListeners();
         return changes.tiles;
       }),

@@ -15,6 +15,7 @@ export const ROAD_MIGRATIONS = [
     west INTEGER NOT NULL,
     north INTEGER NOT NULL,
     east INTEGER NOT NULL,
+    length_meters REAL NOT NULL,
     record TEXT NOT NULL
   );
   CREATE INDEX links_by_cell ON links (cell, south, west, north, east);

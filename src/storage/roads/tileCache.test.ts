@@ -55,8 +55,8 @@ test('a tile expires when the sync of its neighbour deletes a link that they sha
   await sync.syncTiles([EAST_TILE]);
 
   expect(await sync.roadStore.getUncoveredTiles([WEST_TILE, EAST_TILE])).toEqual([
-    { tileKey: WEST_TILE, fetchedAt: 0 },
-    { tileKey: EAST_TILE, fetchedAt: 1000 },
+    { tileKey: WEST_TILE, fetchedAtMs: 0 },
+    { tileKey: EAST_TILE, fetchedAtMs: 1000 },
   ]);
 });
 

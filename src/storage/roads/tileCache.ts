@@ -42,7 +42,7 @@ async function evictOldestTiles(transaction: SqlConnection): Promise<void> {
 export async function applyTileChanges(
   transaction: SqlConnection,
   changes: TileChanges,
-  now: number,
+  nowMs: number,
 ): Promise<void> {
   const tiles = changes.tiles
     .filter((tile) => tile.isComplete)
@@ -51,7 +51,7 @@ export async function applyTileChanges(
     transaction.execute(
       `INSERT OR REPLACE INTO tiles (change_token, fetched_at, tile_row, tile_column, county)
        SELECT ?, ?, value ->> 'row', value ->> 'column', value ->> 'county' FROM json_each(?)`,
-      [changes.changeToken, now, JSON.stringify(tiles)],
+      [changes.changeToken, nowMs, JSON.stringify(tiles)],
     );
 
   // Before the links, which are kept only where a tile or a county contains them.
