@@ -25,7 +25,7 @@ const ZONE_PATTERNS = [
   /(?:utm\W*(?:[sz]one)?|[sz]one)\W*(\d\d)(?!\d)(?:n\b| ?[vw]\b)?/,
   /(?<![\w.,-])(3[1-6])(?: ?[vw]|n)(?=\W+(?:[neøxy]\W*)?(?:\d{5}|\d{1,3} \d{3}))/,
   /^\W*(3[1-6])(?=[\s,;]+\d{5}[\d.,]*[\s,;]+\d{5})/,
-  /(?<=\d{5}\W+)(3[1-6]) ?[vwn]\W*$/,
+  /(?<=\d{5}\W{1,3})(3[1-6]) ?[vwn]\W*$/,
 ];
 
 /** Coordinates in these systems resemble supported ones, but name another point. */
@@ -40,7 +40,10 @@ function extractZone(text: string): { zoneNumber: number | null; remainder: stri
 }
 
 /** Labels decide the order. Without them north is the larger value, as it is throughout Norway. */
-function orderAxes([first, second]: CoordinatePair, maxNorth: number): [north: number, east: number] {
+function orderAxes(
+  [first, second]: CoordinatePair,
+  maxNorth: number,
+): [north: number, east: number] {
   const written: [number, number] = [first.value, second.value];
   const swapped: [number, number] = [second.value, first.value];
   if (first.axis === 'north' || second.axis === 'east') return written;

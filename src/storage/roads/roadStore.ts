@@ -3,11 +3,13 @@ import type { UncoveredTile } from '@/domain/coverage/lookAhead';
 import { getTile, getTileKeysInBounds, type TileKey } from '@/domain/coverage/tile';
 import type { Bounds, GeoPoint } from '@/domain/geometry/point';
 import type { RoadLink } from '@/domain/road/roadLink';
+import type { RoadEdge } from '@/domain/routing/roadGraph';
 import type { DatabaseService } from '@/services/database';
 
 import { type Catalog, getCatalog, updateCatalog } from './catalog';
 import { getCountyPackages, getDatabaseBytes } from './countyPackages';
 import { getMissingBorderTiles, getTileCounty, getUncoveredTiles } from './coverage';
+import { getEdgesInBounds } from './edgeQueries';
 import {
   getLinksByIds,
   getLinksInBounds,
@@ -30,6 +32,8 @@ export interface RoadStore extends RoadSync {
   getSequenceLinks(sequenceId: number): Promise<RoadLink[]>;
   /** In no particular order, without the ids that are not stored. */
   getLinksByIds(linkIds: string[]): Promise<RoadLink[]>;
+  /** As `getLinksInBounds`, with only what a route search needs of each link. */
+  getEdgesInBounds(bounds: Bounds): Promise<RoadEdge[]>;
   /** Whether every road that exists in `bounds` is stored. Expired tiles count. */
   isComplete(bounds: Bounds): Promise<boolean>;
   /** Those of `tileKeys` that ready counties do not cover, in the same order. */
@@ -59,6 +63,7 @@ export function openRoadStore(service: DatabaseService): RoadStore {
     getSubsectionLinks: (subsection) => getSubsectionLinks(database, subsection),
     getSequenceLinks: (sequenceId) => getSequenceLinks(database, sequenceId),
     getLinksByIds: (linkIds) => getLinksByIds(database, linkIds),
+    getEdgesInBounds: (bounds) => getEdgesInBounds(database, bounds),
     async isComplete(bounds) {
       const tiles = await getUncoveredTiles(database, getTileKeysInBounds(bounds));
       return tiles.every((tile) => tile.fetchedAtMs !== null);

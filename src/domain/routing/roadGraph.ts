@@ -1,0 +1,122 @@
+import { getCostPerMeter, isDrivable } from './cost';
+import type { Bounds, GeoPoint } from '../geometry/point';
+import type { ReferencePartKind, RoadLink, TravelDirection } from '../road/roadLink';
+
+/** The graph is loaded in blocks of about 2.2 km square. */
+const BLOCK_ROWS_PER_DEGREE = 50;
+const BLOCK_COLUMNS_PER_DEGREE = 25;
+const BLOCKS_PER_ROW = 360 * BLOCK_COLUMNS_PER_DEGREE;
+
+/** About 1 m. The links of a node can disagree on its position by centimetres. */
+const BLOCK_MARGIN_DEGREES = 0.00002;
+
+/** What the search needs of a link: its ends and length in place of its geometry. */
+export interface RoadEdge extends Pick<
+  RoadLink,
+  'id' | 'roadCategory' | 'phase' | 'roadType' | 'travelDirection' | 'startNodeId' | 'endNodeId'
+> {
+  partKind: ReferencePartKind | null;
+  lengthMeters: number;
+  startLat: number;
+  startLon: number;
+  endLat: number;
+  endLon: number;
+}
+
+/** The stored road network, as routing reads it. */
+export interface RoadSource {
+  getEdgesInBounds(bounds: Bounds): Promise<RoadEdge[]>;
+  /** Omits the links that are not stored. */
+  getLinksByIds(linkIds: string[]): Promise<RoadLink[]>;
+  /** Resolves after other work has had the JavaScript thread. */
+  yieldThread(): Promise<void>;
+}
+
+export interface GraphNode extends GeoPoint {
+  edges: GraphEdge[];
+  /** The lowest cost from the origin that the search has found. */
+  cost: number;
+  /** The last edge of that path; null where the path starts. */
+  previousEdge: GraphEdge | null;
+  isSettled: boolean;
+}
+
+export interface GraphEdge {
+  linkId: string;
+  start: GraphNode;
+  end: GraphNode;
+  cost: number;
+  travelDirection: TravelDirection;
+}
+
+/** The part of the car network that one search has loaded, and that search's state. */
+export interface RoadGraph {
+  getNode(nodeId: string, lat: number, lon: number): GraphNode;
+  getNodeCount(): number;
+  /** Whether `node.edges` is complete. */
+  isLoaded(node: GraphNode): boolean;
+  loadBlock(node: GraphNode): Promise<void>;
+}
+
+export function getOtherNode(edge: GraphEdge, node: GraphNode): GraphNode {
+  return edge.start === node ? edge.end : edge.start;
+}
+
+export function canLeaveNode(edge: GraphEdge, node: GraphNode): boolean {
+  return edge.travelDirection !== (edge.start === node ? 'backward' : 'forward');
+}
+
+function getBlockKey({ lat, lon }: GeoPoint): number {
+  return (
+    Math.floor(lat * BLOCK_ROWS_PER_DEGREE) * BLOCKS_PER_ROW +
+    Math.floor(lon * BLOCK_COLUMNS_PER_DEGREE)
+  );
+}
+
+function getBlockBounds(blockKey: number): Bounds {
+  const row = Math.floor(blockKey / BLOCKS_PER_ROW);
+  const column = blockKey % BLOCKS_PER_ROW;
+  return {
+    south: row / BLOCK_ROWS_PER_DEGREE - BLOCK_MARGIN_DEGREES,
+    west: column / BLOCK_COLUMNS_PER_DEGREE - BLOCK_MARGIN_DEGREES,
+    north: (row + 1) / BLOCK_ROWS_PER_DEGREE + BLOCK_MARGIN_DEGREES,
+    east: (column + 1) / BLOCK_COLUMNS_PER_DEGREE + BLOCK_MARGIN_DEGREES,
+  };
+}
+
+export function createRoadGraph(source: RoadSource): RoadGraph {
+  const nodes = new Map<string, GraphNode>();
+  const loadedBlockKeys = new Set<number>();
+
+  function getNode(nodeId: string, lat: number, lon: number): GraphNode {
+    let node = nodes.get(nodeId);
+    if (node === undefined) {
+      node = { lat, lon, edges: [], cost: Infinity, previousEdge: null, isSettled: false };
+      nodes.set(nodeId, node);
+    }
+    return node;
+  }
+
+  /** A link in several blocks is added once for each, which changes no path. */
+  function addEdge(roadEdge: RoadEdge): void {
+    const { id, roadCategory, roadType, partKind, lengthMeters, travelDirection } = roadEdge;
+    const start = getNode(roadEdge.startNodeId, roadEdge.startLat, roadEdge.startLon);
+    const end = getNode(roadEdge.endNodeId, roadEdge.endLat, roadEdge.endLon);
+    const cost = lengthMeters * getCostPerMeter(roadCategory, roadType, partKind);
+    const edge = { linkId: id, start, end, cost, travelDirection };
+    start.edges.push(edge);
+    end.edges.push(edge);
+  }
+
+  return {
+    getNode,
+    getNodeCount: () => nodes.size,
+    isLoaded: (node) => loadedBlockKeys.has(getBlockKey(node)),
+    async loadBlock(node) {
+      const blockKey = getBlockKey(node);
+      const roadEdges = await source.getEdgesInBounds(getBlockBounds(blockKey));
+      roadEdges.filter(isDrivable).forEach(addEdge);
+      loadedBlockKeys.add(blockKey);
+    },
+  };
+}
