@@ -7,6 +7,7 @@ import { baseApi } from './api/baseApi';
 import { addApiListeners } from './listeners/apiListeners';
 import { addLocationListeners } from './listeners/locationListeners';
 import { addMatchingListeners } from './listeners/matchingListeners';
+import { addNavigationListeners } from './listeners/navigationListeners';
 import { addSessionListeners } from './listeners/sessionListeners';
 import { addSettingsListeners } from './listeners/settingsListeners';
 import { addSignalLossListeners } from './listeners/signalLossListeners';
@@ -20,6 +21,7 @@ const LISTENER_GROUPS = [
   addApiListeners,
   addLocationListeners,
   addMatchingListeners,
+  addNavigationListeners,
   addSessionListeners,
   addSettingsListeners,
   addSignalLossListeners,

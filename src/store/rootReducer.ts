@@ -1,6 +1,7 @@
 import { combineSlices } from '@reduxjs/toolkit';
 
 import { baseApi } from './api/baseApi';
+import { navigationSlice } from './slices/navigationSlice';
 import { positionSlice } from './slices/positionSlice';
 import { savedSlice } from './slices/savedSlice';
 import { sessionSlice } from './slices/sessionSlice';
@@ -9,6 +10,7 @@ import { systemSlice } from './slices/systemSlice';
 
 export const rootReducer = combineSlices(
   baseApi,
+  navigationSlice,
   positionSlice,
   savedSlice,
   sessionSlice,
