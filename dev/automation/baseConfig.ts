@@ -29,6 +29,7 @@ export const BASE_CONFIG = {
     viewport: { width: 390, height: 844 },
     isMobile: true,
     hasTouch: true,
+    screenshot: 'only-on-failure',
     locale: 'en-GB',
     timezoneId: 'Europe/Oslo',
     launchOptions: {

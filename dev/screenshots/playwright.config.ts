@@ -7,7 +7,7 @@ export default defineConfig<PhoneOptions>(BASE_CONFIG, {
   testDir: '../scenarios',
   testMatch: '*.scenarios.ts',
   outputDir: '../../test-results/screenshots',
-  use: { deviceScaleFactor: 2, timezoneId: 'UTC', screenshot: 'only-on-failure' },
+  use: { deviceScaleFactor: 2, timezoneId: 'UTC' },
   projects: [
     { name: 'light' },
     { name: 'dark', use: { colorScheme: 'dark' } },
