@@ -10,7 +10,12 @@ export type TabParamList = {
 };
 
 export type RootStackParamList = {
+  SignIn: { email: string } | undefined;
+  PasswordLink: { purpose: 'createAccount' | 'forgotPassword'; email: string };
   Tabs: NavigatorScreenParams<TabParamList>;
+  License: undefined;
+  About: undefined;
+  DeleteAccount: undefined;
   PositionMap: undefined;
   Guidance: undefined;
   SavedDetail: { referenceId: string; isRenaming?: boolean };
