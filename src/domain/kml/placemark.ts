@@ -1,7 +1,7 @@
 import XmlBuilder from 'fast-xml-builder';
 
 import { convertToUtm33 } from '../geometry/utm';
-import type { PositionWording } from '../saved/describePosition';
+import { formatSequencePosition, type PositionWording } from '../saved/describePosition';
 import type { RecordedRoad } from '../saved/recordedPosition';
 import type { SavedReference } from '../saved/savedReference';
 import { summarizeReference } from '../saved/summarizeReference';
@@ -10,9 +10,6 @@ export const PLACEMARK_STYLE_ID = 'reference';
 
 /** Seven decimals of a degree are about a centimetre. */
 const COORDINATE_DECIMALS = 7;
-
-/** As NVDB writes a position on a link sequence. */
-const SEQUENCE_POSITION_DECIMALS = 8;
 
 const BALLOON_IMAGE_WIDTH = 400;
 
@@ -46,7 +43,7 @@ function getRoadFields(road: RecordedRoad): DataFields {
     side: road.side,
     isPinned: road.isPinned,
     sequenceId: road.sequenceId,
-    sequencePosition: road.sequencePosition.toFixed(SEQUENCE_POSITION_DECIMALS),
+    sequencePosition: formatSequencePosition(road),
   };
 }
 

@@ -1,4 +1,4 @@
-import type { RecordedPosition } from './recordedPosition';
+import type { RecordedPosition, RecordedRoad } from './recordedPosition';
 import { type CoordinateFormat, formatCoordinates } from '../geometry/formatCoordinates';
 import type { LaneSide } from '../matching/roadMatch';
 
@@ -34,4 +34,9 @@ export function describePosition(
     accuracy: fix?.accuracy ? `±${Math.max(1, Math.round(fix.accuracy))} m` : null,
     marks,
   };
+}
+
+/** With eight decimals, as NVDB writes it. */
+export function formatSequencePosition({ sequencePosition }: RecordedRoad): string {
+  return sequencePosition.toFixed(8);
 }

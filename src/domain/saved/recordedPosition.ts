@@ -37,7 +37,7 @@ export interface RecordedPosition {
 export type PositionSnapshot =
   | { status: 'recorded'; position: RecordedPosition }
   /** Nothing was measured, so the user must confirm `suggestion` or enter another reference. */
-  | { status: 'unconfirmed'; suggestion: RecordedPosition | null };
+  | { status: 'unconfirmed'; suggestion: RecordedPosition | null; approximatePoint: GeoPoint };
 
 function recordRoad(linkPosition: LinkPosition): RecordedRoad {
   const { link, fraction } = linkPosition;
@@ -59,10 +59,14 @@ export function recordManualPosition(linkPosition: LinkPosition): RecordedPositi
   return { quality: 'manual', point, fix: null, road: recordRoad(linkPosition) };
 }
 
-function createUnconfirmedSnapshot(match: RoadMatch | null): PositionSnapshot {
+function createUnconfirmedSnapshot(
+  match: RoadMatch | null,
+  approximatePoint: GeoPoint,
+): PositionSnapshot {
   // A reference without a metre names no point, so the user cannot confirm it as one.
   const hasMeter = match !== null && getLinkMeter(match) !== null;
-  return { status: 'unconfirmed', suggestion: hasMeter ? recordManualPosition(match) : null };
+  const suggestion = hasMeter ? recordManualPosition(match) : null;
+  return { status: 'unconfirmed', suggestion, approximatePoint };
 }
 
 /** Null before the first fix and outside Norway, where nothing can be recorded. */
@@ -70,13 +74,14 @@ export function createPositionSnapshot(position: Position, nowMs: number): Posit
   if (position.status === 'waiting' || position.status === 'outsideNorway') return null;
 
   const match = getShownMatch(position);
-  if (position.status === 'estimated' || position.status === 'lost')
-    return createUnconfirmedSnapshot(match);
+  if (position.status === 'estimated')
+    return createUnconfirmedSnapshot(match, position.match.point);
+  if (position.status === 'lost') return createUnconfirmedSnapshot(match, position.lastFix);
 
   const { fix } = position;
   const ageMs = nowMs - position.measuredAtMs;
   // Just after the app resumes, `position` does not yet report that the signal is lost.
-  if (ageMs >= getSignalTimeoutMs(fix)) return createUnconfirmedSnapshot(match);
+  if (ageMs >= getSignalTimeoutMs(fix)) return createUnconfirmedSnapshot(match, fix);
 
   const isStale = isMoving(fix) && ageMs > MAX_CERTAIN_FIX_AGE_MS;
   const isAmbiguous = position.status === 'matched' && position.alternative !== null;
@@ -94,4 +99,9 @@ export function createPositionSnapshot(position: Position, nowMs: number): Posit
 /** The recorded position, or the one that is recorded if the user confirms the suggestion. */
 export function getSnapshotPosition(snapshot: PositionSnapshot): RecordedPosition | null {
   return snapshot.status === 'recorded' ? snapshot.position : snapshot.suggestion;
+}
+
+/** For finding what is nearby. It is never recorded. */
+export function getApproximatePoint(snapshot: PositionSnapshot): GeoPoint {
+  return snapshot.status === 'recorded' ? snapshot.position.point : snapshot.approximatePoint;
 }

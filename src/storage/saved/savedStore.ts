@@ -25,6 +25,7 @@ export interface SavedStore {
   editReference(id: string, text: ReferenceText, updatedAt: string): Promise<void>;
   /** Also deletes their photos. */
   deleteReferences(ids: string[]): Promise<void>;
+  /** Does nothing if the draft has already become a photo; nor does `discardDraft`. */
   storeDraft(draft: PhotoDraft): Promise<void>;
   discardDraft(id: string): Promise<void>;
   /** Replaces the draft of the same id, and adds `newReference` in the same transaction. */
@@ -58,17 +59,19 @@ export function openSavedStore(databaseService: DatabaseService, files: FileServ
       ),
 
     storeDraft: (draft) =>
-      database.execute('REPLACE INTO photo_drafts (id, user_id, draft) VALUES (?, ?, ?)', [
-        draft.id,
-        draft.userId,
-        JSON.stringify(draft),
-      ]),
-
-    // A failed or interrupted `addPhoto` can have left the stamped files behind.
-    discardDraft: (id) =>
-      database.runTransaction((connection) =>
-        deleteDraft(connection, id, Object.values(getPhotoPaths(id))),
+      database.execute(
+        `REPLACE INTO photo_drafts (id, user_id, draft)
+         SELECT ?, ?, ? WHERE NOT EXISTS (SELECT 1 FROM photos WHERE id = ?)`,
+        [draft.id, draft.userId, JSON.stringify(draft), draft.id],
       ),
+
+    discardDraft: (id) =>
+      database.runTransaction(async (connection) => {
+        const photoRows = await connection.query('SELECT 1 FROM photos WHERE id = ?', [id]);
+        if (photoRows.length > 0) return;
+        // A failed or interrupted `addPhoto` can have left the stamped files behind.
+        await deleteDraft(connection, id, Object.values(getPhotoPaths(id)));
+      }),
 
     async addPhoto(photo, images, newReference) {
       // The files come first, so that no row ever points to a missing or partial file.

@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import type { SavedReference } from '@/domain/saved/savedReference';
+import { createStylesHook } from '@/theme/createStylesHook';
+import { RADIUS } from '@/theme/metrics';
+
+import { StoredImage } from './StoredImage';
+import { Icon } from '../ui/Icon';
+
+/** The reference's first photo, or a pin. Decorative. */
+export function Thumbnail({
+  reference,
+}: {
+  reference: Pick<SavedReference, 'photos'>;
+}): ReactElement {
+  const styles = useStyles();
+  const [photo] = reference.photos;
+  return (
+    <View aria-hidden style={styles.frame}>
+      {photo ? (
+        <StoredImage path={photo.thumbnailPath} />
+      ) : (
+        <Icon name='location-outline' size={24} color='primary' />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((palette) => ({
+  frame: {
+    width: 56,
+    height: 56,
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: RADIUS.sm,
+    backgroundColor: palette.inset,
+  },
+}));

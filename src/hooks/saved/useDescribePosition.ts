@@ -1,0 +1,10 @@
+import { describePosition, type PositionDescription } from '@/domain/saved/describePosition';
+import type { RecordedPosition } from '@/domain/saved/recordedPosition';
+import { selectPositionWording } from '@/store/slices/selectPositionWording';
+
+import { useAppSelector } from '../common/useAppStore';
+
+export function useDescribePosition(): (position: RecordedPosition) => PositionDescription {
+  const wording = useAppSelector(selectPositionWording);
+  return (position) => describePosition(position, wording);
+}

@@ -1,0 +1,92 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { PositionSnapshot, RecordedPosition } from '@/domain/saved/recordedPosition';
+import type { Observation, SavedReference } from '@/domain/saved/savedReference';
+import { useServices } from '@/services/ServicesContext';
+import {
+  addReference,
+  createReference,
+  deleteReferences,
+  takeObservation,
+} from '@/store/thunks/savedThunks';
+
+import { useDescribePosition } from './useDescribePosition';
+import { useFailureReport } from './useFailureReport';
+import { joinDetails } from '../common/joinDetails';
+import { showToast } from '../common/showToast';
+import { useAppDispatch } from '../common/useAppStore';
+
+interface SaveReference {
+  /** Set while the user is asked to confirm a reference that was not measured. */
+  unconfirmedSnapshot: PositionSnapshot | null;
+  handleSave(): void;
+  handleConfirm(position: RecordedPosition): void;
+  handleCancel(): void;
+}
+
+export function useSaveReference(): SaveReference {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const { system } = useServices();
+  const describePosition = useDescribePosition();
+  const { explainFailure, awaitOperation } = useFailureReport();
+  const [unconfirmed, setUnconfirmed] = useState<Observation | null>(null);
+
+  function announceSave({ id, name, position }: SavedReference): void {
+    const { reference, marks } = describePosition(position);
+    void system.playVibration('confirmation');
+    showToast({
+      tone: position.quality === 'uncertain' ? 'warning' : 'success',
+      title: t('saved.savedAs', { name }),
+      message: joinDetails([reference, ...marks]),
+      actions: [
+        {
+          label: t('saved.undo'),
+          onPress: () => awaitOperation(dispatch(deleteReferences([id])), t('saved.deleteFailed')),
+        },
+        {
+          label: t('saved.edit'),
+          onPress: () => navigation.navigate('SavedDetail', { referenceId: id, isRenaming: true }),
+        },
+      ],
+    });
+  }
+
+  /** A retry stores the position of the first tap, since the vehicle can have moved on. */
+  function storeReference(reference: SavedReference): void {
+    dispatch(addReference(reference)).then(
+      () => announceSave(reference),
+      (error) =>
+        showToast({
+          tone: 'danger',
+          title: t('saved.saveFailed'),
+          message: explainFailure(error),
+          actions: [{ label: t('common.retry'), onPress: () => storeReference(reference) }],
+        }),
+    );
+  }
+
+  function handleSave(): void {
+    const observation = dispatch(takeObservation());
+    if (observation?.snapshot.status === 'recorded') {
+      storeReference(dispatch(createReference(observation, observation.snapshot.position)));
+    } else {
+      setUnconfirmed(observation);
+    }
+  }
+
+  function handleConfirm(position: RecordedPosition): void {
+    if (unconfirmed !== null) storeReference(dispatch(createReference(unconfirmed, position)));
+    setUnconfirmed(null);
+  }
+
+  return {
+    unconfirmedSnapshot: unconfirmed?.snapshot ?? null,
+    handleSave,
+    handleConfirm,
+    handleCancel: () => setUnconfirmed(null),
+  };
+}

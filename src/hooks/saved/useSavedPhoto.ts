@@ -1,0 +1,57 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Photo } from '@/domain/saved/savedReference';
+import { selectSavedReference } from '@/store/slices/savedSlice';
+import { selectHasAccess } from '@/store/slices/sessionSlice';
+import { sharePhoto } from '@/store/thunks/exportThunks';
+import { deletePhoto } from '@/store/thunks/photoThunks';
+
+import { useCloseWhen } from './useCloseWhen';
+import { useFailureReport } from './useFailureReport';
+import { useAppDispatch, useAppSelector } from '../common/useAppStore';
+import { useConfirm } from '../common/useConfirm';
+
+interface SavedPhoto {
+  photos: Photo[];
+  index: number;
+  canDelete: boolean;
+  handleIndexChange(index: number): void;
+  handleShare(): void;
+  handleDelete(): void;
+}
+
+export function useSavedPhoto(referenceId: string, initialPhotoId: string): SavedPhoto {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const requestConfirmation = useConfirm();
+  const { awaitOperation } = useFailureReport();
+  const canDelete = useAppSelector(selectHasAccess);
+  const photos = useAppSelector((state) => selectSavedReference(state, referenceId))?.photos ?? [];
+  const [requestedIndex, setRequestedIndex] = useState(() =>
+    photos.findIndex(({ id }) => id === initialPhotoId),
+  );
+  const index = Math.max(0, Math.min(requestedIndex, photos.length - 1));
+  useCloseWhen(photos.length === 0);
+
+  async function handleDelete(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      icon: 'trash-outline',
+      tone: 'danger',
+      title: t('gallery.deleteTitle'),
+      message: t('saved.deleteMessage'),
+      confirmLabel: t('common.delete'),
+    });
+    if (isConfirmed)
+      await awaitOperation(dispatch(deletePhoto(photos[index])), t('saved.deleteFailed'));
+  }
+
+  return {
+    photos,
+    index,
+    canDelete,
+    handleIndexChange: setRequestedIndex,
+    handleShare: () => awaitOperation(dispatch(sharePhoto(photos[index])), t('export.shareFailed')),
+    handleDelete,
+  };
+}

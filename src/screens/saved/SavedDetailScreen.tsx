@@ -1,0 +1,99 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ActionBar } from '@/components/saved/ActionBar';
+import { Button } from '@/components/ui/Button';
+import { FormTextField } from '@/components/ui/FormTextField';
+import { IconButton } from '@/components/ui/IconButton';
+import { PushedScreen } from '@/components/ui/PushedScreen';
+import { ScrollContent } from '@/components/ui/ScrollContent';
+import type { SavedReference } from '@/domain/saved/savedReference';
+import { useAppSelector } from '@/hooks/common/useAppStore';
+import { useCloseWhen } from '@/hooks/saved/useCloseWhen';
+import { useReferenceForm } from '@/hooks/saved/useReferenceForm';
+import { useSavedDetail } from '@/hooks/saved/useSavedDetail';
+import { selectSavedReference } from '@/store/slices/savedSlice';
+
+import { LocationCard } from './LocationCard';
+import { PhotoGallery } from './PhotoGallery';
+import { RecordTable } from './RecordTable';
+
+interface SavedDetailProps {
+  reference: SavedReference;
+  isRenaming?: boolean;
+}
+
+function SavedDetail({ reference, isRenaming }: SavedDetailProps): ReactElement {
+  const { t } = useTranslation();
+  const { control, isDirty, handleSave } = useReferenceForm(reference);
+  const { hasAccess, handleNavigate, handleShare, handleDelete } = useSavedDetail(reference);
+  return (
+    <PushedScreen
+      title={reference.name}
+      headerAction={
+        <IconButton
+          icon='share-outline'
+          color='primary'
+          label={t('savedDetail.share')}
+          onPress={handleShare}
+        />
+      }
+    >
+      <ScrollContent>
+        <LocationCard position={reference.position} />
+        <PhotoGallery reference={reference} canAdd={hasAccess} />
+        <FormTextField
+          control={control}
+          name='name'
+          label={t('savedDetail.name')}
+          editable={hasAccess}
+          autoFocus={isRenaming}
+          selectTextOnFocus={isRenaming}
+          returnKeyType='done'
+        />
+        <FormTextField
+          control={control}
+          name='note'
+          label={t('savedDetail.note')}
+          placeholder={hasAccess ? t('savedDetail.notePlaceholder') : undefined}
+          editable={hasAccess}
+          multiline
+        />
+        <RecordTable reference={reference} />
+        {hasAccess && (
+          <Button
+            variant='dangerTonal'
+            icon='trash-outline'
+            label={t('savedDetail.delete')}
+            onPress={handleDelete}
+          />
+        )}
+      </ScrollContent>
+      {hasAccess && (
+        <ActionBar>
+          {isDirty ? (
+            <Button icon='checkmark' label={t('savedDetail.saveChanges')} onPress={handleSave} />
+          ) : (
+            <Button icon='navigate' label={t('savedDetail.navigate')} onPress={handleNavigate} />
+          )}
+        </ActionBar>
+      )}
+    </PushedScreen>
+  );
+}
+
+interface SavedDetailScreenProps {
+  route: { params: ReactNavigation.RootParamList['SavedDetail'] };
+}
+
+export function SavedDetailScreen({
+  route: { params },
+}: SavedDetailScreenProps): ReactElement | null {
+  const reference = useAppSelector((state) => selectSavedReference(state, params.referenceId));
+  useCloseWhen(reference === null);
+  return (
+    reference && (
+      <SavedDetail key={reference.id} reference={reference} isRenaming={params.isRenaming} />
+    )
+  );
+}

@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ActionBar } from '@/components/saved/ActionBar';
+import { DarkScreen } from '@/components/saved/DarkScreen';
+import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
+import { PushedScreen } from '@/components/ui/PushedScreen';
+import { useSavedPhoto } from '@/hooks/saved/useSavedPhoto';
+
+import { PhotoPager } from './PhotoPager';
+
+interface SavedPhotoScreenProps {
+  route: { params: ReactNavigation.RootParamList['SavedPhoto'] };
+}
+
+export function SavedPhotoScreen({
+  route: { params },
+}: SavedPhotoScreenProps): ReactElement | null {
+  const { t } = useTranslation();
+  const { photos, index, canDelete, handleIndexChange, handleShare, handleDelete } = useSavedPhoto(
+    params.referenceId,
+    params.photoId,
+  );
+  if (photos.length === 0) return null;
+
+  const deleteButton = (
+    <IconButton
+      variant='square'
+      icon='trash-outline'
+      color='danger'
+      label={t('gallery.delete')}
+      onPress={handleDelete}
+    />
+  );
+  return (
+    <DarkScreen>
+      <PushedScreen
+        exit='close'
+        title={t('gallery.position', { number: index + 1, total: photos.length })}
+      >
+        <PhotoPager
+          key={photos.length}
+          photos={photos}
+          index={index}
+          onIndexChange={handleIndexChange}
+        />
+        <ActionBar trailing={canDelete && deleteButton}>
+          <Button icon='share-outline' label={t('gallery.share')} onPress={handleShare} />
+        </ActionBar>
+      </PushedScreen>
+    </DarkScreen>
+  );
+}
