@@ -1,4 +1,84 @@
 import type { Translation } from '../../translation';
 import type { offline as english } from '../en/offline';
 
-export const offline: Translation<typeof english> = {};
+export const offline: Translation<typeof english> = {
+  dataStatus: {
+    online: 'På nett',
+    offlineCached: 'Uten nett – lagret',
+    noData: 'Ingen data',
+  },
+  offlineAreas: {
+    title: 'Områder uten nett',
+    used: '{{size}} brukt',
+    free: '{{size}} ledig',
+    onPhone: 'På denne telefonen',
+    notDownloaded: 'Ikke lastet ned',
+    introTitle: 'Jobb uten dekning',
+    introMessage: 'Et nedlastet fylke gir referanser og ruter helt uten nett.',
+    offlineTitle: 'Du er uten nett',
+    offlineMessage: 'Nedlastede fylker virker fortsatt. Nedlastinger fortsetter når du er på nett.',
+    loading: 'Henter fylker',
+    unavailableMessage: 'Koble til internett for å se fylkene du kan laste ned.',
+    footnote: 'Brukt plass omfatter også vegene som lagres automatisk mens du kjører.',
+  },
+  county: {
+    ready: 'Klar',
+    updateAvailable: 'Kan oppdateres',
+    queued: 'Venter',
+    downloading: 'Laster ned {{percent}} %',
+    updating: 'Oppdaterer {{percent}} %',
+    retrying: 'Kobler til igjen ved {{percent}} %',
+    downloadFailed: 'Nedlastingen stoppet på {{percent}} %',
+    updateFailed: 'Oppdateringen stoppet',
+    stillUsable: 'virker fortsatt uten nett',
+    deleting: 'Sletter',
+    notAvailable: 'Ikke tilgjengelig ennå',
+    youAreHere: 'du er her',
+    downloadedOfTotal: '{{downloaded}} av {{total}}',
+    sizeOnPhone: '{{size}} på telefonen',
+    lastUpdated: 'Sist oppdatert {{date}}',
+    download: 'Last ned',
+    update: 'Oppdater',
+    retry: 'Prøv igjen',
+    downloadLabel: 'Last ned {{county}}',
+    updateLabel: 'Oppdater {{county}}',
+    retryLabel: 'Prøv igjen med {{county}}',
+    cancelLabel: 'Avbryt {{county}}',
+    optionsLabel: 'Valg for {{county}}',
+    progressLabel: 'Framdrift for {{county}}',
+    deleteTitle: 'Slette {{county}}?',
+    deleteMessage:
+      'Du trenger da nett for å få referanser der. Lagrede referanser og bilder beholdes.',
+    lowStorageTitle: 'Lite lagringsplass',
+    lowStorageMessage:
+      'Telefonen har {{free}} ledig, og {{county}} trenger omtrent {{size}}. Bilder trenger også plass.',
+    readyNotice: '{{county}} virker nå uten nett',
+    failedNotice: 'Kunne ikke laste ned {{county}}',
+  },
+  syncFailure: {
+    connection: 'Ingen forbindelse. Den fortsetter når du er på nett igjen.',
+    server: 'Serveren kunne ikke sende vegene. Prøv igjen senere.',
+    diskFull: 'Lagringsplassen på telefonen er full. Frigjør plass og prøv igjen.',
+    unexpected: 'Vegene kunne ikke lagres. Prøv igjen.',
+  },
+  countyOffer: {
+    title: 'Laste ned {{county}}?',
+    noDataMessage: 'Du manglet vegdata der mens du var uten nett.',
+    download: 'Last ned {{size}}',
+    notNow: 'Ikke nå',
+  },
+  lookAhead: {
+    screenOffTitle: 'Hent veger med skjermen av',
+    screenOffCaption: 'Fortsetter å laste ned vegene foran deg. Bruker mer batteri.',
+    explanationTitle: 'Tillate posisjon i bakgrunnen?',
+    explanationMessage:
+      'Rodestein bruker posisjonen din til å laste ned vegene foran deg, også når skjermen er av eller appen ikke er i bruk. Velg «Alltid» eller «Tillat hele tiden» i neste steg.',
+    continue: 'Fortsett',
+    deniedTitle: 'Posisjon i bakgrunnen er av',
+    deniedMessage:
+      'For å hente veger med skjermen av må posisjonstilgangen for Rodestein settes til «Alltid» eller «Tillat hele tiden».',
+    notificationTitle: 'Laster ned vegene foran deg',
+    notificationBody: 'Slå dette av under Innstillinger i Rodestein.',
+    notStored: 'Kunne ikke lagre vegene foran deg',
+  },
+};

@@ -1,0 +1,172 @@
+import { ROAD_DATABASE_NAME } from '@/storage/roads/schema';
+
+import { createFix } from '../../../test/fixtures/drives';
+import { createLinkAt } from '../../../test/support/directRoadSync';
+import { launchApp } from '../../../test/support/launchApp';
+import {
+  AKERSHUS,
+  createPhoneWithAkershus,
+  getCountyState,
+  getPhoneLinks,
+  getRoadRequests,
+  killApp,
+  limitLinkRequests,
+  OSLO,
+  requestCountySync,
+} from '../../../test/support/roadDataApp';
+import { selectCountyStatus, selectDataStatus } from '../roadDataSelectors';
+import { countySyncCancelled } from '../slices/roadDataSlice';
+import { signedOut } from '../slices/sessionSlice';
+
+const LINKS = [createLinkAt('a', 0), createLinkAt('b', 100), createLinkAt('c', 200)];
+const DAY_MS = 86_400_000;
+
+/** Starts a download of three pages, of which only the first arrives. */
+async function launchWithInterruptedDownload() {
+  const app = await launchApp({ serverLinks: LINKS });
+  app.services.roadServer.options.pageSize = 1;
+  const limit = limitLinkRequests(app.services, 1);
+  await requestCountySync(app, AKERSHUS);
+  return { app, limit };
+}
+
+test('a dropped page is retried after 5, 15 and 45 s', async () => {
+  const { app, limit } = await launchWithInterruptedDownload();
+
+  await app.advanceClock(80_000);
+
+  expect(limit.dropTimesMs).toEqual([0, 5000, 20_000, 65_000]);
+});
+
+test.each([
+  [64_999, 'downloading'],
+  [65_000, 'error'],
+])('%i ms after the connection dropped, the state is %s', async (durationMs, expectedState) => {
+  const { app } = await launchWithInterruptedDownload();
+
+  await app.advanceClock(durationMs);
+
+  expect(getCountyState(app, AKERSHUS)).toBe(expectedState);
+});
+
+test('a page that arrives restores all three retries', async () => {
+  const { app, limit } = await launchWithInterruptedDownload();
+  await app.advanceClock(64_000);
+  limit.remainingCount = 1;
+
+  await app.advanceClock(60_000);
+
+  expect(limit.dropTimesMs).toEqual([0, 5000, 20_000, 65_000, 70_000, 85_000]);
+});
+
+test('a download in the error state continues when the server is reachable again', async () => {
+  const { app, limit } = await launchWithInterruptedDownload();
+  await app.advanceClock(65_000);
+  limit.remainingCount = 2;
+
+  await app.advanceClock(30_000);
+
+  expect(getCountyState(app, AKERSHUS)).toBe('ready');
+});
+
+test('a killed app continues its download without repeating a page', async () => {
+  const { app } = await launchWithInterruptedDownload();
+
+  const nextApp = await launchApp({ services: killApp(app.services), signsIn: false });
+
+  expect(getCountyState(nextApp, AKERSHUS)).toBe('ready');
+  expect(getRoadRequests(nextApp, 'county')).toHaveLength(3);
+});
+
+test('signing out stops the retries', async () => {
+  const { app, limit } = await launchWithInterruptedDownload();
+
+  app.store.dispatch(signedOut());
+  await app.advanceClock(80_000);
+
+  expect(limit.dropTimesMs).toEqual([0]);
+});
+
+test('a second county waits for the first', async () => {
+  const { app } = await launchWithInterruptedDownload();
+
+  await requestCountySync(app, OSLO);
+
+  expect(selectCountyStatus(app.store.getState(), OSLO).activity).toEqual({ kind: 'queued' });
+});
+
+test('cancelling a first download deletes its links', async () => {
+  const { app } = await launchWithInterruptedDownload();
+
+  app.store.dispatch(countySyncCancelled(AKERSHUS));
+  await app.advanceClock(0);
+
+  expect(getCountyState(app, AKERSHUS)).toBe('none');
+  expect(await getPhoneLinks(app)).toEqual([]);
+});
+
+test('cancelling an update keeps the county', async () => {
+  const app = await launchApp({ services: await createPhoneWithAkershus(LINKS) });
+  app.services.network.setCondition('hanging');
+  await requestCountySync(app, AKERSHUS);
+
+  app.store.dispatch(countySyncCancelled(AKERSHUS));
+  await app.advanceClock(0);
+
+  expect(getCountyState(app, AKERSHUS)).toBe('ready');
+  expect(await getPhoneLinks(app)).toEqual(LINKS);
+});
+
+test('a full disk fails at once, without retries', async () => {
+  const serverLinks = Array.from({ length: 100 }, (_, index) => createLinkAt(`${index}`, index));
+  const app = await launchApp({ serverLinks });
+  const connection = await app.services.database.openConnection(ROAD_DATABASE_NAME);
+  await connection.executeScript('PRAGMA max_page_count = 1');
+
+  await requestCountySync(app, AKERSHUS);
+
+  expect(selectCountyStatus(app.store.getState(), AKERSHUS).activity).toEqual({
+    kind: 'failed',
+    failure: 'diskFull',
+  });
+});
+
+test.each([
+  [7 * DAY_MS, 'stale', 3],
+  [7 * DAY_MS + 1, 'ready', 2],
+])(
+  '%i ms after its sync, a county with a deletion is %s',
+  async (ageMs, expectedState, linkCount) => {
+    const services = await createPhoneWithAkershus(LINKS);
+    services.roadServer.deleteLinks(['c']);
+    services.accountServer.clockOffsetMs = ageMs;
+    await services.clock.advance(ageMs);
+
+    const app = await launchApp({ services });
+
+    expect(getCountyState(app, AKERSHUS)).toBe(expectedState);
+    expect(await getPhoneLinks(app)).toHaveLength(linkCount);
+  },
+);
+
+test('a county that changed after it was listed is ready after its download', async () => {
+  const app = await launchApp({ serverLinks: LINKS });
+  app.services.roadServer.deleteLinks(['c']);
+
+  await requestCountySync(app, AKERSHUS);
+
+  expect(getCountyState(app, AKERSHUS)).toBe('ready');
+});
+
+test('one county works offline in a tile that it shares with its neighbour', async () => {
+  const services = await createPhoneWithAkershus([
+    ...LINKS,
+    createLinkAt('d', 300, { county: OSLO }),
+  ]);
+  services.network.setCondition('offline');
+  const app = await launchApp({ services, signsIn: false });
+
+  await app.playFixes([createFix([0, 0])]);
+
+  expect(selectDataStatus(app.store.getState())).toBe('offlineCached');
+});

@@ -1,0 +1,42 @@
+import { getLookAheadTileKeys, selectTilesToRequest } from '@/domain/coverage/lookAhead';
+import type { TileKey } from '@/domain/coverage/tile';
+import type { PositionReading } from '@/domain/position/position';
+import { getRoadPointsAhead } from '@/storage/roads/roadAhead';
+
+import { fetchTiles } from '../api/roadRequests';
+import { selectUnavailableTileKeys, tilesStored } from '../slices/roadDataSlice';
+import { selectSettings } from '../slices/settingsSlice';
+import type { AppThunk } from '../storeTypes';
+
+/** The tiles of the next request, nearest first; none when everything ahead is stored and fresh. */
+export function planLookAhead({ fix, match }: PositionReading): AppThunk<Promise<TileKey[]>> {
+  return async (_dispatch, getState, { services, storage }) => {
+    const lookAheadMeters = selectSettings(getState()).lookAheadKilometers * 1000;
+    const roadPoints =
+      fix.heading !== null && match?.direction
+        ? await getRoadPointsAhead(
+            storage.roads,
+            { ...match, direction: match.direction },
+            lookAheadMeters,
+          )
+        : [];
+    const unavailableTileKeys = new Set(selectUnavailableTileKeys(getState()));
+    const tileKeys = getLookAheadTileKeys(fix, roadPoints, lookAheadMeters).filter(
+      (tileKey) => !unavailableTileKeys.has(tileKey),
+    );
+    const uncoveredTiles = await storage.roads.getUncoveredTiles(tileKeys);
+    return selectTilesToRequest(uncoveredTiles, services.clock.getTimeMs());
+  };
+}
+
+export function downloadTiles(tileKeys: TileKey[]): AppThunk {
+  return async (dispatch, _getState, { services, storage }) => {
+    const tiles = await storage.roads.syncTiles(
+      tileKeys,
+      (since) => dispatch(fetchTiles(tileKeys, since)),
+      services.clock.getTimeMs(),
+    );
+    const unavailableTileKeys = tiles.filter((tile) => !tile.isComplete).map(({ key }) => key);
+    dispatch(tilesStored({ unavailableTileKeys }));
+  };
+}

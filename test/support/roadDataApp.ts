@@ -1,0 +1,64 @@
+import type { RoadLink } from '@/domain/road/roadLink';
+import { openRoadStore } from '@/storage/roads/roadStore';
+import { selectCountyStatus } from '@/store/roadDataSelectors';
+import { countySyncRequested } from '@/store/slices/roadDataSlice';
+
+import { createTestServices, type TestServices } from './createTestServices';
+import { getStoredLinks } from './directRoadSync';
+import { launchApp } from './launchApp';
+import { createFakeNetwork } from '../../dev/fakes/fakeNetwork';
+
+type App = Awaited<ReturnType<typeof launchApp>>;
+
+export const AKERSHUS = 32;
+export const OSLO = 3;
+
+export async function requestCountySync(app: App, countyNumber: number) {
+  app.store.dispatch(countySyncRequested(countyNumber));
+  await app.advanceClock(0);
+}
+
+export function getCountyState(app: App, countyNumber: number) {
+  return selectCountyStatus(app.store.getState(), countyNumber)?.state;
+}
+
+export function getPhoneLinks(app: App) {
+  return getStoredLinks(openRoadStore(app.services.database));
+}
+
+/** The query parameters of each request that reached a path under `/roads/${route}`. */
+export function getRoadRequests(app: App, route: 'corridor' | 'county') {
+  return app.services.roadServer.requests
+    .filter((url) => url.pathname.split('/')[2] === route)
+    .map((url) => Object.fromEntries(url.searchParams));
+}
+
+/** Lets `remainingCount` more requests for links succeed, and drops those that follow. */
+export function limitLinkRequests({ clock, http, network }: TestServices, remainingCount: number) {
+  const limit = { remainingCount, dropTimesMs: [] as number[] };
+  const startTimeMs = clock.getTimeMs();
+  http.fetch = async (request) => {
+    if (/county\/|corridor/.test(request.url) && limit.remainingCount-- <= 0) {
+      limit.dropTimesMs.push(clock.getTimeMs() - startTimeMs);
+      throw new TypeError('Network request failed');
+    }
+    return network.fetch(request);
+  };
+  return limit;
+}
+
+/** The same phone after its app was killed: no timer or event reaches the old store any more. */
+export function killApp(services: TestServices): TestServices {
+  const { clock, location, system } = createTestServices();
+  const network = createFakeNetwork(services.accountServer.fetch);
+  clock.setTime(services.clock.getTimeMs());
+  const http = { baseUrl: services.http.baseUrl, fetch: network.fetch };
+  return { ...services, clock, http, location, network, system };
+}
+
+/** A phone that downloaded Akershus from a server with `serverLinks`, in an earlier launch. */
+export async function createPhoneWithAkershus(serverLinks: RoadLink[]) {
+  const app = await launchApp({ serverLinks });
+  await requestCountySync(app, AKERSHUS);
+  return killApp(app.services);
+}
