@@ -1,0 +1,45 @@
+import { format } from 'date-fns/format';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useCountyActions } from '@/hooks/offline/useCountyActions';
+import type { CountyStatus } from '@/store/roadDataSelectors';
+
+import { ActionMenu, type MenuAction } from '../ui/ActionMenu';
+
+interface CountyMenuProps {
+  status: CountyStatus;
+  isOpen: boolean;
+  onDismiss(): void;
+}
+
+export function CountyMenu({ status, isOpen, onDismiss }: CountyMenuProps): ReactElement {
+  const { t } = useTranslation();
+  const { syncCounty, deleteCounty } = useCountyActions(status.county);
+  const lastSyncAt = status.countyPackage?.lastSyncAt;
+
+  const actions: MenuAction[] = [
+    {
+      icon: 'refresh',
+      label: lastSyncAt ? t('county.update') : t('county.retry'),
+      caption: lastSyncAt
+        ? t('county.lastUpdated', { date: format(lastSyncAt, 'yyyy-MM-dd HH:mm') })
+        : undefined,
+      onPress: syncCounty,
+    },
+    {
+      icon: 'trash-outline',
+      label: t('common.delete'),
+      isDestructive: true,
+      onPress: deleteCounty,
+    },
+  ];
+  return (
+    <ActionMenu
+      isOpen={isOpen}
+      title={status.county.name}
+      actions={actions}
+      onDismiss={onDismiss}
+    />
+  );
+}

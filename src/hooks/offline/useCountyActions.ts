@@ -1,0 +1,64 @@
+import { useTranslation } from 'react-i18next';
+
+import { type County, isStorageLow } from '@/domain/coverage/county';
+import { formatBytes } from '@/domain/coverage/formatBytes';
+import { useServices } from '@/services/ServicesContext';
+import {
+  countyDeletionRequested,
+  countySyncCancelled,
+  countySyncRequested,
+} from '@/store/slices/roadDataSlice';
+
+import { useAppDispatch } from '../common/useAppStore';
+import { useConfirm } from '../common/useConfirm';
+
+interface CountyActions {
+  /** Warns first if storage is low. */
+  downloadCounty(): Promise<void>;
+  /** Updates the county, or resumes a sync that failed. */
+  syncCounty(): void;
+  cancelSync(): void;
+  /** Asks for confirmation first. */
+  deleteCounty(): Promise<void>;
+}
+
+export function useCountyActions(county: County): CountyActions {
+  const { t, i18n } = useTranslation();
+  const dispatch = useAppDispatch();
+  const requestConfirmation = useConfirm();
+  const { files } = useServices();
+
+  function confirmLowStorage(freeBytes: number): Promise<boolean> {
+    return requestConfirmation({
+      icon: 'warning-outline',
+      tone: 'warning',
+      title: t('county.lowStorageTitle'),
+      message: t('county.lowStorageMessage', {
+        county: county.name,
+        free: formatBytes(freeBytes, i18n.language),
+        size: formatBytes(county.storageBytes, i18n.language),
+      }),
+      confirmLabel: t('county.download'),
+    });
+  }
+
+  return {
+    async downloadCounty() {
+      const freeBytes = files.getFreeBytes();
+      if (isStorageLow(freeBytes, county) && !(await confirmLowStorage(freeBytes))) return;
+      dispatch(countySyncRequested(county.number));
+    },
+    syncCounty: () => dispatch(countySyncRequested(county.number)),
+    cancelSync: () => dispatch(countySyncCancelled(county.number)),
+    async deleteCounty() {
+      const isConfirmed = await requestConfirmation({
+        icon: 'trash-outline',
+        tone: 'danger',
+        title: t('county.deleteTitle', { county: county.name }),
+        message: t('county.deleteMessage'),
+        confirmLabel: t('common.delete'),
+      });
+      if (isConfirmed) dispatch(countyDeletionRequested(county.number));
+    },
+  };
+}
