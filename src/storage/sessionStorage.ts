@@ -27,6 +27,7 @@ const sessionSchema = z.object({
 });
 
 export type Session = z.infer<typeof sessionSchema>;
+export type Account = Session['account'];
 
 export function loadSession(secureStore: KeyValueStore): Promise<Session | null> {
   return readStoredValue(secureStore, SESSION_KEY, sessionSchema);

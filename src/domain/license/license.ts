@@ -1,8 +1,10 @@
-import { millisecondsInDay } from 'date-fns/constants';
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 
 export const TRIAL_DAYS = 30;
 export const GRACE_DAYS = 7;
 const CHECK_INTERVAL_MS = millisecondsInDay;
+/** A check this long before the expiry finds a renewal before the lock interrupts the user. */
+const RENEWAL_CHECK_LEAD_MS = 5 * millisecondsInMinute;
 /** Ascending, so that the first threshold that is reached is the most urgent. */
 const NOTICE_THRESHOLD_DAYS = [1, 7];
 
@@ -38,10 +40,10 @@ export function getLicenseValidity(license: License): LicenseValidity {
   return license.expiresAtMs <= graceEndMs ? 'expired' : 'checkOverdue';
 }
 
-/** A check is due after 24 hours, and at the expiry, since the license may have been renewed. */
 export function isCheckDue({ checkedAtMs, currentTimeMs, expiresAtMs }: License): boolean {
-  const hasExpiredSinceCheck = checkedAtMs < expiresAtMs && expiresAtMs <= currentTimeMs;
-  return hasExpiredSinceCheck || currentTimeMs - checkedAtMs >= CHECK_INTERVAL_MS;
+  const renewalCheckTimeMs = expiresAtMs - RENEWAL_CHECK_LEAD_MS;
+  const isRenewalCheckDue = checkedAtMs < renewalCheckTimeMs && renewalCheckTimeMs <= currentTimeMs;
+  return isRenewalCheckDue || currentTimeMs - checkedAtMs >= CHECK_INTERVAL_MS;
 }
 
 /** A partial day counts as one, so the result is 0 only after the expiry. */
@@ -49,7 +51,7 @@ export function getDaysLeft(license: License): number {
   return Math.max(0, Math.ceil((license.expiresAtMs - license.currentTimeMs) / millisecondsInDay));
 }
 
-/** The time at which the most recent expiry notice became due, or null if none applies. */
+/** When the latest expiry notice became due; null before the first one and after the lock. */
 export function getExpiryNoticeTimeMs(license: License): number | null {
   if (getLicenseValidity(license) !== 'valid') return null;
   const thresholdDays = NOTICE_THRESHOLD_DAYS.find((days) => getDaysLeft(license) <= days);

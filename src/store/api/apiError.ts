@@ -20,3 +20,12 @@ export function getApiErrorCode(error: ApiError | SerializedError): ApiErrorCode
   if ('apiErrorCode' in error) return error.apiErrorCode;
   return error.name === 'AbortError' ? 'unreachable' : 'internal_error';
 }
+
+export interface MutationResult {
+  error?: ApiError | SerializedError;
+}
+
+/** Null if the mutation succeeded. */
+export function getResultErrorCode({ error }: MutationResult): ApiErrorCode | null {
+  return error === undefined ? null : getApiErrorCode(error);
+}

@@ -9,7 +9,12 @@ import {
 import type { Services } from '@/services/services';
 
 import { type ApiError, convertFetchError } from './apiError';
-import { licenseInvalidated, selectToken, signedOut, tokenRejected } from '../slices/sessionSlice';
+import {
+  licenseInvalidated,
+  selectSession,
+  signedOut,
+  tokenRejected,
+} from '../slices/sessionSlice';
 import { selectLanguage } from '../slices/settingsSlice';
 
 const DEFAULT_TIMEOUT_MS = 15_000;
@@ -19,7 +24,7 @@ export interface ApiRequest extends Pick<FetchArgs, 'url' | 'method' | 'params' 
 }
 
 /** `RootState` is derived from this module, so it cannot be used here. */
-type State = Parameters<typeof selectToken>[0] & Parameters<typeof selectLanguage>[0];
+type State = Parameters<typeof selectSession>[0] & Parameters<typeof selectLanguage>[0];
 
 type FetchResult = Awaited<ReturnType<ReturnType<typeof fetchBaseQuery>>>;
 
@@ -50,18 +55,18 @@ async function fetchWithTimeout(
 
 /** Never retries: downloads, look-ahead and the license check have schedules of their own. */
 const baseQuery: BaseQueryFn<ApiRequest, unknown, ApiError> = async (request, api) => {
-  const token = selectToken(api.getState() as State);
+  const token = selectSession(api.getState() as State)?.token ?? null;
   const { data, error } = await fetchWithTimeout(request, token, api);
   if (error === undefined) return { data };
 
-  // A late response to a previous token says nothing about the current session.
-  const isCurrentToken = token !== null && token === selectToken(api.getState() as State);
   const apiError = convertFetchError(error);
-  if (isCurrentToken && error.status === 401) {
-    api.dispatch(tokenRejected());
+  const session = selectSession(api.getState() as State);
+  // A late response to a previous token says nothing about the current session.
+  if (session?.token !== token) return { error: apiError };
+  if (error.status === 401) {
     api.dispatch(signedOut());
-  }
-  if (isCurrentToken && ['license_expired', 'not_administrator'].includes(apiError.apiErrorCode)) {
+    api.dispatch(tokenRejected(session.account.email));
+  } else if (['license_expired', 'not_administrator'].includes(apiError.apiErrorCode)) {
     api.dispatch(licenseInvalidated());
   }
   return { error: apiError };

@@ -38,16 +38,14 @@ export const sessionSlice = createSlice({
     licenseNoticeDismissed({ current }, { payload: noticeId }: PayloadAction<string>) {
       current?.dismissedNoticeIds.push(noticeId);
     },
-    tokenRejected(state) {
-      state.rejectedEmail = state.current?.account.email ?? null;
-    },
-    signedOut(state) {
-      state.current = null;
+    signedOut: () => initialState,
+    /** Follows `signedOut` when the server has ended the session. */
+    tokenRejected(state, { payload: email }: PayloadAction<string>) {
+      state.rejectedEmail = email;
     },
   },
   selectors: {
     selectSession: (state) => state.current,
-    selectToken: (state) => state.current?.token ?? null,
     selectUserId: (state) => state.current?.account.id ?? null,
     selectRejectedEmail: (state) => state.rejectedEmail,
     selectAccessLevel: getAccessLevel,
@@ -66,7 +64,6 @@ export const {
 } = sessionSlice.actions;
 export const {
   selectSession,
-  selectToken,
   selectUserId,
   selectRejectedEmail,
   selectAccessLevel,
