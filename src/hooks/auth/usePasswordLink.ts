@@ -1,0 +1,46 @@
+import { useNavigation } from '@react-navigation/native';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { getResultErrorCode } from '@/store/api/apiError';
+import { useRequestPasswordLinkMutation } from '@/store/api/generatedApi';
+import { selectLanguage } from '@/store/slices/settingsSlice';
+
+import { useAppSelector } from '../common/useAppStore';
+import { createEmailSchema } from '../forms/accountSchemas';
+import { type ApiForm, useApiForm } from '../forms/useApiForm';
+
+export type PasswordLinkParams = {
+  /** Selects the wording only; both purposes send the same request. */
+  purpose: 'createAccount' | 'forgotPassword';
+  email: string;
+};
+
+interface PasswordLink {
+  form: ApiForm<{ email: string }>;
+  email: string;
+  handleEdit(): void;
+  handleBackToSignIn(): void;
+}
+
+export function usePasswordLink(initialEmail: string): PasswordLink {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const language = useAppSelector(selectLanguage);
+  const [requestPasswordLink] = useRequestPasswordLinkMutation();
+  const form = useApiForm({
+    schema: createEmailSchema(t),
+    defaultValues: { email: initialEmail },
+    errorFields: { invalid_email: 'email' },
+    sendRequest: ({ email }) =>
+      requestPasswordLink({ passwordLinkRequest: { email, language } }).then(getResultErrorCode),
+  });
+  const email = useWatch({ control: form.control, name: 'email' }).trim();
+
+  return {
+    form,
+    email,
+    handleEdit: () => form.reset({ email }),
+    handleBackToSignIn: () => navigation.navigate('SignIn', { email }, { pop: true }),
+  };
+}

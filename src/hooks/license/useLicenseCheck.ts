@@ -1,0 +1,45 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { selectIsForeground } from '@/store/slices/systemSlice';
+import { checkLicense } from '@/store/thunks/sessionThunks';
+
+import { showToast } from '../common/showToast';
+import { useAppDispatch, useAppSelector } from '../common/useAppStore';
+import { formatApiError } from '../forms/formatApiError';
+
+interface LicenseCheck {
+  isChecking: boolean;
+  handleCheck(): void;
+}
+
+/** Checks the license whenever the screen becomes visible. Only `handleCheck` reports the result. */
+export function useLicenseCheck(): LicenseCheck {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const isFocused = useIsFocused();
+  const isForeground = useAppSelector(selectIsForeground);
+  const [isChecking, setIsChecking] = useState(false);
+
+  useEffect(() => {
+    if (isFocused && isForeground) void dispatch(checkLicense());
+  }, [dispatch, isFocused, isForeground]);
+
+  async function handleCheck(): Promise<void> {
+    setIsChecking(true);
+    const errorCode = await dispatch(checkLicense());
+    setIsChecking(false);
+    showToast(
+      errorCode === null
+        ? { tone: 'primary', title: t('license.checked') }
+        : {
+            tone: 'danger',
+            title: t('license.checkFailed'),
+            message: formatApiError(t, errorCode),
+          },
+    );
+  }
+
+  return { isChecking, handleCheck };
+}

@@ -1,0 +1,71 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { FormCard } from '@/components/forms/FormCard';
+import { FormMessage } from '@/components/forms/FormMessage';
+import { EMAIL_INPUT_PROPS } from '@/components/forms/inputProps';
+import { RequestErrorBanner } from '@/components/forms/RequestErrorBanner';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { FormTextField } from '@/components/ui/FormTextField';
+import { PushedScreen } from '@/components/ui/PushedScreen';
+import { ScrollContent } from '@/components/ui/ScrollContent';
+import { type PasswordLinkParams, usePasswordLink } from '@/hooks/auth/usePasswordLink';
+
+/** Create account and Forgot password. */
+export function PasswordLinkScreen({ route }: StaticScreenProps<PasswordLinkParams>): ReactElement {
+  const { t } = useTranslation();
+  const { purpose } = route.params;
+  const { form, email, handleEdit, handleBackToSignIn } = usePasswordLink(route.params.email);
+
+  const emailForm = (
+    <FormCard>
+      <FormMessage
+        icon={purpose === 'createAccount' ? 'person-add-outline' : 'key-outline'}
+        tone='primary'
+        title={t(`passwordLink.${purpose}Title`)}
+        message={t(`passwordLink.${purpose}Message`)}
+      />
+      <FormTextField
+        {...EMAIL_INPUT_PROPS}
+        control={form.control}
+        name='email'
+        label={t('signIn.email')}
+        autoComplete='email'
+        returnKeyType='send'
+        onSubmitEditing={form.handleSubmit}
+      />
+      <RequestErrorBanner title={t('passwordLink.failed')} error={form.requestError} />
+      <Button
+        label={t('passwordLink.submit')}
+        isBusy={form.isSubmitting}
+        onPress={form.handleSubmit}
+      />
+    </FormCard>
+  );
+
+  const confirmation = (
+    <>
+      <FormCard>
+        <FormMessage
+          icon='mail-unread-outline'
+          tone='success'
+          title={t('passwordLink.sentTitle')}
+          message={t('passwordLink.sentMessage', { email })}
+        />
+        <Button label={t('passwordLink.backToSignIn')} onPress={handleBackToSignIn} />
+        <Button variant='neutral' label={t('passwordLink.sendAgain')} onPress={handleEdit} />
+      </FormCard>
+      <AppText variant='caption' color='textSecondary' isCentered>
+        {t('passwordLink.sentHint')}
+      </AppText>
+    </>
+  );
+
+  return (
+    <PushedScreen title={t(`signIn.${purpose}`)}>
+      <ScrollContent>{form.isSent ? confirmation : emailForm}</ScrollContent>
+    </PushedScreen>
+  );
+}

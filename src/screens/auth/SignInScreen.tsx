@@ -1,0 +1,99 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { BrandMark } from '@/components/brand/BrandMark';
+import { FormCard } from '@/components/forms/FormCard';
+import { EMAIL_INPUT_PROPS, PASSWORD_INPUT_PROPS } from '@/components/forms/inputProps';
+import { RequestErrorBanner } from '@/components/forms/RequestErrorBanner';
+import { AppText } from '@/components/ui/AppText';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { FormTextField } from '@/components/ui/FormTextField';
+import { ScreenFrame } from '@/components/ui/ScreenFrame';
+import { ScrollContent } from '@/components/ui/ScrollContent';
+import { TRIAL_DAYS } from '@/domain/license/license';
+import { useSignIn } from '@/hooks/auth/useSignIn';
+import { SPACING } from '@/theme/metrics';
+
+export function SignInScreen({
+  route,
+}: StaticScreenProps<{ email: string } | undefined>): ReactElement {
+  const { t } = useTranslation();
+  const { form, wasTokenRejected, handleOpenPasswordLink } = useSignIn(route.params?.email);
+  return (
+    <ScreenFrame edges={['top', 'bottom']}>
+      <ScrollContent contentContainerStyle={styles.content}>
+        <View style={styles.header}>
+          <BrandMark size={72} />
+          <AppText role='heading' variant='pageTitle' style={styles.appName}>
+            {t('about.appName')}
+          </AppText>
+          <AppText color='textSecondary' isCentered>
+            {t('signIn.tagline')}
+          </AppText>
+        </View>
+        {wasTokenRejected && (
+          <Banner
+            tone='primary'
+            icon='information-circle-outline'
+            title={t('signIn.rejectedTitle')}
+            message={t('signIn.rejectedMessage')}
+          />
+        )}
+        <FormCard>
+          <FormTextField
+            {...EMAIL_INPUT_PROPS}
+            control={form.control}
+            name='email'
+            label={t('signIn.email')}
+            autoComplete='username'
+            returnKeyType='next'
+            submitBehavior='submit'
+            onSubmitEditing={() => form.setFocus('password')}
+          />
+          <FormTextField
+            {...PASSWORD_INPUT_PROPS}
+            control={form.control}
+            name='password'
+            label={t('signIn.password')}
+            isPassword
+            returnKeyType='go'
+            onSubmitEditing={form.handleSubmit}
+          />
+          <RequestErrorBanner title={t('signIn.failed')} error={form.requestError} />
+          <View style={styles.actions}>
+            <Button
+              label={t('signIn.submit')}
+              isBusy={form.isSubmitting}
+              onPress={form.handleSubmit}
+            />
+            <Button
+              variant='plain'
+              isCompact
+              label={t('signIn.forgotPassword')}
+              onPress={() => handleOpenPasswordLink('forgotPassword')}
+            />
+          </View>
+        </FormCard>
+        <Button
+          variant='tonal'
+          label={t('signIn.createAccount')}
+          onPress={() => handleOpenPasswordLink('createAccount')}
+        />
+        <AppText variant='caption' color='textSecondary' isCentered style={styles.offer}>
+          {t('signIn.offer', { days: TRIAL_DAYS })}
+        </AppText>
+      </ScrollContent>
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { justifyContent: 'center', paddingTop: SPACING.lg, paddingBottom: SPACING.lg },
+  header: { alignItems: 'center', marginBottom: SPACING.md },
+  appName: { marginTop: SPACING.md },
+  actions: { gap: SPACING.xs, marginTop: SPACING.xs, marginBottom: -SPACING.md },
+  offer: { marginHorizontal: SPACING.xl },
+});

@@ -1,0 +1,79 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Chip } from '@/components/ui/Chip';
+import type { IconName } from '@/components/ui/Icon';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import {
+  getDaysLeft,
+  getLicenseValidity,
+  type License,
+  TRIAL_DAYS,
+} from '@/domain/license/license';
+import { useAppSelector } from '@/hooks/common/useAppStore';
+import { describeLicense } from '@/hooks/license/describeLicense';
+import { useLicenseCheck } from '@/hooks/license/useLicenseCheck';
+import { selectLanguage } from '@/store/slices/settingsSlice';
+import { SPACING } from '@/theme/metrics';
+import { TONES } from '@/theme/palettes';
+
+const KIND_ICONS: Record<License['kind'], IconName> = { trial: 'time', site: 'shield-checkmark' };
+
+interface LicenseCardProps {
+  license: License;
+  organizationName: string | null;
+}
+
+export function LicenseCard({ license, organizationName }: LicenseCardProps): ReactElement {
+  const { t } = useTranslation();
+  const language = useAppSelector(selectLanguage);
+  const { isChecking, handleCheck } = useLicenseCheck();
+  const { tone, headline, explanation } = describeLicense(t, language, license);
+  const { kind } = license;
+  const isLocked = getLicenseValidity(license) !== 'valid';
+  return (
+    <Card style={styles.card}>
+      <View style={styles.summary}>
+        <View style={styles.chipRow}>
+          <Chip
+            tone={tone}
+            icon={isLocked ? 'lock-closed' : KIND_ICONS[kind]}
+            label={t(`license.${kind}`)}
+          />
+        </View>
+        <AppText role='heading' variant={isLocked ? 'pageTitle' : 'display'}>
+          {headline}
+        </AppText>
+        {kind === 'site' && <AppText variant='heading'>{organizationName}</AppText>}
+        <AppText color='textSecondary'>{explanation}</AppText>
+      </View>
+      {kind === 'trial' && !isLocked && (
+        <ProgressBar
+          fraction={Math.min(1, getDaysLeft(license) / TRIAL_DAYS)}
+          label={headline}
+          color={TONES[tone].foreground}
+        />
+      )}
+      {isLocked && (
+        <Button
+          variant='tonal'
+          isCompact
+          icon='refresh'
+          label={t('license.checkAgain')}
+          isBusy={isChecking}
+          onPress={handleCheck}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: SPACING.md },
+  summary: { gap: SPACING.xs },
+  chipRow: { flexDirection: 'row', marginBottom: SPACING.xs },
+});

@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '@/components/ui/Banner';
+import { PushedScreen } from '@/components/ui/PushedScreen';
+import { ScrollContent } from '@/components/ui/ScrollContent';
+import { TabScreen } from '@/components/ui/TabScreen';
+import { useAppSelector } from '@/hooks/common/useAppStore';
+import { selectSession } from '@/store/slices/sessionSlice';
+
+import { LicenseCard } from './LicenseCard';
+import { OrganizationSections } from './OrganizationSections';
+import { QuoteSection } from './QuoteSection';
+
+function LicenseContent(): ReactElement | null {
+  const { t } = useTranslation();
+  const session = useAppSelector(selectSession);
+  if (session === null) return null;
+  const { account, license } = session;
+  return (
+    <ScrollContent>
+      <LicenseCard license={license} organizationName={account.organizationName} />
+      {account.isDomainSeatUnavailable && (
+        <Banner
+          tone='warning'
+          icon='people-outline'
+          title={t('license.noFreeSeatTitle')}
+          message={t('license.noFreeSeatMessage')}
+        />
+      )}
+      {account.isAdmin && <OrganizationSections account={account} />}
+      <QuoteSection account={account} />
+    </ScrollContent>
+  );
+}
+
+export function LicenseScreen(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <PushedScreen title={t('license.title')}>
+      <LicenseContent />
+    </PushedScreen>
+  );
+}
+
+/** The centre tab while the app is locked. */
+export function LockedLicenseScreen(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <TabScreen title={t('license.title')}>
+      <LicenseContent />
+    </TabScreen>
+  );
+}

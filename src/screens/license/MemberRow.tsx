@@ -1,0 +1,74 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ActionMenu, type MenuAction } from '@/components/ui/ActionMenu';
+import { IconButton } from '@/components/ui/IconButton';
+import { ListRow } from '@/components/ui/ListRow';
+import { joinDetails } from '@/hooks/common/joinDetails';
+import { useOrganizationActions } from '@/hooks/license/useOrganizationActions';
+import type { Member } from '@/store/api/generatedApi';
+
+import { RowSpinner } from './RowSpinner';
+
+const STATUS_ICONS = {
+  administrator: { icon: 'shield-checkmark-outline', tone: 'primary' },
+  member: { icon: 'person-outline', tone: 'neutral' },
+  pending: { icon: 'mail-outline', tone: 'warning' },
+} as const;
+
+interface MemberRowProps {
+  member: Member;
+  isCurrentUser: boolean;
+}
+
+export function MemberRow({ member, isCurrentUser }: MemberRowProps): ReactElement {
+  const { t } = useTranslation();
+  const { isChanging, handleToggleAdministrator, handleRemoveMember } = useOrganizationActions();
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const { email, isAdmin, isPending } = member;
+  const role = isAdmin ? 'administrator' : 'member';
+
+  const actions: MenuAction[] = [
+    {
+      icon: 'shield-checkmark-outline',
+      label: t(isAdmin ? 'seats.demote' : 'seats.promote'),
+      caption: t(isAdmin ? 'seats.demoteCaption' : 'seats.promoteCaption'),
+      onPress: () => handleToggleAdministrator(member),
+    },
+    {
+      icon: 'person-remove-outline',
+      label: t('seats.removeMember'),
+      isDestructive: true,
+      onPress: () => handleRemoveMember(member),
+    },
+  ];
+  const menuButton = (
+    <IconButton
+      icon='ellipsis-horizontal'
+      color='textSecondary'
+      label={t('seats.openMenu', { email })}
+      onPress={() => setIsMenuOpen(true)}
+    />
+  );
+
+  return (
+    <>
+      <ListRow
+        {...STATUS_ICONS[isPending ? 'pending' : role]}
+        title={email}
+        caption={joinDetails([
+          t(`seats.${role}`),
+          isCurrentUser && t('seats.you'),
+          isPending && t('seats.pending'),
+        ])}
+        trailing={isChanging ? <RowSpinner /> : menuButton}
+      />
+      <ActionMenu
+        isOpen={isMenuOpen}
+        title={email}
+        actions={actions}
+        onDismiss={() => setIsMenuOpen(false)}
+      />
+    </>
+  );
+}
