@@ -23,13 +23,16 @@ const DATUM = /(wgs|euref|etrs)[ -]?(19)?8[49]|(epsg|srid)\W*(4326|4258)/g;
 const ZONE_PATTERNS = [
   /(?:epsg|srid)\W*(?:258|326)(\d\d)(?!\d)/,
   /(?:utm\W*(?:[sz]one)?|[sz]one)\W*(\d\d)(?!\d)(?:n\b| ?[vw]\b)?/,
-  /(?<![\w.,-])(3[1-6])(?: ?[vw]|n)(?=\W+(?:[neøxy]\W*)?(?:\d{5}|\d{1,3} \d{3}))/,
+  /(?<![\w.,-])(3[1-6])(?: ?[vw]|n)(?=\W*(?:[neøxy]\W*)?(?:\d{5}|\d{1,3} \d{3}))/,
   /^\W*(3[1-6])(?=[\s,;]+\d{5}[\d.,]*[\s,;]+\d{5})/,
   /(?<=\d{5}\W{1,3})(3[1-6]) ?[vwn]\W*$/,
 ];
 
 /** Coordinates in these systems resemble supported ones, but name another point. */
 const UNSUPPORTED_SYSTEM = /\b(ed ?50|ngo|ntm)|(epsg|srid)\W*(?!5973)\d/;
+
+/** An O or l for a digit would otherwise end the number early, and move the point. */
+const MISTYPED_DIGIT = /\d[oil]+(?![a-zæøå])/;
 
 function extractZone(text: string): { zoneNumber: number | null; remainder: string } {
   for (const pattern of ZONE_PATTERNS) {
@@ -85,7 +88,8 @@ function isWrittenAsAngle(token: CoordinateToken): boolean {
 export function parseCoordinates(text: string): CoordinateParseResult {
   if (text.length > MAX_INPUT_LENGTH) return { error: 'unrecognized' };
   const { zoneNumber, remainder } = extractZone(normalizeInput(text).replace(DATUM, ' '));
-  if (UNSUPPORTED_SYSTEM.test(remainder)) return { error: 'unrecognized' };
+  if (UNSUPPORTED_SYSTEM.test(remainder) || MISTYPED_DIGIT.test(remainder))
+    return { error: 'unrecognized' };
 
   const sequences = tokenizeCoordinates(remainder);
   const results = sequences.flatMap((tokens) => {

@@ -74,6 +74,12 @@ function readMeter(text: string): Parsed<{ meter: number; remainder: string }> {
   return { meter, remainder: remainder.replace(LANE, '') };
 }
 
+/** Reads a metre that is typed on its own, by the rules for the metre of a reference. */
+export function parseMeter(text: string): number | null {
+  const result = readMeter(normalizeInput(text).trim().replace(/^m?/, 'm'));
+  return 'error' in result || result.remainder !== '' ? null : result.meter;
+}
+
 function readPart(text: string): Parsed<Pick<RoadReference, 'referencePart'>> {
   const match = PART.exec(text);
   if (!match) return UNKNOWN_PART.test(text) ? { error: 'unrecognized' } : { referencePart: null };
@@ -145,9 +151,12 @@ export function parseReference(text: string): ReferenceParseResult {
   );
 
   // A message can mention a road before it gives the full reference.
-  const fullResult = results.find((result) => !hasError(result, 'missing_section', 'missing_meter'));
+  const fullResult = results.find(
+    (result) => !hasError(result, 'missing_section', 'missing_meter'),
+  );
   if (fullResult) return fullResult;
   if (LEGACY_SECTION.test(plainText)) return { error: 'legacy_format' };
-  if (results.some((result) => hasError(result, 'missing_meter'))) return { error: 'missing_meter' };
+  if (results.some((result) => hasError(result, 'missing_meter')))
+    return { error: 'missing_meter' };
   return { error: results.length > 0 ? 'missing_section' : 'unrecognized' };
 }

@@ -20,17 +20,23 @@ function hasMeters(link: RoadLink): boolean {
 }
 
 /** Finds the nearest point with a reference in the stored roads, and otherwise through the server. */
-export function lookUpNearestRoad(point: GeoPoint): AppThunk<Promise<NearestRoadLookup>> {
+export function lookUpNearestRoad(
+  point: GeoPoint,
+  signal: AbortSignal,
+): AppThunk<Promise<NearestRoadLookup>> {
   return async (dispatch, _getState, { storage }) => {
     const stored = await findNearestRoad(storage.roads, point, hasMeters);
     if (stored !== 'missingData') return stored;
 
     const { west, south, east, north } = getBoundsAround(point, SERVER_RADIUS_METERS);
     const { data } = await dispatch(
-      requestApi<Corridor>({
-        url: '/roads/corridor',
-        params: { bbox: [west, south, east, north].join() },
-      }),
+      requestApi<Corridor>(
+        {
+          url: '/roads/corridor',
+          params: { bbox: [west, south, east, north].join() },
+        },
+        signal,
+      ),
     );
     const nearest = getNearestRoadPoint(data?.links.filter(hasMeters) ?? [], point);
     return nearest !== null && nearest.distanceMeters <= SERVER_RADIUS_METERS

@@ -5,6 +5,7 @@ export const navigate = {
     PointTarget: 'Point',
     start: 'Start navigation',
     paste: 'Paste',
+    clear: 'Clear the text',
     emptyClipboard: 'There is no text to paste',
     active: 'Navigation in progress',
     tooLong: 'The text is longer than 2,000 characters. Paste only the part you need.',
@@ -27,8 +28,7 @@ export const navigate = {
     partNumber: 'Part number',
     partMeter: 'Metre on the part',
     invalidNumber: 'Enter 1–{{max}}',
-    invalidMeter: 'Enter a metre of 0 or more',
-    meterTooLarge: 'Enter at most {{max}}',
+    invalidMeter: 'Enter whole metres, from 0 to {{max}}',
     unknownMunicipality: 'Choose a suggested municipality, or type its number.',
   },
   referenceError: {
@@ -51,11 +51,12 @@ export const navigate = {
       'The road is not on this phone, and the server cannot look it up now. Try again when you have coverage.',
     chooseTitle: 'Choose the target',
     chooseCaption: '{{reference}} is in {{pointCount}} places',
-    forward: 'Metres increasing',
-    backward: 'Metres decreasing',
+    ascending: 'Metres increasing',
+    descending: 'Metres decreasing',
   },
   pointForm: {
     text: 'Latitude and longitude, or UTM',
+    recenter: 'Centre on the point',
     mapHint: 'Press and hold to set a point',
     required: 'Type coordinates, press and hold the map, or choose a saved reference.',
     chooseSaved: 'Choose a saved reference',
@@ -121,8 +122,8 @@ export const navigate = {
   },
   routeFailure: {
     title: 'No route yet',
-    missingData:
-      'The roads on this phone do not reach the target. The route appears when they are downloaded.',
+    missingData: 'The roads on this phone do not reach the target.',
+    offer: 'The route appears when it is downloaded.',
     unreachable: 'No road for cars leads from here to the target in the downloaded areas.',
     noRoadNearby: 'You or the target are far from any road for cars.',
     tooFar: 'The target is too far away. The route appears as you get closer.',
