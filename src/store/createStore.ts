@@ -8,6 +8,8 @@ import { addApiListeners } from './listeners/apiListeners';
 import { addLocationListeners } from './listeners/locationListeners';
 import { addMatchingListeners } from './listeners/matchingListeners';
 import { addNavigationListeners } from './listeners/navigationListeners';
+import { addRoadDataListeners } from './listeners/roadDataListeners';
+import { addSavedListeners } from './listeners/savedListeners';
 import { addSessionListeners } from './listeners/sessionListeners';
 import { addSettingsListeners } from './listeners/settingsListeners';
 import { addSignalLossListeners } from './listeners/signalLossListeners';
@@ -22,6 +24,8 @@ const LISTENER_GROUPS = [
   addLocationListeners,
   addMatchingListeners,
   addNavigationListeners,
+  addRoadDataListeners,
+  addSavedListeners,
   addSessionListeners,
   addSettingsListeners,
   addSignalLossListeners,

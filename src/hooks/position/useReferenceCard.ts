@@ -12,13 +12,17 @@ import {
 import { getReference } from '@/domain/reference/roadReference';
 import type { RoadLink } from '@/domain/road/roadLink';
 import { selectPosition } from '@/store/slices/positionSlice';
+import { selectMunicipalityName } from '@/store/slices/roadDataSlice';
+import type { RootState } from '@/store/storeTypes';
 
 import { formatAge } from './formatAge';
 import { joinDetails } from '../common/joinDetails';
 import { useAppSelector } from '../common/useAppStore';
+import { getRoadName } from '../reference/roadLabels';
 
 export interface ReferenceCardContent {
   link: RoadLink;
+  roadName: string;
   prefix: string;
   meter: number | null;
   spokenText: string;
@@ -39,7 +43,8 @@ function getQualifier(position: Position, t: TFunction): string | null {
     : null;
 }
 
-function getContent(position: Position, t: TFunction): ReferenceCardContent | null {
+function getContent(state: RootState, t: TFunction): ReferenceCardContent | null {
+  const position = selectPosition(state);
   const match = getShownMatch(position);
   if (match === null) return null;
 
@@ -47,6 +52,10 @@ function getContent(position: Position, t: TFunction): ReferenceCardContent | nu
   const { prefix, meter } = splitReference(reference);
   return {
     link: match.link,
+    roadName: joinDetails([
+      getRoadName(match.link, t),
+      selectMunicipalityName(state, match.link.municipalityNumber),
+    ]),
     prefix: prefix || t('road.unnumbered'),
     meter,
     spokenText: formatShortReference(reference) || t('road.unnumbered'),
@@ -61,5 +70,5 @@ function getContent(position: Position, t: TFunction): ReferenceCardContent | nu
 /** Null without a reference to show. A fix that changes none of the values causes no render. */
 export function useReferenceCard(): ReferenceCardContent | null {
   const { t } = useTranslation();
-  return useAppSelector((state) => getContent(selectPosition(state), t), shallowEqual);
+  return useAppSelector((state) => getContent(state, t), shallowEqual);
 }

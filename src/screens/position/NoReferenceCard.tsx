@@ -11,6 +11,7 @@ import { IconCircle } from '@/components/ui/IconCircle';
 import { useAppSelector } from '@/hooks/common/useAppStore';
 import { formatAge } from '@/hooks/position/formatAge';
 import { selectPosition } from '@/store/slices/positionSlice';
+import { selectIsLoadingRoads } from '@/store/slices/roadDataSlice';
 import type { RootState } from '@/store/storeTypes';
 import { createStylesHook } from '@/theme/createStylesHook';
 import { RADIUS, SPACING } from '@/theme/metrics';
@@ -33,6 +34,13 @@ function getExplanation(state: RootState, t: TFunction): Explanation {
         message: t('position.noRoadMessage'),
       };
     case 'noData':
+      if (selectIsLoadingRoads(state)) {
+        return {
+          icon: null,
+          title: t('position.loadingTitle'),
+          message: t('position.loadingMessage'),
+        };
+      }
       return {
         icon: 'cloud-offline-outline',
         title: t('position.noDataTitle'),

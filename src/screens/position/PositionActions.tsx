@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { PhotoTile } from '@/components/saved/PhotoTile';
+import { SaveReferenceButton } from '@/components/saved/SaveReferenceButton';
 import { ActionTile } from '@/components/ui/ActionTile';
 import { useAppDispatch } from '@/hooks/common/useAppStore';
 import { roadOptionsRequested } from '@/store/slices/positionSlice';
@@ -13,12 +15,14 @@ export function PositionActions(): ReactElement {
   return (
     <View style={styles.actions}>
       <View style={styles.tiles}>
+        <PhotoTile />
         <ActionTile
           icon='git-branch-outline'
           label={t('override.choose')}
           onPress={() => dispatch(roadOptionsRequested())}
         />
       </View>
+      <SaveReferenceButton />
     </View>
   );
 }

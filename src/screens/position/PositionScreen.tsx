@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { DataBadge } from '@/components/offline/DataBadge';
+import { NoDataCountyOffer } from '@/components/offline/NoDataCountyOffer';
 import { ScreenFrame } from '@/components/ui/ScreenFrame';
 import { ScreenState } from '@/components/ui/ScreenState';
 import { useAppSelector } from '@/hooks/common/useAppStore';
@@ -38,9 +40,11 @@ function PositionContent(): ReactElement {
     <>
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
         <View style={styles.statusRow}>
+          <DataBadge />
           <AccuracyChip />
         </View>
         <ReferenceCard />
+        <NoDataCountyOffer />
         <MapCard />
         <MeasurementsCard />
       </ScrollView>

@@ -8,11 +8,9 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
 import { IconButton } from '@/components/ui/IconButton';
-import { joinDetails } from '@/hooks/common/joinDetails';
 import { useAppDispatch } from '@/hooks/common/useAppStore';
 import { useCopyText } from '@/hooks/common/useCopyText';
 import { useReferenceCard } from '@/hooks/position/useReferenceCard';
-import { getRoadName } from '@/hooks/reference/roadLabels';
 import { roadReleased } from '@/store/slices/positionSlice';
 import { createStylesHook } from '@/theme/createStylesHook';
 import { SPACING } from '@/theme/metrics';
@@ -29,14 +27,24 @@ export function ReferenceCard(): ReactElement {
   const content = useReferenceCard();
   if (content === null) return <NoReferenceCard />;
 
-  const { link, prefix, meter, spokenText, copiedText, side, direction, isPinned, qualifier } =
-    content;
+  const {
+    link,
+    roadName,
+    prefix,
+    meter,
+    spokenText,
+    copiedText,
+    side,
+    direction,
+    isPinned,
+    qualifier,
+  } = content;
   return (
     <Card style={[styles.card, isPinned && styles.pinned]}>
       <View style={styles.header}>
         <RoadPlate road={link} />
         <AppText variant='bodyStrong' numberOfLines={1} style={styles.roadName}>
-          {joinDetails([getRoadName(link, t)])}
+          {roadName}
         </AppText>
         <IconButton
           icon='copy-outline'
