@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Settings } from '@/storage/settingsStorage';
-import { selectSession, signedOut } from '@/store/slices/sessionSlice';
+import { selectAccount, signedOut } from '@/store/slices/sessionSlice';
 import { selectSettings, settingsChanged } from '@/store/slices/settingsSlice';
 
 import { useAppDispatch, useAppSelector } from '../common/useAppStore';
@@ -18,7 +18,7 @@ export function useSettings(): SettingsControls {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const requestConfirmation = useConfirm();
-  const email = useAppSelector((state) => selectSession(state)?.account.email);
+  const email = useAppSelector(selectAccount)?.email;
   const settings = useAppSelector(selectSettings);
 
   async function handleSignOut(): Promise<void> {

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ScreenOffLookAheadRow } from '@/components/offline/ScreenOffLookAheadRow';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { ScrollContent } from '@/components/ui/ScrollContent';
@@ -61,6 +62,7 @@ export function SettingsScreen(): ReactElement {
             kilometers={settings.lookAheadKilometers}
             onChange={(lookAheadKilometers) => handleChange({ lookAheadKilometers })}
           />
+          <ScreenOffLookAheadRow />
         </ListGroup>
 
         <SectionLabel>{t('settings.appearanceSection')}</SectionLabel>

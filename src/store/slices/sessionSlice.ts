@@ -46,6 +46,7 @@ export const sessionSlice = createSlice({
   },
   selectors: {
     selectSession: (state) => state.current,
+    selectAccount: (state) => state.current?.account ?? null,
     selectUserId: (state) => state.current?.account.id ?? null,
     selectRejectedEmail: (state) => state.rejectedEmail,
     selectAccessLevel: getAccessLevel,
@@ -64,6 +65,7 @@ export const {
 } = sessionSlice.actions;
 export const {
   selectSession,
+  selectAccount,
   selectUserId,
   selectRejectedEmail,
   selectAccessLevel,

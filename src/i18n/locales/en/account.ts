@@ -190,10 +190,13 @@ export const account = {
     references_one: '{{count}} saved reference',
     references_other: '{{count}} saved references',
     referencesCaption: 'Removed from this phone, with all photos.',
-    exportFirst: 'Export first',
+    handOver: 'You are an administrator',
+    handOverCaption: 'If you are the only one, give another member the role first.',
+    password: 'Confirm with your password',
     submit: 'Delete my account',
-    failed: 'The account was not deleted',
-    openLicense: 'Hand over the license',
+    failed: 'Could not delete the account',
     deleted: 'Account deleted',
+    dataRemains:
+      'Some references or photos could not be removed. Uninstall the app to remove them.',
   },
 } as const;

@@ -192,10 +192,13 @@ export const account: Translation<typeof english> = {
     references_one: '{{count}} lagret referanse',
     references_other: '{{count}} lagrede referanser',
     referencesCaption: 'Fjernes fra telefonen, sammen med alle bilder.',
-    exportFirst: 'Eksporter først',
+    handOver: 'Du er administrator',
+    handOverCaption: 'Er du den eneste, må du først gi rollen til et annet medlem.',
+    password: 'Bekreft med passordet ditt',
     submit: 'Slett kontoen min',
-    failed: 'Kontoen ble ikke slettet',
-    openLicense: 'Overfør lisensen',
+    failed: 'Kunne ikke slette kontoen',
     deleted: 'Kontoen er slettet',
+    dataRemains:
+      'Noen referanser eller bilder ble ikke fjernet. Avinstaller appen for å fjerne dem.',
   },
 };
