@@ -2,14 +2,14 @@ import type { ReactElement, WheelEvent } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
-import type { Pixel } from './viewport';
+import type { MapPoint } from '@/device/map/mercator';
 
 const WHEEL_PIXELS_PER_ZOOM_LEVEL = 300;
 
 interface MapGesturesProps {
-  onPan(change: Pixel): void;
-  onZoom(factor: number, anchor: Pixel): void;
-  onLongPress(pixel: Pixel): void;
+  onPan(change: MapPoint): void;
+  onZoom(factor: number, anchor: MapPoint): void;
+  onLongPress(pixel: MapPoint): void;
 }
 
 export function MapGestures({ onPan, onZoom, onLongPress }: MapGesturesProps): ReactElement {

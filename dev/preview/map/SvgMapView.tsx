@@ -1,22 +1,21 @@
 import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
-import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 
+import { MapContainer } from '@/device/map/MapContainer';
+import type { MapSize } from '@/device/map/mercator';
 import type { MapViewProps } from '@/services/map';
-import { usePalette } from '@/theme/usePalette';
 
 import { MapGestures } from './MapGestures';
 import { MapOverlays } from './MapOverlays';
 import {
   getCameraViewport,
   getVisibleBounds,
-  type Size,
   unprojectPixel,
   type Viewport,
   zoomViewport,
 } from './viewport';
 
-function MapContent({ size, ...props }: MapViewProps & { size: Size }): ReactElement {
-  const cameraViewport = getCameraViewport(props.camera, size, props.padding);
+function SizedSvgMap({ size, ...props }: MapViewProps & { size: MapSize }): ReactElement {
+  const cameraViewport = getCameraViewport(props, size);
   const [viewport, setViewport] = useState(cameraViewport);
 
   const cameraKey = props.isCameraReleased ? null : JSON.stringify(cameraViewport);
@@ -65,21 +64,10 @@ function MapContent({ size, ...props }: MapViewProps & { size: Size }): ReactEle
 
 /** Draws what the phone's map shows when its tiles are unavailable: the overlays on plain ground. */
 export function SvgMapView(props: MapViewProps): ReactElement {
-  const palette = usePalette();
-  const [size, setSize] = useState<Size | null>(null);
-
-  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    // A screen that another one covers has no size.
-    if (layout.width > 0) setSize(layout);
-  }
-
   return (
-    <View
-      testID='map'
-      onLayout={handleLayout}
-      style={[StyleSheet.absoluteFill, { backgroundColor: palette.mapLand, overflow: 'hidden' }]}
-    >
-      {size && <MapContent size={size} {...props} />}
-    </View>
+    <MapContainer
+      isInteractive={props.isInteractive}
+      renderMap={(size) => <SizedSvgMap size={size} {...props} />}
+    />
   );
 }
