@@ -38,7 +38,7 @@ function SheetBackdrop(props: BottomSheetBackdropProps): ReactElement {
   );
 }
 
-function SheetHandle(): ReactElement {
+export function SheetHandle(): ReactElement {
   const styles = useStyles();
   return <View style={styles.handle} />;
 }

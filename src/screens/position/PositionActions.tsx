@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -5,17 +6,31 @@ import { StyleSheet, View } from 'react-native';
 import { PhotoTile } from '@/components/saved/PhotoTile';
 import { SaveReferenceButton } from '@/components/saved/SaveReferenceButton';
 import { ActionTile } from '@/components/ui/ActionTile';
-import { useAppDispatch } from '@/hooks/common/useAppStore';
+import { useAppDispatch, useAppSelector } from '@/hooks/common/useAppStore';
+import { selectTarget } from '@/store/slices/navigationSlice';
 import { roadOptionsRequested } from '@/store/slices/positionSlice';
 import { SPACING, TAB_BAR_OVERHANG } from '@/theme/metrics';
 
 export function PositionActions(): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const hasTarget = useAppSelector((state) => selectTarget(state) !== null);
+
+  function handleNavigate(): void {
+    if (hasTarget) navigation.navigate('Guidance');
+    else navigation.navigate('Tabs', { screen: 'Navigate' });
+  }
+
   return (
     <View style={styles.actions}>
       <View style={styles.tiles}>
         <PhotoTile />
+        <ActionTile
+          icon={hasTarget ? 'navigate' : 'navigate-outline'}
+          label={t('position.navigate')}
+          onPress={handleNavigate}
+        />
         <ActionTile
           icon='git-branch-outline'
           label={t('override.choose')}

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { LicenseNotice } from '@/components/license/LicenseNotice';
 import { DataBadge } from '@/components/offline/DataBadge';
 import { NoDataCountyOffer } from '@/components/offline/NoDataCountyOffer';
 import { ScreenFrame } from '@/components/ui/ScreenFrame';
@@ -45,6 +46,7 @@ function PositionContent(): ReactElement {
         </View>
         <ReferenceCard />
         <NoDataCountyOffer />
+        <LicenseNotice />
         <MapCard />
         <MeasurementsCard />
       </ScrollView>
