@@ -29,7 +29,7 @@ from app.roads.router import router as roads_router
 from app.settings import load_settings
 
 MAX_REQUEST_BODY_BYTES = 32 * 1024
-GZIP_LEVEL = 4
+GZIP_LEVEL = 5
 
 ROUTERS = (
     accounts_router,

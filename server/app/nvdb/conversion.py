@@ -17,7 +17,7 @@ from app.roads.schemas import ReferencePart, RoadLink, RoadType, StructureType, 
 
 logger = logging.getLogger(__name__)
 
-SIMPLIFICATION_TOLERANCE_METERS = 0.3
+SIMPLIFICATION_TOLERANCE_METERS = 0.1
 COORDINATE_DECIMALS = 6
 
 # Without `Vegtrase`, the abstract centre line that duplicates a divided road's carriageways.

@@ -12,7 +12,7 @@ from app.roads.schemas import County, CountyList, Municipality
 from app.roads.tiles import Tile
 
 # Compressed size over JSON size, as `python -m benchmarks.recorded_roads` measures it.
-COMPRESSION_RATIO = 0.13
+COMPRESSION_RATIO = 0.14
 
 
 def get_county_list(session: Session, tile: Tile | None) -> CountyList:

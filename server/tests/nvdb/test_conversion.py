@@ -140,7 +140,7 @@ def test_maps_the_medium(medium, expected):
     assert convert_segment(geometri=geometry).structure_type == expected
 
 
-@pytest.mark.parametrize(("offset_meters", "expected_count"), [(0.29, 2), (0.31, 3)])
+@pytest.mark.parametrize(("offset_meters", "expected_count"), [(0.09, 2), (0.11, 3)])
 def test_removes_vertices_within_the_tolerance(offset_meters, expected_count):
     wkt = f"LINESTRING Z (9e5 78e5 0,{9e5 + offset_meters} 7800050 -999999,9e5 7800100 0)"
 
