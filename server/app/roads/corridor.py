@@ -2,7 +2,7 @@
 
 from math import dist
 
-from sqlalchemy import Integer, Select, func, literal, select
+from sqlalchemy import Integer, bindparam, func, select
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Session
 
@@ -19,6 +19,25 @@ MAX_WIDTH_DEGREES = 2
 MAX_HEIGHT_DEGREES = 1
 # A response ends with the tile in which it reaches this count, so that a phone parses it quickly.
 TARGET_LINK_COUNT = 1500
+
+_TILES = (
+    func.unnest(bindparam("tile_ids", type_=ARRAY(Integer)))
+    .table_valued("id", with_ordinality="position")
+    .render_derived()
+)
+# WITH TIES completes the tile in which the rows reach link_count.
+_SELECT_LINKS = (
+    select(LinkTile.tile_id, StoredLink.id, StoredLink.document)
+    .join_from(_TILES, LinkTile, LinkTile.tile_id == _TILES.c.id)
+    .join(StoredLink)
+    .where(StoredLink.revision > bindparam("since_revision"))
+    .order_by(_TILES.c.position)
+    .fetch(bindparam("link_count"), with_ties=True)
+)
+_SELECT_TOMBSTONES = SELECT_DEPARTED_LINKS.where(
+    Tombstone.revision > bindparam("since_revision"),
+    Tombstone.tile_ids.overlap(bindparam("tile_ids")),
+)
 
 
 def select_tiles(bbox: str, tile_keys: str | None) -> list[Tile]:
@@ -46,18 +65,16 @@ def encode_corridor(session: Session, tiles: list[Tile], since: str | None) -> s
     descriptions = describe_tiles(session, tiles)
     tile_ids = [tile.id for tile, item in zip(tiles, descriptions, strict=True) if item.is_complete]
 
-    link_rows = session.execute(_select_links(tile_ids, since_revision or 0)).all()
+    parameters = {"tile_ids": tile_ids, "since_revision": since_revision or 0}
+    link_rows = session.execute(_SELECT_LINKS, parameters | {"link_count": TARGET_LINK_COUNT}).all()
     if len(link_rows) >= TARGET_LINK_COUNT:
         last_tile = Tile.from_id(link_rows[-1].tile_id)
         descriptions = descriptions[: tiles.index(last_tile) + 1]
-        tile_ids = tile_ids[: tile_ids.index(last_tile.id) + 1]
+        parameters["tile_ids"] = tile_ids[: tile_ids.index(last_tile.id) + 1]
 
     rows = [(link_id, document) for _, link_id, document in link_rows]
     if since_revision is not None:
-        query = SELECT_DEPARTED_LINKS.where(
-            Tombstone.revision > since_revision, Tombstone.tile_ids.overlap(tile_ids)
-        )
-        rows += session.execute(query)
+        rows += session.execute(_SELECT_TOMBSTONES, parameters)
     changes = merge_changes(rows)
     return Corridor(
         links=[],
@@ -66,23 +83,6 @@ def encode_corridor(session: Session, tiles: list[Tile], since: str | None) -> s
         is_delta=since_revision is not None,
         change_token=encode_token(mirror, mirror.revision),
     ).encode_with_links(changes.documents)
-
-
-def _select_links(tile_ids: list[int], since_revision: int) -> Select[int, str, str]:
-    """WITH TIES completes the tile in which the rows reach TARGET_LINK_COUNT."""
-    tiles = (
-        func.unnest(literal(tile_ids, ARRAY(Integer)))
-        .table_valued("id", with_ordinality="position")
-        .render_derived()
-    )
-    return (
-        select(LinkTile.tile_id, StoredLink.id, StoredLink.document)
-        .join_from(tiles, LinkTile, LinkTile.tile_id == tiles.c.id)
-        .join(StoredLink)
-        .where(StoredLink.revision > since_revision)
-        .order_by(tiles.c.position)
-        .fetch(TARGET_LINK_COUNT, with_ties=True)
-    )
 
 
 def _parse_bbox(bbox: str) -> Bounds:

@@ -71,7 +71,7 @@ def _describe_tile(tile: Tile, runs: list[Run]) -> CorridorTile:
     for run in runs:
         if run.row == tile.row and run.first_column <= tile.column <= run.last_column:
             return CorridorTile(key=tile.key, county=run.county, is_complete=run.is_complete)
-    # Within a county's bounds, a tile lacks a run only until the first import finishes.
+    # Within a county's bounds, a tile lacks a run only until that county is imported.
     is_abroad = not any(area.bounds.touches_tile(tile) for area in COUNTIES.values())
     return CorridorTile(key=tile.key, county=None, is_complete=is_abroad)
 

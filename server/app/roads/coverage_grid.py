@@ -55,26 +55,23 @@ def compute_runs(link_counts: Collection[TileLinkCount], imported_counties: set[
 def _find_nearest_counties(link_counts: Collection[TileLinkCount]) -> Grid:
     nearest_counties = np.zeros(_GRID_SHAPE, np.int16)
     nearest_distances = np.full(_GRID_SHAPE, _MAX_DISTANCE, np.int16)
-    for county, area in COUNTIES.items():
+    for county in sorted({item.county for item in link_counts}):
+        bounds = COUNTIES[county].bounds
         tiles = [item.tile for item in link_counts if item.county == county]
-        distances = _measure_distances(tiles, area.bounds)
-        is_nearer = distances < _get_window(nearest_distances, area.bounds)
-        _get_window(nearest_distances, area.bounds)[is_nearer] = distances[is_nearer]
-        _get_window(nearest_counties, area.bounds)[is_nearer] = _COUNTY_BITS[county]
+        distances = _measure_distances(tiles, bounds)
+        is_nearer = distances < _get_window(nearest_distances, bounds)
+        _get_window(nearest_distances, bounds)[is_nearer] = distances[is_nearer]
+        _get_window(nearest_counties, bounds)[is_nearer] = _COUNTY_BITS[county]
     return nearest_counties
 
 
 def _measure_distances(sources: Iterable[Tile], bounds: Bounds) -> Grid:
-    """Returns each tile's Manhattan distance to `sources`, or to the centre if there are none."""
+    """Returns the Manhattan distance from each tile of `bounds` to the nearest of `sources`."""
     rows, columns = bounds.rows, bounds.columns
-    cells = [
-        (row - rows.start, column - columns.start)
-        for row, column in sources
-        if row in rows and column in columns
-    ]
     distances = np.full((len(rows), len(columns)), _MAX_DISTANCE, np.int16)
-    for cell in cells or [(len(rows) // 2, len(columns) // 2)]:
-        distances[cell] = 0
+    for row, column in sources:
+        if row in rows and column in columns:
+            distances[row - rows.start, column - columns.start] = 0
     # A distance transform: one sweep in each of the four directions.
     for view in (distances, distances[:, ::-1], distances.T, distances.T[:, ::-1]):
         steps = np.arange(view.shape[1], dtype=np.int16)
