@@ -11,6 +11,7 @@ import { PositionMapScreen } from '@/screens/position/PositionMapScreen';
 import { SavedDetailScreen } from '@/screens/saved/SavedDetailScreen';
 import { SavedPhotoScreen } from '@/screens/saved/SavedPhotoScreen';
 import { AboutScreen } from '@/screens/settings/AboutScreen';
+import { DeleteAccountScreen } from '@/screens/settings/DeleteAccountScreen';
 import { selectAccessLevel } from '@/store/slices/sessionSlice';
 
 import type { RootStackParamList } from './routes';
@@ -35,6 +36,7 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen name='SavedPhoto' component={SavedPhotoScreen} />
           <Stack.Screen name='License' component={LicenseScreen} />
           <Stack.Screen name='About' component={AboutScreen} />
+          <Stack.Screen name='DeleteAccount' component={DeleteAccountScreen} />
         </Stack.Group>
       )}
       {accessLevel === 'active' && (
