@@ -1,6 +1,6 @@
+import { App } from '@/App';
 import { registerRootComponent } from 'expo';
 
-import { App } from '@/App';
 
 import { getLaunchOptions } from './preview/launchOptions';
 import { launchPreview } from './preview/launchPreview';

@@ -1,8 +1,8 @@
+import type { DatabaseService, SqlConnection } from '@/services/database';
 import { Mutex } from 'async-mutex';
 import initSqlJs, { type Database } from 'sql.js';
 import sqlWasmUrl from 'sql.js/dist/sql-wasm-browser.wasm';
 
-import type { DatabaseService, SqlConnection } from '@/services/database';
 
 import { readStoredBytes, writeStoredBytes } from './browserStorage';
 import type { TrackTask } from './taskTracker';
@@ -30,7 +30,7 @@ function createPersistentConnection(
 
   function recordStatement(sql: string): void {
     const [keyword] = sql.trim().split(/\s/, 1);
-    if (keyword === 'SELECT') return;
+    if (keyword === 'SELECT' || keyword === 'WITH') return;
     if (keyword === 'BEGIN') isInTransaction = true;
     if (keyword === 'COMMIT' || keyword === 'ROLLBACK') isInTransaction = false;
     hasUnsavedChanges = true;

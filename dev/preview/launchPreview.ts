@@ -5,8 +5,8 @@ import { signIn } from '@/store/thunks/sessionThunks';
 import { emulateFontScale } from './emulateFontScale';
 import type { LaunchOptions } from './launchOptions';
 import { createPreviewServices, type PreviewServices } from './previewServices';
-import { createTrackPlayer, type TrackPlayer } from './track/trackPlayer';
 import { DEV_PASSWORD } from '../logins';
+import { createTrackPlayer, type TrackPlayer } from './track/trackPlayer';
 
 /** The running app, as the dev panel and browser automation control it. */
 export interface Preview extends PreviewServices {
