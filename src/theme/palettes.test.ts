@@ -30,8 +30,7 @@ const TEXT_PAIRS = [
 const MAP_LINE_PAIRS = [
   ['primary', 'mapLineCasing'],
   ['primary', 'mapLand'],
-  ['warning', 'mapOverrideCasing'],
-  ['warning', 'mapLand'],
+  ['mapOverride', 'mapOverrideCasing'],
 ];
 
 describe.each(Object.values(PALETTES))('the $scheme palette', (palette) => {

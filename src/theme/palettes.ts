@@ -26,7 +26,8 @@ const LIGHT_COLORS = {
   mapMainRoadCasing: '#E0C888',
   mapPath: '#A3B3A1',
   mapLineCasing: '#B9D0F7',
-  mapOverrideCasing: '#FFC53D',
+  mapOverride: '#FFC53D',
+  mapOverrideCasing: '#8A5200',
   mapAccuracy: '#1459C729',
   mapMarkerOutline: '#FFFFFF',
 };
@@ -64,6 +65,7 @@ export const PALETTES: Record<ColorScheme, Palette> = {
     mapMainRoadCasing: '#141920',
     mapPath: '#47584F',
     mapLineCasing: '#1F3A63',
+    mapOverride: '#FFC53D',
     mapOverrideCasing: '#5A4510',
     mapAccuracy: '#8DB6FA29',
     mapMarkerOutline: '#EDF1F6',

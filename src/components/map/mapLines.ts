@@ -26,7 +26,7 @@ const LINE_STYLES = {
   ],
   override: [
     { color: 'mapOverrideCasing', width: 9, zIndex: 5 },
-    { color: 'warning', width: 5, zIndex: 6 },
+    { color: 'mapOverride', width: 6, zIndex: 6 },
   ],
   inactive: [{ color: 'textSecondary', width: 5, zIndex: 5 }],
   offRoad: [{ color: 'primary', width: 3, zIndex: 6, isDashed: true }],

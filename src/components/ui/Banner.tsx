@@ -24,7 +24,7 @@ export function Banner({ tone, icon, title, message, action }: BannerProps): Rea
     <View style={[styles.banner, { backgroundColor: palette[tint] }]}>
       <Icon name={icon} color={foreground} />
       <View accessible role='alert' aria-live='polite' style={styles.text}>
-        <AppText variant='bodyStrong' color={foreground}>
+        <AppText variant='bodyStrong' color={tone === 'neutral' ? 'text' : foreground}>
           {title}
         </AppText>
         {message !== undefined && <AppText variant='caption'>{message}</AppText>}

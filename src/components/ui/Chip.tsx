@@ -12,16 +12,18 @@ interface ChipProps {
   label: string;
   icon: IconName;
   tone?: Tone;
+  /** For a label with a changing number. */
+  isTabular?: boolean;
 }
 
 /** A status label. Place it in a row, where it takes the width of its text. */
-export function Chip({ label, icon, tone = 'neutral' }: ChipProps): ReactElement {
+export function Chip({ label, icon, tone = 'neutral', isTabular }: ChipProps): ReactElement {
   const palette = usePalette();
   const { foreground, tint } = TONES[tone];
   return (
     <View style={[styles.chip, { backgroundColor: palette[tint] }]}>
       <Icon name={icon} size={15} color={foreground} />
-      <AppText variant='label' color={foreground} isTabular style={styles.label}>
+      <AppText variant='label' color={foreground} isTabular={isTabular} style={styles.label}>
         {label}
       </AppText>
     </View>

@@ -27,9 +27,12 @@ interface SheetProps {
 
 function SheetBackdrop(props: BottomSheetBackdropProps): ReactElement {
   const { t } = useTranslation();
+  const styles = useStyles();
   return (
     <BottomSheetBackdrop
       {...props}
+      opacity={1}
+      style={[props.style, styles.backdrop]}
       appearsOnIndex={0}
       disappearsOnIndex={-1}
       accessibilityLabel={t('common.dismiss')}
@@ -104,6 +107,7 @@ export function Sheet(props: SheetProps): ReactElement | null {
 }
 
 const useStyles = createStylesHook((palette) => ({
+  backdrop: { backgroundColor: palette.scrim },
   sheet: {
     borderTopLeftRadius: RADIUS.lg,
     borderTopRightRadius: RADIUS.lg,

@@ -29,7 +29,8 @@ export interface RoadRow extends RoadDescription {
   key: string;
   link: RoadLink;
   distance: string;
-  isMatched: boolean;
+  /** Null except on the road that is matched now. */
+  matchLabel: string | null;
 }
 
 interface ChooseRoad {
@@ -66,16 +67,12 @@ export function useChooseRoad(): ChooseRoad {
   const isPinned = useAppSelector((state) => selectShownMatch(state)?.mode === 'manual');
 
   function createRow(option: RoadOption): RoadRow {
-    const { key, link, isMatched, distanceMeters } = option;
-    const { reference, details } = describeRoadOption(option, t);
-    const matchLabel = isMatched && t(isPinned ? 'override.chosen' : 'override.predicted');
     return {
-      key,
-      link,
-      isMatched,
-      reference,
-      details: joinDetails([matchLabel, details]),
-      distance: formatDistance(distanceMeters),
+      ...describeRoadOption(option, t),
+      key: option.key,
+      link: option.link,
+      distance: formatDistance(option.distanceMeters),
+      matchLabel: option.isMatched ? t(isPinned ? 'override.chosen' : 'override.predicted') : null,
     };
   }
 

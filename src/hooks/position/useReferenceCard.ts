@@ -23,6 +23,7 @@ import { getRoadName } from '../reference/roadLabels';
 export interface ReferenceCardContent {
   link: RoadLink;
   roadName: string;
+  municipalityName: string | null;
   prefix: string;
   meter: number | null;
   spokenText: string;
@@ -52,10 +53,8 @@ function getContent(state: RootState, t: TFunction): ReferenceCardContent | null
   const { prefix, meter } = splitReference(reference);
   return {
     link: match.link,
-    roadName: joinDetails([
-      getRoadName(match.link, t),
-      selectMunicipalityName(state, match.link.municipalityNumber),
-    ]),
+    roadName: getRoadName(match.link, t),
+    municipalityName: selectMunicipalityName(state, match.link.municipalityNumber),
     prefix: prefix || t('road.unnumbered'),
     meter,
     spokenText: formatShortReference(reference) || t('road.unnumbered'),

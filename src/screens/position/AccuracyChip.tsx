@@ -28,5 +28,5 @@ export function AccuracyChip(): ReactElement {
     (state) => describeAccuracy(selectPosition(state), t),
     shallowEqual,
   );
-  return <Chip icon='locate' label={label} tone={tone} />;
+  return <Chip icon='locate' label={label} tone={tone} isTabular />;
 }

@@ -35,7 +35,7 @@ export function AlternativeRoadOffer(): ReactElement | null {
     >
       <Icon name='swap-horizontal' color='warning' />
       <View style={styles.text}>
-        <AppText variant='bodyStrong' isTabular numberOfLines={1}>
+        <AppText variant='bodyStrong' isTabular>
           {t('override.alternative', { reference })}
         </AppText>
         <AppText variant='caption' color='textSecondary' numberOfLines={1}>
@@ -54,6 +54,7 @@ const useStyles = createStylesHook((palette) => ({
     alignItems: 'center',
     gap: SPACING.sm,
     paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.xs,
     borderRadius: RADIUS.md,
     borderWidth: 1,
     borderColor: palette.warning,

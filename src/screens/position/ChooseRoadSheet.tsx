@@ -12,8 +12,10 @@ import { type RoadRow, useChooseRoad } from '@/hooks/position/useChooseRoad';
 
 function RoadOptionCard({ row, onPress }: { row: RoadRow; onPress(): void }): ReactElement {
   return (
-    <SelectableCard isSelected={row.isMatched} onPress={onPress}>
-      <RoadPlate road={row.link} />
+    <SelectableCard isSelected={row.matchLabel !== null} onPress={onPress}>
+      <View style={styles.plate}>
+        <RoadPlate road={row.link} />
+      </View>
       <View style={styles.text}>
         <AppText variant='bodyStrong' isTabular>
           {row.reference}
@@ -22,9 +24,16 @@ function RoadOptionCard({ row, onPress }: { row: RoadRow; onPress(): void }): Re
           {row.details}
         </AppText>
       </View>
-      <AppText variant='bodyStrong' isTabular style={styles.distance}>
-        {row.distance}
-      </AppText>
+      <View style={styles.distance}>
+        <AppText variant='bodyStrong' isTabular>
+          {row.distance}
+        </AppText>
+        {row.matchLabel !== null && (
+          <AppText variant='label' color='primary'>
+            {row.matchLabel}
+          </AppText>
+        )}
+      </View>
     </SelectableCard>
   );
 }
@@ -59,5 +68,6 @@ export function ChooseRoadSheet(): ReactElement {
 
 const styles = StyleSheet.create({
   text: { flex: 1 },
-  distance: { minWidth: 40, textAlign: 'right' },
+  plate: { minWidth: 55, alignItems: 'center' },
+  distance: { minWidth: 40, alignItems: 'flex-end' },
 });

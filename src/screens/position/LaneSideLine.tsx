@@ -31,7 +31,10 @@ export function LaneSideLine({ side, direction, isBrief }: LaneSideLineProps): R
       >
         {t(side === null ? 'position.sideUnknown' : `road.${side}`)}
         {direction !== null && !isBrief && (
-          <AppText color='textSecondary'> · {t(`position.${direction}`)}</AppText>
+          <AppText variant='caption' color='textSecondary'>
+            {' '}
+            · {t(`position.${direction}`)}
+          </AppText>
         )}
       </AppText>
     </View>

@@ -27,25 +27,22 @@ export function ReferenceCard(): ReactElement {
   const content = useReferenceCard();
   if (content === null) return <NoReferenceCard />;
 
-  const {
-    link,
-    roadName,
-    prefix,
-    meter,
-    spokenText,
-    copiedText,
-    side,
-    direction,
-    isPinned,
-    qualifier,
-  } = content;
+  const { link, prefix, meter, spokenText, copiedText, side, direction, isPinned, qualifier } =
+    content;
   return (
     <Card style={[styles.card, isPinned && styles.pinned]}>
       <View style={styles.header}>
         <RoadPlate road={link} />
-        <AppText variant='bodyStrong' numberOfLines={1} style={styles.roadName}>
-          {roadName}
-        </AppText>
+        <View accessible style={styles.names}>
+          <AppText variant='bodyStrong' numberOfLines={1} style={styles.roadName}>
+            {content.roadName}
+          </AppText>
+          {content.municipalityName !== null && (
+            <AppText variant='bodyStrong' numberOfLines={1} style={styles.municipalityName}>
+              · {content.municipalityName}
+            </AppText>
+          )}
+        </View>
         <IconButton
           icon='copy-outline'
           color='textSecondary'
@@ -67,7 +64,9 @@ export function ReferenceCard(): ReactElement {
             direction={direction}
             isBrief={isPinned || qualifier !== null}
           />
-          {qualifier !== null && <Chip icon='alert-circle' tone='warning' label={qualifier} />}
+          {qualifier !== null && (
+            <Chip icon='alert-circle' tone='warning' label={qualifier} isTabular />
+          )}
           {isPinned && <Chip icon='pin' tone='warning' label={t('override.pinned')} />}
         </View>
         {isPinned && (
@@ -87,7 +86,9 @@ const useStyles = createStylesHook((palette) => ({
   card: { paddingTop: SPACING.xs, paddingBottom: SPACING.md },
   pinned: { borderColor: palette.warning, boxShadow: `0 0 0 1px ${palette.warning}` },
   header: { flexDirection: 'row', alignItems: 'center', marginRight: -SPACING.md },
-  roadName: { flex: 1, marginLeft: SPACING.md },
+  names: { flex: 1, flexDirection: 'row', gap: SPACING.xs, marginLeft: SPACING.md },
+  roadName: { flexShrink: 1 },
+  municipalityName: { maxWidth: '60%' },
   footer: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.sm },
   details: {
     flex: 1,

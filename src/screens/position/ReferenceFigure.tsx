@@ -6,13 +6,12 @@ import { AppText } from '@/components/ui/AppText';
 import type { ReferenceCardContent } from '@/hooks/position/useReferenceCard';
 import { SPACING } from '@/theme/metrics';
 import { FONT_FAMILIES } from '@/theme/typography';
+import { useIsCompactWindow } from '@/theme/useIsCompactWindow';
 
 const FONT_SIZES = {
   regular: { prefix: 30, meter: 70 },
   compact: { prefix: 26, meter: 54 },
 };
-
-const MAX_COMPACT_WINDOW_HEIGHT = 720;
 
 /** The page margin and the card's padding on both sides. */
 const HORIZONTAL_INSET = 4 * SPACING.lg;
@@ -32,8 +31,8 @@ export function ReferenceFigure({
   isMuted,
 }: ReferenceFigureProps): ReactElement {
   const { t } = useTranslation();
-  const { width, height } = useWindowDimensions();
-  const sizes = height > MAX_COMPACT_WINDOW_HEIGHT ? FONT_SIZES.regular : FONT_SIZES.compact;
+  const { width } = useWindowDimensions();
+  const sizes = useIsCompactWindow() ? FONT_SIZES.compact : FONT_SIZES.regular;
   const fittingSize = (width - HORIZONTAL_INSET) / (prefix.length * CHARACTER_WIDTH_EM);
   const prefixStyle = {
     fontSize: Math.min(sizes.prefix, fittingSize),

@@ -9,9 +9,9 @@ export const position: Translation<typeof english> = {
     uncertain: 'usikker',
     estimated: 'anslått',
     lastKnown: 'sist kjent',
-    ageSeconds: 'for {{count}} s siden',
-    ageMinutes: 'for {{count}} min siden',
-    ageHours: 'for {{count}} t siden',
+    ageSeconds: '{{count}} s siden',
+    ageMinutes: '{{count}} min siden',
+    ageHours: '{{count}} t siden',
     sideUnknown: 'Ukjent side',
     ascending: 'med metreringsretningen',
     descending: 'mot metreringsretningen',
@@ -30,7 +30,7 @@ export const position: Translation<typeof english> = {
     noDataMessage:
       'Referansen vises når vegene her er lastet ned. Du kan fortsatt lagre koordinatene.',
     lostTitle: 'Mistet GPS-signalet',
-    lostMessage: 'Koordinatene ble målt {{age}}. Finn et sted med fri sikt til himmelen.',
+    lostMessage: 'Koordinatene ble målt for {{age}}. Finn et sted med fri sikt til himmelen.',
     outsideTitle: 'Utenfor støttet vegnett',
     outsideMessage:
       'Rodestein dekker vegene i Fastlands-Norge. Lagrede referanser er tilgjengelige overalt.',
