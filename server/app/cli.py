@@ -3,7 +3,8 @@
 from typing import NoReturn
 
 import typer
-from sqlalchemy.exc import OperationalError
+from psycopg.errors import UndefinedTable
+from sqlalchemy.exc import OperationalError, ProgrammingError
 
 from app.accounts.commands import commands as account_commands
 from app.context import Context, create_context
@@ -48,6 +49,10 @@ def main(context: Context | None = None) -> None:
         cli(obj=context)
     except ApiError as error:
         _exit_with_error(str(error))
+    except ProgrammingError as error:
+        if not isinstance(error.orig, UndefinedTable):
+            raise
+        _exit_with_error("The database schema is missing or outdated. Run `rodestein migrate`.")
     except OperationalError as error:
         _exit_with_error(f"Cannot use the database in DATABASE_URL: {error.orig}")
 

@@ -7,6 +7,8 @@ from pydantic_settings import BaseSettings, SettingsConfigDict
 
 from app.nvdb.settings import NvdbSettings
 
+DATABASE_URL_PATTERN = r"^postgres(ql)?(\+psycopg)?://"
+
 # RFC 7518 requires an HMAC-SHA256 key of at least 256 bits.
 HmacSecret = Annotated[SecretStr, Field(min_length=32)]
 
@@ -14,7 +16,7 @@ HmacSecret = Annotated[SecretStr, Field(min_length=32)]
 class DatabaseSettings(BaseSettings):
     model_config = SettingsConfigDict(hide_input_in_errors=True, env_ignore_empty=True)
 
-    database_url: str = Field(pattern=r"^postgres(ql)?(\+psycopg)?://", repr=False)
+    database_url: str = Field(pattern=DATABASE_URL_PATTERN, repr=False)
 
 
 class Settings(NvdbSettings, DatabaseSettings):

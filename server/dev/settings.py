@@ -1,6 +1,7 @@
 import os
+import re
 
-from app.settings import Settings
+from app.settings import DATABASE_URL_PATTERN, Settings
 
 DEFAULT_DATABASE_URL = "postgresql://postgres:postgres@localhost:5432/rodestein_dev"
 DEFAULT_PORT = 8000
@@ -8,7 +9,10 @@ STAND_IN_NVDB_PATH = "/dev/nvdb"
 
 
 def get_database_url() -> str:
-    return os.environ.get("DATABASE_URL") or DEFAULT_DATABASE_URL
+    database_url = os.environ.get("DATABASE_URL") or DEFAULT_DATABASE_URL
+    if not re.match(DATABASE_URL_PATTERN, database_url):
+        raise SystemExit(f"DATABASE_URL must be a PostgreSQL URL such as {DEFAULT_DATABASE_URL}")
+    return database_url
 
 
 def get_port() -> int:

@@ -2,8 +2,10 @@ import io
 import shlex
 
 import pytest
+from alembic import command
 
 from app.cli import main
+from app.database import create_alembic_config
 from tests.api import add_seat, get_user, request_quote, sign_in, submit_password
 
 CREATE = (
@@ -167,3 +169,13 @@ def test_quote_list_shows_whether_the_mail_was_sent(run_command, trial_client, d
 
 def test_migrate_accepts_a_current_schema(run_command):
     assert run_command("migrate") == (0, "The database schema is up to date.\n")
+
+
+def test_command_before_the_first_migration_names_the_remedy(run_command, context):
+    command.downgrade(create_alembic_config(context.settings.database_url), "base")
+
+    _, output = run_command("quotes list")
+    run_command("migrate")
+
+    assert output == "Error: The database schema is missing or outdated. Run `rodestein migrate`.\n"
+    assert run_command("quotes list") == (0, "No quote requests.\n")

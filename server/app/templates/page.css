@@ -50,6 +50,7 @@ p { color: var(--secondary-text); }
 strong { color: var(--text); }
 
 .brand { display: flex; align-items: center; gap: 12px; margin-bottom: 20px; color: var(--text); font-size: 1.25rem; font-weight: 700; }
+.brand svg { display: block; width: 44px; height: 44px; }
 .card { padding: 24px; border: 1px solid var(--border); border-radius: 18px; background: var(--surface); }
 
 .icon { display: block; width: 56px; height: 56px; margin-bottom: 16px; padding: 14px; border-radius: 50%; fill: none; stroke-width: 2.25; stroke-linecap: round; stroke-linejoin: round; }

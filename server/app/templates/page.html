@@ -9,7 +9,7 @@
 </head>
 <body>
   <main>
-    <p class="brand">Rodestein</p>
+    <p class="brand"><span aria-hidden="true">{% include "mark.svg" %}</span>Rodestein</p>
     <div class="card">
       {% block icon %}{% endblock %}
       <h1>{% block title %}{% endblock %}</h1>

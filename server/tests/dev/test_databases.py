@@ -18,3 +18,10 @@ def test_unreachable_database_gives_one_sentence_with_the_remedy(monkeypatch):
     [line] = str(error.value).splitlines()
     assert line.startswith(f"Cannot use PostgreSQL at postgresql://developer:***@{address}/")
     assert "start it, or set DATABASE_URL" in line
+
+
+def test_malformed_url_gives_an_example(monkeypatch):
+    monkeypatch.setenv("DATABASE_URL", "rodestein_dev")
+
+    with pytest.raises(SystemExit, match="must be a PostgreSQL URL such as postgresql://"):
+        prepare_dev_database()

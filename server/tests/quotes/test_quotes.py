@@ -1,4 +1,5 @@
 import pytest
+from hypothesis import HealthCheck, given, settings, strategies
 
 from tests.api import get_error, request_quote
 
@@ -73,3 +74,19 @@ def test_sixth_request_is_rate_limited_and_not_stored(trial_client, deliver_mail
 
     assert get_error(request_quote(trial_client)) == (429, "rate_limited")
     assert len(deliver_mail()) == 5
+
+
+@settings(
+    max_examples=25,
+    derandomize=True,
+    deadline=None,
+    suppress_health_check=[HealthCheck.function_scoped_fixture],
+)
+@given(text=strategies.text(max_size=100))
+def test_any_text_is_stored_and_mailed(trial_client, deliver_mail, clock, text):
+    # Examples share one account, so each needs a new rate limit window.
+    clock.advance(hours=1)
+
+    request_quote(trial_client, company=f"A{text}", message=text)
+
+    assert [message.to for message in deliver_mail()] == ["sales@rodestein.example.com"]
