@@ -69,7 +69,7 @@ async function findMissingPoint(
   });
   const uncoveredTiles = await roads.getUncoveredTiles(samples.map(({ tileKey }) => tileKey));
   const missingTileKeys = uncoveredTiles
-    .filter(({ fetchedAt }) => fetchedAt === null)
+    .filter(({ fetchedAtMs }) => fetchedAtMs === null)
     .map(({ tileKey }) => tileKey);
   if (missingTileKeys.includes(samples[0].tileKey)) return samples[0].point;
   const gap = samples.filter(

@@ -40,7 +40,7 @@ async function isLineStored(roads: RoadStore, links: RoadLink[]): Promise<boolea
     links.flatMap((link) => getTileKeysInBounds(getPolylineBounds(link.geometry))),
   );
   const uncoveredTiles = await roads.getUncoveredTiles([...tileKeys]);
-  return links.length > 0 && uncoveredTiles.every(({ fetchedAt }) => fetchedAt !== null);
+  return links.length > 0 && uncoveredTiles.every(({ fetchedAtMs }) => fetchedAtMs !== null);
 }
 
 async function isConclusive(

@@ -18,12 +18,18 @@ interface LabelToken {
 export type CoordinateToken = NumberToken | LabelToken;
 
 const LABELS: [word: RegExp, token: LabelToken][] = [
-  [/^(n|nord|north)$/, { kind: 'hemisphere', axis: 'north', isNegative: false }],
+  [/^(m?n|nord|north)$/, { kind: 'hemisphere', axis: 'north', isNegative: false }],
   [/^(s|sør|syd|south)$/, { kind: 'hemisphere', axis: 'north', isNegative: true }],
-  [/^(e|ø|øst|ost|aust|east)$/, { kind: 'hemisphere', axis: 'east', isNegative: false }],
+  [/^(m?e|m?ø|øst|ost|aust|east)$/, { kind: 'hemisphere', axis: 'east', isNegative: false }],
   [/^(w|v|vest|west)$/, { kind: 'hemisphere', axis: 'east', isNegative: true }],
-  [/^(lat|latitude|bredde|breddegrad|northing)$/, { kind: 'axisName', axis: 'north', isNegative: false }],
-  [/^(lon|lng|long|longitude|lengde|lengdegrad|easting)$/, { kind: 'axisName', axis: 'east', isNegative: false }],
+  [
+    /^(lat|latitude|bredde|breddegrad|northing)$/,
+    { kind: 'axisName', axis: 'north', isNegative: false },
+  ],
+  [
+    /^(lon|lng|long|longitude|lengde|lengdegrad|easting)$/,
+    { kind: 'axisName', axis: 'east', isNegative: false },
+  ],
 ];
 
 /** X and Y say nothing: surveyors use X for north, and GIS programs use it for east. */

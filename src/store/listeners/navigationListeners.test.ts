@@ -1,0 +1,177 @@
+import type { RoadLink } from '@/domain/road/roadLink';
+import { getRemainingMeters } from '@/domain/routing/progress';
+import { createPointTarget } from '@/domain/routing/target';
+
+import { createDrive, type DriveOptions } from '../../../test/fixtures/drives';
+import { getGridPoint } from '../../../test/fixtures/links';
+import {
+  BRIDGE_LOOP_LINKS,
+  COUNTY_ROAD,
+  createRoad,
+  parseOffsets,
+} from '../../../test/fixtures/routing';
+import { launchApp } from '../../../test/support/launchApp';
+import { killApp } from '../../../test/support/roadDataApp';
+import {
+  guidanceEnded,
+  guidanceStarted,
+  selectNavigation,
+  selectTarget,
+} from '../slices/navigationSlice';
+import { signedOut } from '../slices/sessionSlice';
+
+const BRIDGE_TARGET = { ...createPointTarget(getGridPoint(500, 0)), linkId: 'bridge' };
+const EAST_TARGET = { ...createPointTarget(getGridPoint(1550, 0)), linkId: 'east' };
+
+async function launchGuidance(target = BRIDGE_TARGET, cachedLinks: RoadLink[] = BRIDGE_LOOP_LINKS) {
+  const app = await launchApp({ cachedLinks });
+  app.store.dispatch(guidanceStarted(target));
+  await app.advanceClock(0);
+  const getNavigation = () => selectNavigation(app.store.getState());
+  return {
+    ...app,
+    getNavigation,
+    drivePath: (path: string, options?: DriveOptions) =>
+      app.playFixes(createDrive(parseOffsets(path), { speed: 20, ...options })),
+    getRoadMeters() {
+      const { route, progress } = getNavigation();
+      return Math.round(getRemainingMeters(route!, progress!));
+    },
+    async getTargetAfterRestart() {
+      await app.advanceClock(0);
+      const { store } = await launchApp({ services: killApp(app.services), signsIn: false });
+      return selectTarget(store.getState());
+    },
+  };
+}
+
+describe('the route', () => {
+  test('counts down from link to link', async () => {
+    const app = await launchGuidance();
+
+    await app.drivePath('800,0 1000,0 1000,200');
+
+    expect(app.getRoadMeters()).toBe(900);
+  });
+
+  test('is kept while the user follows it', async () => {
+    const app = await launchGuidance();
+    await app.drivePath('800,0 900,0');
+    const { route } = app.getNavigation();
+
+    await app.drivePath('920,0 1000,0 1000,200', { startSeconds: 6 });
+
+    expect(app.getNavigation().route).toBe(route);
+  });
+
+  test('is recalculated after a missed turn', async () => {
+    const nextTurn = createRoad('next', '1200,0 1200,-50 500,-50', {
+      ...COUNTY_ROAD,
+      roadCategory: 'K',
+    });
+    const [west, , loop, bridge] = BRIDGE_LOOP_LINKS;
+    const app = await launchGuidance(BRIDGE_TARGET, [
+      west,
+      createRoad('east', '1000,0 1200,0'),
+      nextTurn,
+      loop,
+      bridge,
+    ]);
+
+    await app.drivePath('900,0 1100,0');
+
+    expect(app.getNavigation().route?.steps.map(({ link }) => link.id)).toEqual([
+      'east',
+      'next',
+      'bridge',
+    ]);
+  });
+
+  test('starts on the nearest road when the user is off the network', async () => {
+    const app = await launchGuidance(EAST_TARGET);
+
+    await app.drivePath('200,-120 200,-118', { speed: 1 });
+
+    expect(app.getRoadMeters()).toBe(1350);
+  });
+
+  test('leads to the latest of two targets', async () => {
+    const app = await launchGuidance();
+    await app.drivePath('800,0 900,0');
+
+    app.store.dispatch(guidanceStarted(BRIDGE_TARGET));
+    app.store.dispatch(guidanceStarted(EAST_TARGET));
+    await app.advanceClock(0);
+
+    expect(app.getRoadMeters()).toBe(650);
+  });
+});
+
+describe('arrival', () => {
+  test('vibrates once', async () => {
+    const app = await launchGuidance(EAST_TARGET);
+
+    await app.drivePath('1400,0 1700,0');
+
+    expect(app.services.system.vibrations).toEqual(['alert']);
+  });
+
+  test('is detected between two fixes that are both 50 m away', async () => {
+    const app = await launchGuidance(EAST_TARGET);
+
+    await app.drivePath('1400,0 1600,0', { speed: 25, intervalSeconds: 4 });
+
+    expect(app.getNavigation().arrival).toBe('atTarget');
+  });
+
+  test('beneath the bridge is withdrawn when the user drives on', async () => {
+    const app = await launchGuidance();
+
+    await app.drivePath('400,0 620,0');
+
+    expect(app.getNavigation().arrival).toBeNull();
+  });
+
+  test('is announced again on the bridge', async () => {
+    const app = await launchGuidance();
+
+    await app.drivePath('400,0 1000,0 1000,300 500,300 500,0');
+
+    expect(app.getNavigation().arrival).toBe('atTarget');
+    expect(app.services.system.vibrations).toEqual(['alert', 'alert']);
+  });
+
+  test('is not claimed for an estimated position in a tunnel', async () => {
+    const tunnel = createRoad('east', '1000,0 2000,0', { structureType: 'tunnel' });
+    const app = await launchGuidance(EAST_TARGET, [BRIDGE_LOOP_LINKS[0], tunnel]);
+    await app.drivePath('900,0 1040,0');
+
+    await app.advanceClock(25_000);
+
+    expect(app.getRoadMeters()).toBe(10);
+    expect(app.getNavigation().arrival).toBeNull();
+  });
+});
+
+describe('after a restart', () => {
+  test('the target is restored', async () => {
+    const app = await launchGuidance();
+
+    expect(await app.getTargetAfterRestart()).toEqual(BRIDGE_TARGET);
+  });
+
+  test('an ended navigation stays ended', async () => {
+    const app = await launchGuidance();
+    app.store.dispatch(guidanceEnded());
+
+    expect(await app.getTargetAfterRestart()).toBeNull();
+  });
+
+  test("the next user does not get the previous user's target", async () => {
+    const app = await launchGuidance();
+    app.store.dispatch(signedOut());
+    await app.signInAsWorker();
+
+    expect(await app.getTargetAfterRestart()).toBeNull();
+  });
+});
