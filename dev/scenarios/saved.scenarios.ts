@@ -1,3 +1,10 @@
+import type { UnknownAction } from '@reduxjs/toolkit';
+
+import type { SavedReference } from '@/domain/saved/savedReference';
+import { savedLoadCompleted, savedLoadFailed, savedLoadStarted } from '@/store/slices/savedSlice';
+
+import { createRecordedPosition, createSavedReference } from '../../test/fixtures/savedReferences';
+import { DEV_EMAILS } from '../logins';
 import { defineScenario, type ScenarioDriver } from '../screenshots/defineScenario';
 
 const LONG_COMMENT =
@@ -28,11 +35,59 @@ async function savePhotos(app: ScenarioDriver, comments: string[]): Promise<void
 }
 
 async function saveReference(app: ScenarioDriver): Promise<void> {
-  await app.pressButton(app.t('saved.save'));
+  await app.pressButton(app.t('saved.saveShort'));
   await app.page.getByRole('alert').last().click();
 }
 
-defineScenario('saved-empty', {}, (app) => app.openTab('Saved'));
+async function dispatchAction(app: ScenarioDriver, action: UnknownAction): Promise<void> {
+  await app.control(({ store }, argument) => store.dispatch(argument), action);
+}
+
+function createUnusualReferences(): SavedReference[] {
+  const longestPosition = createRecordedPosition(
+    { quality: 'manual', fix: null },
+    {
+      roadNumber: 39,
+      section: 100,
+      subsection: 880,
+      streetName: 'Kyststamvegen over Nordhordlandsbrua',
+      referencePart: { kind: 'KD', number: 14, anchorMeter: 17223 },
+    },
+  );
+  return [
+    createSavedReference({
+      name: LONG_COMMENT.slice(0, 80),
+      note: LONG_COMMENT,
+      position: longestPosition,
+    }),
+    createSavedReference({
+      id: 'off-road',
+      createdAt: '2025-09-24T12:30:00.000Z',
+      position: createRecordedPosition({ road: null }),
+    }),
+  ];
+}
+
+defineScenario('saved-load-failed', {}, async (app) => {
+  await app.openTab('Saved');
+  await app.capture('saved-empty');
+  await dispatchAction(app, savedLoadStarted(null));
+  await app.capture('saved-loading');
+  await dispatchAction(app, savedLoadFailed());
+});
+
+defineScenario('saved-locked-detail', { email: DEV_EMAILS.expired }, async (app) => {
+  await dispatchAction(
+    app,
+    savedLoadCompleted({ references: createUnusualReferences(), draft: null }),
+  );
+  await app.openTab('Saved');
+  await app.capture('saved-locked-list');
+  await app.pressButton(/Pothole/);
+  await app.capture('saved-locked-off-road');
+  await app.pressButton(app.t('common.back'));
+  await app.pressButton(/Rekkverket/);
+});
 
 defineScenario('saved-list-and-detail', {}, async (app) => {
   const { page, t } = app;
@@ -71,7 +126,7 @@ defineScenario('saved-list-and-detail', {}, async (app) => {
 });
 
 defineScenario('saved-edit-invalid', {}, async (app) => {
-  await app.pressButton(app.t('saved.save'));
+  await app.pressButton(app.t('saved.saveShort'));
   await app.capture('saved-toast');
   await app.pressButton(app.t('saved.edit'));
   await app.fillField(app.t('savedDetail.note'), LONG_COMMENT);
@@ -82,7 +137,7 @@ defineScenario('saved-edit-invalid', {}, async (app) => {
 defineScenario('saved-confirm-invalid', {}, async (app) => {
   await app.control(({ player }) => (player.hasSignal = false));
   await app.advanceSeconds(8);
-  await app.pressButton(app.t('saved.save'));
+  await app.pressButton(app.t('saved.saveShort'));
   await app.capture('saved-confirm');
   await app.fillField(app.t('referenceEntry.label'), 'EV18 S50D1 m99999');
   await app.pressButton(app.t('referenceEntry.confirm'));

@@ -34,6 +34,7 @@ export function usePhotoReview(draft: PhotoDraft, onSaved: (photo: Photo) => voi
   const [status, setStatus] = useState<PhotoReview['status']>('editing');
   const [failureMessage, setFailureMessage] = useState<string | null>(null);
   const shownPosition = getSnapshotPosition(draft.snapshot);
+  const shownComment = draft.comment.slice(0, MAX_COMMENT_LENGTH);
   const isCommentTooLong = draft.comment.length > MAX_COMMENT_LENGTH;
 
   // Once the user has asked to save, leaving keeps the draft: they may leave to free some space.
@@ -70,7 +71,7 @@ export function usePhotoReview(draft: PhotoDraft, onSaved: (photo: Photo) => voi
   return {
     status,
     stampLines: shownPosition
-      ? getStampLines({ ...draft, position: shownPosition }, wording)
+      ? getStampLines({ ...draft, position: shownPosition, comment: shownComment }, wording)
       : [{ kind: 'marks', text: t('camera.confirmLater') }],
     commentError: isCommentTooLong
       ? t('savedDetail.tooLong', { maxLength: MAX_COMMENT_LENGTH })

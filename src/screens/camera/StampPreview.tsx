@@ -1,13 +1,13 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, Text, type TextStyle, View } from 'react-native';
 
 import { StoredImage } from '@/components/saved/StoredImage';
+import { IconButton } from '@/components/ui/IconButton';
 import { BAND, BAND_TEXT_STYLES } from '@/domain/stamp/bandLayout';
 import type { StampLine } from '@/domain/stamp/stampLines';
-import { RADIUS } from '@/theme/metrics';
+import { RADIUS, SPACING } from '@/theme/metrics';
 import { FONT_FAMILIES, MAX_FONT_SCALE } from '@/theme/typography';
-
-const BACKDROP_BLUR_RADIUS = 24;
 
 interface StampPreviewProps {
   /** The captured picture, relative to the documents directory. */
@@ -20,15 +20,20 @@ function getLineStyle(kind: StampLine['kind']): TextStyle {
   return { fontFamily: FONT_FAMILIES[weight], fontSize, color };
 }
 
-/** The whole picture above the band that saving will add. It shrinks to make room for the keyboard. */
+/** The picture above the band that saving will add. It shrinks to make room for the keyboard. */
 export function StampPreview({ path, lines }: StampPreviewProps): ReactElement {
+  const { t } = useTranslation();
+  const [isCropped, setIsCropped] = useState(true);
   return (
     <View style={styles.frame}>
-      <View aria-hidden style={styles.picture}>
-        <View style={styles.backdrop}>
-          <StoredImage path={path} blurRadius={BACKDROP_BLUR_RADIUS} />
-        </View>
-        <StoredImage path={path} resizeMode='contain' />
+      <View style={styles.picture}>
+        <StoredImage aria-hidden path={path} resizeMode={isCropped ? 'cover' : 'contain'} />
+        <IconButton
+          variant='floating'
+          icon={isCropped ? 'contract-outline' : 'expand-outline'}
+          label={t(isCropped ? 'camera.showWhole' : 'camera.fillFrame')}
+          onPress={() => setIsCropped(!isCropped)}
+        />
       </View>
       <View accessible style={styles.band}>
         {lines.map(({ kind, text }) => (
@@ -43,8 +48,7 @@ export function StampPreview({ path, lines }: StampPreviewProps): ReactElement {
 
 const styles = StyleSheet.create({
   frame: { flexGrow: 1, overflow: 'hidden', borderRadius: RADIUS.lg, backgroundColor: BAND.color },
-  picture: { flexGrow: 1, minHeight: 96, overflow: 'hidden' },
-  backdrop: { flex: 1, opacity: 0.45 },
+  picture: { flexGrow: 1, alignItems: 'flex-end', padding: SPACING.sm },
   band: {
     gap: BAND.lineGap,
     padding: BAND.padding,

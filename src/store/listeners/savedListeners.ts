@@ -12,7 +12,7 @@ import {
   selectPhotoDraft,
 } from '../slices/savedSlice';
 import { selectUserId } from '../slices/sessionSlice';
-import { foregroundChanged, startupCompleted } from '../slices/systemSlice';
+import { selectIsForeground, startupCompleted } from '../slices/systemSlice';
 import type { StartListening } from '../storeTypes';
 import { loadSavedRecords } from '../thunks/savedThunks';
 
@@ -32,11 +32,11 @@ export function addSavedListeners(startListening: StartListening): void {
     effect: (_action, { extra }) => extra.storage.saved.deleteObsoleteFiles(),
   });
   startListening({
-    // The system can end an app in the background, which would lose the typed comment.
-    actionCreator: foregroundChanged,
-    async effect({ payload: isForeground }, { extra, getState }) {
+    // At the shutter, and with its comment before the system can end the app in the background.
+    predicate: createChangePredicate((state) => selectPhotoDraft(state)?.id, selectIsForeground),
+    async effect(_action, { extra, getState }) {
       const draft = selectPhotoDraft(getState());
-      if (!isForeground && draft !== null) await extra.storage.saved.storeDraft(draft);
+      if (draft !== null) await extra.storage.saved.storeDraft(draft);
     },
   });
   startListening({

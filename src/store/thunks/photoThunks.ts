@@ -15,26 +15,20 @@ import {
 import { selectPositionWording } from '../slices/selectPositionWording';
 import type { AppThunk } from '../storeTypes';
 
-/** The store keeps `draft` even if writing it fails, so that a full disk does not lose it. */
-export function storeDraft(draft: PhotoDraft): AppThunk {
-  return async (dispatch, _getState, { storage }) => {
-    dispatch(draftChanged(draft));
-    await storage.saved.storeDraft(draft);
-  };
-}
-
 export function capturePhoto(camera: CameraHandle, content: Omit<PhotoDraft, 'id'>): AppThunk {
   return async (dispatch, _getState, { services }) => {
     const id = services.createId();
     await camera.capturePhoto(`documents/${getPhotoPaths(id).capturePath}`);
-    await dispatch(storeDraft({ ...content, id }));
+    dispatch(draftChanged({ ...content, id }));
   };
 }
 
 /** Stamps and stores `draft`. If any step fails, the draft remains for another attempt. */
 export function savePhoto(draft: PhotoDraft, position: RecordedPosition): AppThunk<Promise<Photo>> {
   return async (dispatch, getState, { services, storage }) => {
-    await dispatch(storeDraft({ ...draft, snapshot: { status: 'recorded', position } }));
+    const confirmedDraft: PhotoDraft = { ...draft, snapshot: { status: 'recorded', position } };
+    dispatch(draftChanged(confirmedDraft));
+    await storage.saved.storeDraft(confirmedDraft);
 
     const { capturePath, filePath, thumbnailPath } = getPhotoPaths(draft.id);
     const content = { position, comment: normalizeComment(draft.comment), takenAt: draft.takenAt };
