@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { ScrollView, type ScrollViewProps, StyleSheet } from 'react-native';
+import type { ComponentPropsWithRef, ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { SPACING } from '@/theme/metrics';
 
@@ -7,7 +7,7 @@ import { SPACING } from '@/theme/metrics';
 export function ScrollContent({
   contentContainerStyle,
   ...scrollProps
-}: ScrollViewProps): ReactElement {
+}: ComponentPropsWithRef<typeof ScrollView>): ReactElement {
   return (
     <ScrollView
       keyboardShouldPersistTaps='handled'

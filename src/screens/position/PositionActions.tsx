@@ -10,11 +10,13 @@ import { useAppDispatch, useAppSelector } from '@/hooks/common/useAppStore';
 import { selectTarget } from '@/store/slices/navigationSlice';
 import { roadOptionsRequested } from '@/store/slices/positionSlice';
 import { SPACING, TAB_BAR_OVERHANG } from '@/theme/metrics';
+import { useIsCompactWindow } from '@/theme/useIsCompactWindow';
 
 export function PositionActions(): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
+  const isCompact = useIsCompactWindow();
   const hasTarget = useAppSelector((state) => selectTarget(state) !== null);
 
   function handleNavigate(): void {
@@ -35,9 +37,11 @@ export function PositionActions(): ReactElement {
           icon='git-branch-outline'
           label={t('override.choose')}
           onPress={() => dispatch(roadOptionsRequested())}
+          style={isCompact && styles.wideTile}
         />
+        {isCompact && <SaveReferenceButton isTile />}
       </View>
-      <SaveReferenceButton />
+      {!isCompact && <SaveReferenceButton />}
     </View>
   );
 }
@@ -48,5 +52,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingBottom: TAB_BAR_OVERHANG + SPACING.xs,
   },
+  wideTile: { flex: 1.3 },
   tiles: { flexDirection: 'row', gap: SPACING.sm },
 });
