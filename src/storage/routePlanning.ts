@@ -5,9 +5,10 @@ import { toPoint } from '@/domain/geometry/polyline';
 import type { RoadMatch, RoadPoint } from '@/domain/matching/roadMatch';
 import type { RoadLink } from '@/domain/road/roadLink';
 import { isDrivable } from '@/domain/routing/cost';
+import type { RouteOrigin } from '@/domain/routing/path';
 import type { RoadSource } from '@/domain/routing/roadGraph';
 import { findRoute, type Route } from '@/domain/routing/route';
-import type { RouteOrigin, SearchFailure } from '@/domain/routing/searchPath';
+import type { SearchFailure } from '@/domain/routing/searchPath';
 import type { NavigationTarget } from '@/domain/routing/target';
 
 import { findNearestRoad, getNearestRoadPoint, type NearestRoadFailure } from './nearestRoad';

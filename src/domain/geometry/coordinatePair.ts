@@ -9,6 +9,7 @@ export interface Coordinate {
 export type CoordinatePair = [Coordinate, Coordinate];
 
 const MAX_DEGREES = 180;
+const MAX_POINT_NUMBER = 9999;
 
 function getNumbers(tokens: CoordinateToken[]): NumberToken[] {
   return tokens.filter((token) => token.kind === 'number');
@@ -22,13 +23,17 @@ function startsNextCoordinate(group: CoordinateToken[], token: CoordinateToken):
     case 'hemisphere':
       return group.some(({ kind }) => kind === 'hemisphere');
     case 'number':
-      return token.hasDegreeSign || group[group.length - 1].kind === 'hemisphere' || isComplete(group);
+      return (
+        token.hasDegreeSign || group[group.length - 1].kind === 'hemisphere' || isComplete(group)
+      );
   }
 }
 
 /** Minutes or seconds follow neither decimals nor metres. */
 function isComplete(group: CoordinateToken[]): boolean {
-  return getNumbers(group).some(({ hasDecimals, magnitude }) => hasDecimals || magnitude > MAX_DEGREES);
+  return getNumbers(group).some(
+    ({ hasDecimals, magnitude }) => hasDecimals || magnitude > MAX_DEGREES,
+  );
 }
 
 function groupByCoordinate(tokens: CoordinateToken[]): CoordinateToken[][] {
@@ -40,7 +45,10 @@ function groupByCoordinate(tokens: CoordinateToken[]): CoordinateToken[][] {
   if (groups.length > 1) return groups;
   // Nothing marks the boundary in `59 54 46 10 44 46`.
   const middle = tokens.length / 2;
-  return Number.isInteger(middle) ? [tokens.slice(0, middle), tokens.slice(middle)] : groups;
+  const isUnmarked = tokens.every((token) => token.kind === 'number' && !token.hasDegreeSign);
+  return isUnmarked && Number.isInteger(middle)
+    ? [tokens.slice(0, middle), tokens.slice(middle)]
+    : groups;
 }
 
 function readCoordinate(group: CoordinateToken[]): Coordinate | null {
@@ -56,9 +64,20 @@ function readCoordinate(group: CoordinateToken[]): Coordinate | null {
   };
 }
 
+/** A survey list has a point number before the coordinates. */
+function removePointNumber(tokens: CoordinateToken[]): CoordinateToken[] {
+  const [first, ...remainder] = tokens;
+  if (first?.kind !== 'number' || first.hasDecimals || first.hasDegreeSign) return tokens;
+  const groups = groupByCoordinate(remainder).slice(0, 2);
+  const isPairLeft =
+    groups.length === 2 &&
+    groups.every((group) => getNumbers(group).length === 1 && isComplete(group));
+  return isPairLeft && first.magnitude <= MAX_POINT_NUMBER ? remainder : tokens;
+}
+
 /** Reads two coordinates in written order. A third value is an altitude and is ignored. */
 export function readCoordinatePair(tokens: CoordinateToken[]): CoordinatePair | null {
-  const groups = groupByCoordinate(tokens);
+  const groups = groupByCoordinate(removePointNumber(tokens));
   if (groups.length > 3) return null;
   const [first, second] = groups.map(readCoordinate);
   if (!first || !second || (first.axis !== null && first.axis === second.axis)) return null;

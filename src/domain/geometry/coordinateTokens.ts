@@ -36,7 +36,9 @@ const LABELS: [word: RegExp, token: LabelToken][] = [
 const IGNORED_WORD = /^(x|y|m|og|and|deg|grader|min|sec|sek)$/;
 
 const GROUPED_NORTHING = /(?<!\d[.,]?)[67]([ .,])\d{3}\1\d{3}(?!\d)/;
-const TOKEN = /((?<!\d)-)?(\d+(?:\.\d+)?)( ?°)?|[a-zæøå]+|[·±@?]/g;
+
+/** A number or a word. The `D1` and `m60` of a road reference are words. */
+const TOKEN = /((?<!\d)-)?(\d+(?:\.\d+(?:e\+\d\d?(?![\d.]))?)?)( ?°)?|[dm]\d+|[a-zæøå]+|[·±@?]/g;
 
 /** Only a grouped northing, such as `6 649 000`, shows that a separator groups thousands. */
 function removeDigitGrouping(text: string): string {

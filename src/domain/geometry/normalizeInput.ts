@@ -8,6 +8,7 @@ const DASHES = /[\u2010-\u2015\u2212]/g;
 export function normalizeInput(text: string): string {
   return text
     .replace(INVISIBLE_CHARACTERS, '')
+    .replace(/%20/g, ' ')
     .replace(DASHES, '-')
     .replace(/[º˚]/g, '°')
     .replace(/[‘’′´`]/g, "'")

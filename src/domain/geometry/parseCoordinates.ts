@@ -24,7 +24,7 @@ const ZONE_PATTERNS = [
   /(?:epsg|srid)\W*(?:258|326)(\d\d)(?!\d)/,
   /(?:utm\W*(?:[sz]one)?|[sz]one)\W*(\d\d)(?!\d)(?:n\b| ?[vw]\b)?/,
   /(?<![\w.,-])(3[1-6])(?: ?[vw]|n)(?=\W*(?:[neøxy]\W*)?(?:\d{5}|\d{1,3} \d{3}))/,
-  /^\W*(3[1-6])(?=[\s,;]+\d{5}[\d.,]*[\s,;]+\d{5})/,
+  /^\W*(3[1-6])(?=(?:[\s;]|, )\W*(?:[neøxy]\W*)?(?:\d{6}|\d{1,3} \d{3}))/,
   /(?<=\d{5}\W{1,3})(3[1-6]) ?[vwn]\W*$/,
 ];
 
@@ -33,6 +33,9 @@ const UNSUPPORTED_SYSTEM = /\b(ed ?50|ngo|ntm)|(epsg|srid)\W*(?!5973)\d/;
 
 /** An O or l for a digit would otherwise end the number early, and move the point. */
 const MISTYPED_DIGIT = /\d[oil]+(?![a-zæøå])/;
+
+/** A spreadsheet can write a negative easting as `(32117)` or `32117-`. */
+const UNCERTAIN_SIGN = /\(\d{5}([.,]\d{1,3})?\)|\b\d{5}-(?! ?\d)/;
 
 function extractZone(text: string): { zoneNumber: number | null; remainder: string } {
   for (const pattern of ZONE_PATTERNS) {
@@ -88,7 +91,9 @@ function isWrittenAsAngle(token: CoordinateToken): boolean {
 export function parseCoordinates(text: string): CoordinateParseResult {
   if (text.length > MAX_INPUT_LENGTH) return { error: 'unrecognized' };
   const { zoneNumber, remainder } = extractZone(normalizeInput(text).replace(DATUM, ' '));
-  if (UNSUPPORTED_SYSTEM.test(remainder) || MISTYPED_DIGIT.test(remainder))
+  if (
+    [UNSUPPORTED_SYSTEM, MISTYPED_DIGIT, UNCERTAIN_SIGN].some((pattern) => pattern.test(remainder))
+  )
     return { error: 'unrecognized' };
 
   const sequences = tokenizeCoordinates(remainder);

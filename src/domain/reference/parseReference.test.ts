@@ -71,6 +71,7 @@ test.each([
   ['KV0 S1D1 m1', 'road_number_out_of_range'],
   ['KV100000 S1D1 m1', 'road_number_out_of_range'],
   ['RV7 S12D1 m4.350', 'unrecognized'],
+  ["RV7 S12D1 m4'350", 'unrecognized'],
   ['RV7 S12D1 m4,350', 'unrecognized'],
   ['RV7 S12D1 m \u221240', 'unrecognized'],
   ['RV7 S12D1 m435O', 'unrecognized'],

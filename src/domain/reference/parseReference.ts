@@ -45,7 +45,10 @@ const ROAD = createPattern([`${WORD_START}([erfkps])(?:([apf])|${SEPARATORS}(v))
 const SECTION = createPattern([`^(?:${SEPARATORS}[kg])?`, 's', '(\\d+)', 'd', '(\\d+)']);
 const LANE = createPattern(['^', 'f(?:elt)?', '\\d+']);
 const PART = createPattern(['^', '(kd|sd)(?![a-zæøå])', '(\\d*)']);
-const UNKNOWN_PART = createPattern(['^', `(?:(?:ks|sa)\\d|[a-z]{2} ?\\d+${SEPARATORS}m ?\\d)`]);
+const UNKNOWN_PART = createPattern([
+  '^',
+  `(?:(?:ks|sa)\\d|(?![erfkps]v)[a-z]{2} ?\\d+${SEPARATORS}m ?\\d)`,
+]);
 const LEGACY_SECTION = createPattern([`${WORD_START}hp`, '\\d']);
 
 /** Three or four digits that are not the end of a date, a time or another reference. */
@@ -56,7 +59,7 @@ const NOT_A_MUNICIPALITY = '(?!\\d{3,4} ?[kps]v)';
 const NUMBER = `(\\d{1,3}(?: ${NOT_A_MUNICIPALITY}\\d{3}(?!\\d))+|\\d+)(?:[.,]${NOT_A_MUNICIPALITY}(\\d+))?`;
 const METER = createPattern(['^', `m[^a-zæøå0-9-]*${NUMBER}(?: ?- ?m?${NUMBER})?`]);
 const MALFORMED_METER = createPattern(['^', 'm[ :=]*(?:- ?|[a-z])\\d']);
-const LETTER_IN_METER = /^(?![ks]d|f\d|felt|m\b)[a-zæøå]/;
+const INTERRUPTED_METER = /^(?![ks]d|f\d|felt|m\b)([a-zæøå]|'\d)/;
 
 /** Reads the metre, or the first value of a range, at the start of `text`. */
 function readMeter(text: string): Parsed<{ meter: number; remainder: string }> {
@@ -68,7 +71,7 @@ function readMeter(text: string): Parsed<{ meter: number; remainder: string }> {
   const meter = Math.round(Number(`${integerDigits.replace(/ /g, '')}.${decimalDigits}`));
   // `1.234` is about 1 or exactly 1234, depending on who wrote it.
   const isAmbiguous = /^[1-9]\d{0,2}$/.test(integerDigits) && decimalDigits.length === 3;
-  if (isAmbiguous || meter > MAX_METER || LETTER_IN_METER.test(remainder)) {
+  if (isAmbiguous || meter > MAX_METER || INTERRUPTED_METER.test(remainder)) {
     return { error: 'unrecognized' };
   }
   return { meter, remainder: remainder.replace(LANE, '') };

@@ -97,6 +97,18 @@ describe('in a roundabout', () => {
     expect(action).toEqual({ kind: 'roundabout', exitNumber: 1 });
   });
 
+  test('the two-way connector of a one-way entry is not an exit', async () => {
+    const connector = createRoad('connector', '20,20 25,20', COUNTY_ROAD);
+    const entry = createRoad('entry', '200,20 25,20', {
+      ...COUNTY_ROAD,
+      travelDirection: 'forward',
+    });
+
+    const [action] = await findActions([...RING, connector, entry, NORTH]);
+
+    expect(action).toEqual({ kind: 'roundabout', exitNumber: 1 });
+  });
+
   test('a destination on the ring has no exit', async () => {
     expect(await findActions(RING)).toEqual([{ kind: 'roundabout', exitNumber: null }]);
   });

@@ -1,7 +1,7 @@
 import type { ManeuverAction } from './maneuver';
+import type { RouteOrigin } from './path';
 import type { Route } from './route';
 import type { RouteStep } from './routeStep';
-import type { RouteOrigin } from './searchPath';
 import { type GeoPoint, getDistanceMeters } from '../geometry/point';
 import {
   getLengthMeters,

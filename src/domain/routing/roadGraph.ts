@@ -7,8 +7,10 @@ const BLOCK_ROWS_PER_DEGREE = 50;
 const BLOCK_COLUMNS_PER_DEGREE = 25;
 const BLOCKS_PER_ROW = 360 * BLOCK_COLUMNS_PER_DEGREE;
 
-/** About 1 m. The links of a node can disagree on its position by centimetres. */
-const BLOCK_MARGIN_DEGREES = 0.00002;
+/** At least 10 m, so that a block also holds what lies beyond a connector that leaves it. */
+const BLOCK_MARGIN_DEGREES = 0.0003;
+
+const MAX_CONNECTOR_LINK_COUNT = 3;
 
 /** What the search needs of a link: its ends and length in place of its geometry. */
 export interface RoadEdge extends Pick<
@@ -64,6 +66,26 @@ export function getOtherNode(edge: GraphEdge, node: GraphNode): GraphNode {
 
 export function canLeaveNode(edge: GraphEdge, node: GraphNode): boolean {
   return edge.travelDirection !== (edge.start === node ? 'backward' : 'forward');
+}
+
+/** NVDB joins a one-way road to a junction with a short connector that is marked two-way. */
+function isExit(edge: GraphEdge, node: GraphNode, remainingLinkCount: number): boolean {
+  if (!canLeaveNode(edge, node)) return false;
+  if (edge.travelDirection !== 'both' || remainingLinkCount === 0) return true;
+  const nextNode = getOtherNode(edge, node);
+  const nextEdges = nextNode.edges.filter(({ linkId }) => linkId !== edge.linkId);
+  return (
+    nextEdges.length === 0 ||
+    nextEdges.some((nextEdge) => isExit(nextEdge, nextNode, remainingLinkCount - 1))
+  );
+}
+
+/** The links that a driver can choose between at `node`; none unless it is a junction. */
+export function getExitLinkIds(node: GraphNode): string[] {
+  if (node.edges.length <= 2) return [];
+  return node.edges
+    .filter((edge) => isExit(edge, node, MAX_CONNECTOR_LINK_COUNT))
+    .map((edge) => edge.linkId);
 }
 
 function getBlockKey({ lat, lon }: GeoPoint): number {

@@ -1,7 +1,8 @@
 import { getManeuver, type Maneuver } from './maneuver';
+import type { PathStep, RouteOrigin } from './path';
 import type { RoadSource } from './roadGraph';
 import { getTravelPolyline, type RouteStep } from './routeStep';
-import { type PathStep, type RouteOrigin, type SearchFailure, searchPath } from './searchPath';
+import { type SearchFailure, searchPath } from './searchPath';
 import type { GeoPoint } from '../geometry/point';
 import { getLengthMeters, getPointAtFraction, slicePolyline } from '../geometry/polyline';
 import { type DirectedLink, orientFraction } from '../matching/directedLink';

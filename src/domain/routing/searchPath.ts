@@ -1,6 +1,14 @@
 import TinyQueue from 'tinyqueue';
 
-import { getLinkCost, TURN_AROUND_COST } from './cost';
+import {
+  getApproaches,
+  getDepartures,
+  getDirectPath,
+  type Path,
+  type RouteOrigin,
+  type Terminal,
+  traceSteps,
+} from './path';
 import {
   canLeaveNode,
   createRoadGraph,
@@ -16,15 +24,7 @@ import {
   METERS_PER_DEGREE_LATITUDE,
 } from '../geometry/point';
 import { getPointAtFraction } from '../geometry/polyline';
-import {
-  type DirectedLink,
-  isAgainstTraffic,
-  METER_DIRECTIONS,
-  orientFraction,
-  reverseDirection,
-} from '../matching/directedLink';
-import type { MeterDirection } from '../matching/roadMatch';
-import type { LinkPosition, RoadLink } from '../road/roadLink';
+import type { LinkPosition } from '../road/roadLink';
 
 /** About 10 ms of work without a JIT. */
 const NODES_PER_TASK = 2000;
@@ -35,78 +35,7 @@ const MAX_NODE_COUNT = 450_000;
 /** A destination that can be reached from this many nodes is taken to be on the main network. */
 const MAX_ISOLATED_NODE_COUNT = 500;
 
-export interface RouteOrigin extends LinkPosition {
-  /** The direction of travel; null if it is unknown. */
-  direction: MeterDirection | null;
-}
-
-export interface PathStep {
-  linkId: string;
-  direction: MeterDirection;
-  /** The links that traffic can take from the node at which the step ends. */
-  exitLinkIds: string[];
-}
-
-export interface Path {
-  cost: number;
-  steps: PathStep[];
-}
-
 export type SearchFailure = 'unreachable' | 'tooFar';
-
-/** The part of a link between a node and the origin or the destination. */
-interface Terminal {
-  node: GraphNode;
-  direction: MeterDirection;
-  cost: number;
-}
-
-function getLegalDirections(link: RoadLink): MeterDirection[] {
-  return METER_DIRECTIONS.filter((direction) => !isAgainstTraffic({ link, direction }));
-}
-
-function getEndNode(graph: RoadGraph, { link, direction }: DirectedLink): GraphNode {
-  return direction === 'ascending'
-    ? graph.getNode(link.endNodeId, ...link.geometry[link.geometry.length - 1])
-    : graph.getNode(link.startNodeId, ...link.geometry[0]);
-}
-
-function getDepartures(graph: RoadGraph, origin: RouteOrigin): Terminal[] {
-  const { link, fraction } = origin;
-  return getLegalDirections(link).map((direction) => ({
-    node: getEndNode(graph, { link, direction }),
-    direction,
-    cost:
-      (1 - orientFraction(fraction, direction)) * getLinkCost(link) +
-      (origin.direction === reverseDirection(direction) ? TURN_AROUND_COST : 0),
-  }));
-}
-
-function getApproaches(graph: RoadGraph, { link, fraction }: LinkPosition): Terminal[] {
-  return getLegalDirections(link).map((direction) => ({
-    node: getEndNode(graph, { link, direction: reverseDirection(direction) }),
-    direction,
-    cost: orientFraction(fraction, direction) * getLinkCost(link),
-  }));
-}
-
-/** The path that stays on one link, if there is one. */
-function getDirectPath(
-  origin: RouteOrigin,
-  destination: LinkPosition,
-  departures: Terminal[],
-): Path | null {
-  if (origin.link.id !== destination.link.id) return null;
-  const paths = departures.flatMap(({ direction, cost }) => {
-    const destinationShare = orientFraction(destination.fraction, direction);
-    if (destinationShare < orientFraction(origin.fraction, direction)) return [];
-    return {
-      cost: cost - (1 - destinationShare) * getLinkCost(origin.link),
-      steps: [{ linkId: origin.link.id, direction, exitLinkIds: [] }],
-    };
-  });
-  return paths.sort((a, b) => a.cost - b.cost)[0] ?? null;
-}
 
 /** Searches backwards a little, so that a road on an island does not cost a search of the county. */
 async function isIsolated(
@@ -141,26 +70,6 @@ function createHeuristic(
       (from.lat - lat) * METERS_PER_DEGREE_LATITUDE,
       (from.lon - lon) * metersPerDegreeLongitude,
     );
-}
-
-function createStep(linkId: string, direction: MeterDirection, endNode: GraphNode): PathStep {
-  const exits = endNode.edges.filter((edge) => canLeaveNode(edge, endNode));
-  return { linkId, direction, exitLinkIds: exits.map((edge) => edge.linkId) };
-}
-
-/** The steps from the origin to `lastNode`. */
-function traceSteps(origin: RouteOrigin, departures: Terminal[], lastNode: GraphNode): PathStep[] {
-  const steps: PathStep[] = [];
-  let node = lastNode;
-  for (let edge = node.previousEdge; edge !== null; edge = node.previousEdge) {
-    steps.push(createStep(edge.linkId, edge.end === node ? 'ascending' : 'descending', node));
-    node = getOtherNode(edge, node);
-  }
-  const [departure] = departures.filter(
-    (terminal) => terminal.node === node && terminal.cost === node.cost,
-  );
-  steps.push(createStep(origin.link.id, departure.direction, node));
-  return steps.reverse();
 }
 
 /** A* over the car network, which is loaded block by block as the search reaches it. */

@@ -24,16 +24,16 @@ interface PointChoice {
 /** Describes the points of one reference by what sets them apart, nearest first. */
 export function usePointChoices(points: ReferencePoint[]): PointChoice[] {
   const { t } = useTranslation();
-  const { formatDistance } = useFormatters();
+  const { formatCoordinates, formatDistance } = useFormatters();
   const municipalities = useAppSelector(selectMunicipalities);
   const position = useMapPosition();
   const isOneMunicipality = new Set(points.map(({ link }) => link.municipalityNumber)).size === 1;
   const getMeters = ({ point }: ReferencePoint): number =>
     position ? getDistanceMeters(position.point, point) : 0;
 
-  function describeCarriageway({ link, fraction }: ReferencePoint): string[] {
+  function describeCarriageway({ link, fraction, point }: ReferencePoint): string[] {
     const direction = getTrafficDirection(link);
-    if (direction === null) return [];
+    if (direction === null) return isOneMunicipality ? [formatCoordinates(point)] : [];
     const bearingDegrees = orientBearing(
       getPointAtFraction(link.geometry, fraction).bearingDegrees,
       direction,
@@ -51,9 +51,7 @@ export function usePointChoices(points: ReferencePoint[]): PointChoice[] {
       ...getRoadTypeLabels(point.link, t),
       getRoadName(point.link, t),
     ];
-    const [title, ...details] = isOneMunicipality
-      ? [...road, municipality]
-      : [municipality, ...road];
+    const [title, ...details] = isOneMunicipality ? road : [municipality, ...road];
     return {
       point,
       title,

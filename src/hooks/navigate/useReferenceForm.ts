@@ -35,8 +35,8 @@ export interface ReferenceFields {
   handleCategoryChange(roadCategory: RoadCategory): void;
   handlePartKindChange(partKind: ReferencePartKind | null): void;
   handleUseCurrentRoad(): void;
-  /** Moves on to the field `nextName`, or submits the form if there is none. */
-  handleReturnKey(nextName?: NumberFieldName): void;
+  focusField(name: NumberFieldName): void;
+  handleSubmit(): void;
 }
 
 interface ReferenceForm {
@@ -45,7 +45,6 @@ interface ReferenceForm {
   fields: ReferenceFields;
   isSubmitting: boolean;
   handleTextChange(text: string, isPasted: boolean): void;
-  handleSubmit(): void;
 }
 
 /** `unreadable` and `refused` text blocks submitting, since the fields show something else. */
@@ -57,7 +56,7 @@ export function useReferenceForm({ onChange, onSubmit }: ReferenceFormOptions): 
   const municipalities = useAppSelector(selectMunicipalities);
   const currentLink = useAppSelector((state) => selectShownMatch(state)?.link ?? null);
   const [{ text, status }, setEntry] = useState({ text: '', status: 'ignored' as TextStatus });
-  const { control, getValues, handleSubmit, reset, setFocus, setValue } = useForm({
+  const { clearErrors, control, getValues, handleSubmit, reset, setFocus, setValue } = useForm({
     resolver: zodResolver(createReferenceSchema(t, municipalities)),
     defaultValues: toFormValues({}, []),
   });
@@ -72,6 +71,7 @@ export function useReferenceForm({ onChange, onSubmit }: ReferenceFormOptions): 
 
   function handleTextChange(newText: string, isPasted: boolean): void {
     onChange();
+    clearErrors();
     const result = parseReference(newText);
     if ('reference' in result) fillFields(result.reference);
     const errorStatus = newText.trim() === '' ? 'ignored' : isPasted ? 'refused' : 'unreadable';
@@ -121,7 +121,8 @@ export function useReferenceForm({ onChange, onSubmit }: ReferenceFormOptions): 
       });
       setFocus('meter');
     },
-    handleReturnKey: (nextName) => (nextName === undefined ? submitForm() : setFocus(nextName)),
+    focusField: setFocus,
+    handleSubmit: submitForm,
   };
 
   const refusal = status === 'refused' ? parseReference(text) : null;
@@ -132,6 +133,5 @@ export function useReferenceForm({ onChange, onSubmit }: ReferenceFormOptions): 
     fields,
     isSubmitting,
     handleTextChange,
-    handleSubmit: submitForm,
   };
 }

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
@@ -14,6 +15,7 @@ import { useAppDispatch } from '../common/useAppStore';
 
 interface ReferenceLookupState {
   failure: LookupFailureMessage | null;
+  isUnavailable: boolean;
   isChoosing: boolean;
   points: ReferencePoint[];
   handleLookUp(reference: RoadReference): Promise<void>;
@@ -26,6 +28,7 @@ interface ReferenceLookupState {
 export function useReferenceLookup(): ReferenceLookupState {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const navigation = useNavigation();
   const startGuidance = useStartGuidance();
   const [result, setResult] = useState<{
     reference: RoadReference;
@@ -40,7 +43,8 @@ export function useReferenceLookup(): ReferenceLookupState {
 
   function showLookup(reference: RoadReference, lookup: ReferenceLookup): void {
     setResult({ reference, lookup });
-    if (lookup.status !== 'found') return;
+    // A slow answer must not pull the user away from another tab.
+    if (lookup.status !== 'found' || !navigation.isFocused()) return;
     if (lookup.points.length === 1) handleChoose(lookup.points[0]);
     else setIsChoosing(true);
   }
@@ -50,6 +54,7 @@ export function useReferenceLookup(): ReferenceLookupState {
       result && result.lookup.status !== 'found'
         ? describeLookupFailure(result.lookup, result.reference, t)
         : null,
+    isUnavailable: result?.lookup.status === 'unavailable',
     isChoosing,
     points: result?.lookup.status === 'found' ? result.lookup.points : [],
     handleLookUp(reference) {

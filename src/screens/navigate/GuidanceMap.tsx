@@ -41,9 +41,10 @@ function useFarPolyline(startIndex: number): Polyline {
 }
 
 function useRouteLines(target: GeoPoint, userPoint: GeoPoint | undefined): StyledLine[] {
-  const { route, progress, isOffRoute, origin } = useAppSelector(selectNavigation);
+  const { route, progress, isOffRoute, origin, arrival } = useAppSelector(selectNavigation);
   const farIndex = (Math.floor((progress?.stepIndex ?? 0) / NEAR_STEP_COUNT) + 1) * NEAR_STEP_COUNT;
   const farPolyline = useFarPolyline(farIndex);
+  if (arrival === 'atTarget') return [];
   if (route === null || progress === null) return getDashedLines('straight', userPoint, target);
 
   const isOnRoute = origin !== null && !isOffRoute;

@@ -59,14 +59,14 @@ function GuidanceView({ target, onBack, onEnd, onRestart }: GuidanceViewProps): 
       >
         <GuidanceHeadline guidance={guidance} />
       </View>
+      <IconButton
+        variant='floating'
+        icon='chevron-back'
+        label={t('common.back')}
+        onPress={onBack}
+        style={styles.back}
+      />
       <Animated.View style={[styles.controls, controlsStyle]}>
-        <IconButton
-          variant='floating'
-          icon='chevron-back'
-          label={t('common.back')}
-          onPress={onBack}
-          style={styles.back}
-        />
         <IconButton
           variant='floating'
           icon='map-outline'
@@ -111,14 +111,13 @@ export function GuidanceScreen(): ReactElement | null {
 const useStyles = createStylesHook((palette) => ({
   page: { flex: 1, backgroundColor: palette.mapLand },
   header: { paddingHorizontal: SPACING.lg },
+  back: { marginTop: SPACING.md, marginLeft: SPACING.lg },
+  // On the right, since Google's logo at the bottom left must stay visible.
   controls: {
     position: 'absolute',
     top: 0,
-    left: SPACING.lg,
     right: SPACING.lg,
     flexDirection: 'row',
     gap: SPACING.sm,
-    pointerEvents: 'box-none',
   },
-  back: { marginRight: 'auto' },
 }));

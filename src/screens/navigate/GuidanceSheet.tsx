@@ -98,11 +98,13 @@ export function GuidanceSheet({
           >
             <TargetSummary isLarge target={target} caption={ownReference} />
             <View style={styles.tiles}>
-              <DistanceTile
-                label={t('guidance.roadDistance')}
-                meters={roadMeters}
-                isMeasured={isMeasured}
-              />
+              {arrival !== 'atTarget' && (
+                <DistanceTile
+                  label={t('guidance.roadDistance')}
+                  meters={roadMeters}
+                  isMeasured={isMeasured}
+                />
+              )}
               <DistanceTile
                 label={t('guidance.straightDistance')}
                 meters={straightMeters}

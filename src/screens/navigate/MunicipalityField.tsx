@@ -36,7 +36,7 @@ export function MunicipalityField({ fields }: { fields: ReferenceFields }): Reac
         submitBehavior='submit'
         selectTextOnFocus
         onChangeText={handleChange}
-        onSubmitEditing={() => fields.handleReturnKey('roadNumber')}
+        onSubmitEditing={() => fields.focusField('roadNumber')}
       />
       {isSuggesting && (
         <View style={styles.suggestions}>

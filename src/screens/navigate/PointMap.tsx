@@ -56,7 +56,9 @@ export function PointMap(props: PointMapProps): ReactElement {
     <Card style={styles.card}>
       {isFocused && <LiveMap {...props} />}
       <View style={styles.hint}>
-        {props.target === null && <Chip icon='finger-print' label={t('pointForm.mapHint')} />}
+        {props.target === null && (
+          <Chip tone='primary' icon='hand-left-outline' label={t('pointForm.mapHint')} />
+        )}
       </View>
       {props.isCameraReleased && (
         <IconButton

@@ -30,7 +30,7 @@ export function PointTargetScreen(): ReactElement {
     >
       <PasteField
         label={t('pointForm.text')}
-        placeholder='59.91273, 10.74609'
+        placeholder={t('navigate.example', { text: '59.91273, 10.74609' })}
         autoCapitalize='none'
         keyboardType='numbers-and-punctuation'
         value={form.text}

@@ -18,19 +18,25 @@ export function ReferenceTargetScreen(): ReactElement {
     <>
       <TargetForm
         result={
-          lookup.failure && <Banner tone='danger' icon='alert-circle-outline' {...lookup.failure} />
+          lookup.failure && (
+            <Banner
+              tone={lookup.isUnavailable ? 'warning' : 'danger'}
+              icon={lookup.isUnavailable ? 'cloud-offline-outline' : 'alert-circle-outline'}
+              {...lookup.failure}
+            />
+          )
         }
         isBusy={form.isSubmitting}
-        onSubmit={form.handleSubmit}
+        onSubmit={form.fields.handleSubmit}
       >
         <PasteField
           label={t('referenceForm.text')}
-          placeholder='EV6 S78D1 m1234'
+          placeholder={t('navigate.example', { text: 'EV6 S78D1 m1234' })}
           autoCapitalize='characters'
           value={form.text}
           error={form.textError}
           onChangeText={form.handleTextChange}
-          onSubmitEditing={form.handleSubmit}
+          onSubmitEditing={form.fields.handleSubmit}
         />
         <ReferenceFieldsCard fields={form.fields} />
       </TargetForm>

@@ -1,7 +1,7 @@
+import type { RouteOrigin } from '@/domain/routing/path';
 import { getProgress, hasLeftRoute } from '@/domain/routing/progress';
 import type { RoadSource } from '@/domain/routing/roadGraph';
 import type { Route } from '@/domain/routing/route';
-import type { RouteOrigin } from '@/domain/routing/searchPath';
 import type { NavigationTarget } from '@/domain/routing/target';
 import { waitForDelay } from '@/services/clock';
 import { findOrigin, planRoute, type RouteFailure } from '@/storage/routePlanning';

@@ -1,9 +1,9 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { Arrival } from '@/domain/routing/arrival';
+import type { RouteOrigin } from '@/domain/routing/path';
 import type { RouteProgress } from '@/domain/routing/progress';
 import type { Route } from '@/domain/routing/route';
-import type { RouteOrigin } from '@/domain/routing/searchPath';
 import type { NavigationTarget } from '@/domain/routing/target';
 import type { RouteFailure } from '@/storage/routePlanning';
 
