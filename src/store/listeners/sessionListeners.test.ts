@@ -129,6 +129,21 @@ describe('offline', () => {
     expect(getAccessLevel(app)).toBe('active');
   });
 
+  test('a response that is handled days late does not extend the grace period', async () => {
+    const app = await launchAndDisconnect();
+    const { accountServer, clock, http } = app.services;
+    jest.spyOn(http, 'fetch').mockImplementationOnce(async (request) => {
+      const response = await accountServer.fetch(request);
+      clock.setTime(clock.getTimeMs() + 7 * DAY_MS);
+      return response;
+    });
+
+    await app.store.dispatch(checkLicense());
+    await app.advanceClock(MINUTE_MS);
+
+    expect(getAccessLevel(app)).toBe('locked');
+  });
+
   test('the grace period does not extend a trial', async () => {
     const app = await launchAndDisconnect(createTrialServices(28));
 
