@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { getResultErrorCode } from '@/store/api/apiError';
@@ -18,7 +17,8 @@ export type PasswordLinkParams = {
 
 interface PasswordLink {
   form: ApiForm<{ email: string }>;
-  email: string;
+  /** The address of the latest request. */
+  recipient: string;
   handleEdit(): void;
   handleBackToSignIn(): void;
 }
@@ -27,7 +27,7 @@ export function usePasswordLink(initialEmail: string): PasswordLink {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const language = useAppSelector(selectLanguage);
-  const [requestPasswordLink] = useRequestPasswordLinkMutation();
+  const [requestPasswordLink, { originalArgs }] = useRequestPasswordLinkMutation();
   const form = useApiForm({
     schema: createEmailSchema(t),
     defaultValues: { email: initialEmail },
@@ -35,12 +35,12 @@ export function usePasswordLink(initialEmail: string): PasswordLink {
     sendRequest: ({ email }) =>
       requestPasswordLink({ passwordLinkRequest: { email, language } }).then(getResultErrorCode),
   });
-  const email = useWatch({ control: form.control, name: 'email' }).trim();
+  const recipient = originalArgs?.passwordLinkRequest.email ?? '';
 
   return {
     form,
-    email,
-    handleEdit: () => form.reset({ email }),
-    handleBackToSignIn: () => navigation.navigate('SignIn', { email }, { pop: true }),
+    recipient,
+    handleEdit: () => form.reset({ email: recipient }),
+    handleBackToSignIn: () => navigation.navigate('SignIn', { email: recipient }, { pop: true }),
   };
 }

@@ -9,22 +9,25 @@ import { showToast } from '../common/showToast';
 import { useAppDispatch, useAppSelector } from '../common/useAppStore';
 import { formatApiError } from '../forms/formatApiError';
 
-interface LicenseCheck {
+interface ManualLicenseCheck {
   isChecking: boolean;
   handleCheck(): void;
 }
 
-/** Checks the license whenever the screen becomes visible. Only `handleCheck` reports the result. */
-export function useLicenseCheck(): LicenseCheck {
-  const { t } = useTranslation();
+/** Checks whenever the screen becomes visible. After a failure, the stored license stays shown. */
+export function useAutomaticLicenseCheck(): void {
   const dispatch = useAppDispatch();
   const isFocused = useIsFocused();
   const isForeground = useAppSelector(selectIsForeground);
-  const [isChecking, setIsChecking] = useState(false);
-
   useEffect(() => {
     if (isFocused && isForeground) void dispatch(checkLicense());
   }, [dispatch, isFocused, isForeground]);
+}
+
+export function useManualLicenseCheck(): ManualLicenseCheck {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const [isChecking, setIsChecking] = useState(false);
 
   async function handleCheck(): Promise<void> {
     setIsChecking(true);

@@ -17,7 +17,7 @@ import { type PasswordLinkParams, usePasswordLink } from '@/hooks/auth/usePasswo
 export function PasswordLinkScreen({ route }: StaticScreenProps<PasswordLinkParams>): ReactElement {
   const { t } = useTranslation();
   const { purpose } = route.params;
-  const { form, email, handleEdit, handleBackToSignIn } = usePasswordLink(route.params.email);
+  const { form, recipient, handleEdit, handleBackToSignIn } = usePasswordLink(route.params.email);
 
   const emailForm = (
     <FormCard>
@@ -52,7 +52,7 @@ export function PasswordLinkScreen({ route }: StaticScreenProps<PasswordLinkPara
           icon='mail-unread-outline'
           tone='success'
           title={t('passwordLink.sentTitle')}
-          message={t('passwordLink.sentMessage', { email })}
+          message={t('passwordLink.sentMessage', { email: recipient })}
         />
         <Button label={t('passwordLink.backToSignIn')} onPress={handleBackToSignIn} />
         <Button variant='neutral' label={t('passwordLink.sendAgain')} onPress={handleEdit} />

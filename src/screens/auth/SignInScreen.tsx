@@ -1,4 +1,4 @@
-import type { StaticScreenProps } from '@react-navigation/native';
+import type { Route } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -17,9 +17,11 @@ import { TRIAL_DAYS } from '@/domain/license/license';
 import { useSignIn } from '@/hooks/auth/useSignIn';
 import { SPACING } from '@/theme/metrics';
 
-export function SignInScreen({
-  route,
-}: StaticScreenProps<{ email: string } | undefined>): ReactElement {
+interface SignInScreenProps {
+  route: Route<'SignIn', { email: string } | undefined>;
+}
+
+export function SignInScreen({ route }: SignInScreenProps): ReactElement {
   const { t } = useTranslation();
   const { form, wasTokenRejected, handleOpenPasswordLink } = useSignIn(route.params?.email);
   return (

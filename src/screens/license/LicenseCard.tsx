@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
 import type { IconName } from '@/components/ui/Icon';
@@ -16,7 +15,6 @@ import {
 } from '@/domain/license/license';
 import { useAppSelector } from '@/hooks/common/useAppStore';
 import { describeLicense } from '@/hooks/license/describeLicense';
-import { useLicenseCheck } from '@/hooks/license/useLicenseCheck';
 import { selectLanguage } from '@/store/slices/settingsSlice';
 import { SPACING } from '@/theme/metrics';
 import { TONES } from '@/theme/palettes';
@@ -31,7 +29,6 @@ interface LicenseCardProps {
 export function LicenseCard({ license, organizationName }: LicenseCardProps): ReactElement {
   const { t } = useTranslation();
   const language = useAppSelector(selectLanguage);
-  const { isChecking, handleCheck } = useLicenseCheck();
   const { tone, headline, explanation } = describeLicense(t, language, license);
   const { kind } = license;
   const isLocked = getLicenseValidity(license) !== 'valid';
@@ -56,16 +53,6 @@ export function LicenseCard({ license, organizationName }: LicenseCardProps): Re
           fraction={Math.min(1, getDaysLeft(license) / TRIAL_DAYS)}
           label={headline}
           color={TONES[tone].foreground}
-        />
-      )}
-      {isLocked && (
-        <Button
-          variant='tonal'
-          isCompact
-          icon='refresh'
-          label={t('license.checkAgain')}
-          isBusy={isChecking}
-          onPress={handleCheck}
         />
       )}
     </Card>

@@ -2,10 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
 import { PushedScreen } from '@/components/ui/PushedScreen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { TabScreen } from '@/components/ui/TabScreen';
 import { useAppSelector } from '@/hooks/common/useAppStore';
+import { useAutomaticLicenseCheck, useManualLicenseCheck } from '@/hooks/license/useLicenseCheck';
 import { selectSession } from '@/store/slices/sessionSlice';
 
 import { LicenseCard } from './LicenseCard';
@@ -15,6 +17,7 @@ import { QuoteSection } from './QuoteSection';
 function LicenseContent(): ReactElement | null {
   const { t } = useTranslation();
   const session = useAppSelector(selectSession);
+  useAutomaticLicenseCheck();
   if (session === null) return null;
   const { account, license } = session;
   return (
@@ -46,8 +49,18 @@ export function LicenseScreen(): ReactElement {
 /** The centre tab while the app is locked. */
 export function LockedLicenseScreen(): ReactElement {
   const { t } = useTranslation();
+  const { isChecking, handleCheck } = useManualLicenseCheck();
+  const checkButton = (
+    <Button
+      variant='tonal'
+      isCompact
+      label={t('license.checkAgain')}
+      isBusy={isChecking}
+      onPress={handleCheck}
+    />
+  );
   return (
-    <TabScreen title={t('license.title')}>
+    <TabScreen title={t('license.title')} headerAction={checkButton}>
       <LicenseContent />
     </TabScreen>
   );

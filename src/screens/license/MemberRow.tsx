@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionMenu, type MenuAction } from '@/components/ui/ActionMenu';
+import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
 import { joinDetails } from '@/hooks/common/joinDetails';
@@ -27,6 +28,13 @@ export function MemberRow({ member, isCurrentUser }: MemberRowProps): ReactEleme
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const { email, isAdmin, isPending } = member;
   const role = isAdmin ? 'administrator' : 'member';
+  // A whole address rarely fits on one line, and would wrap at an arbitrary letter.
+  const [localPart, domain] = email.split('@');
+  const status = joinDetails([
+    isAdmin && t('seats.administrator'),
+    isCurrentUser && t('seats.you'),
+    isPending && t('seats.pending'),
+  ]);
 
   const actions: MenuAction[] = [
     {
@@ -55,14 +63,16 @@ export function MemberRow({ member, isCurrentUser }: MemberRowProps): ReactEleme
     <>
       <ListRow
         {...STATUS_ICONS[isPending ? 'pending' : role]}
-        title={email}
-        caption={joinDetails([
-          t(`seats.${role}`),
-          isCurrentUser && t('seats.you'),
-          isPending && t('seats.pending'),
-        ])}
+        title={localPart}
+        caption={`@${domain}`}
         trailing={isChanging ? <RowSpinner /> : menuButton}
-      />
+      >
+        {status !== '' && (
+          <AppText variant='label' color={isPending ? 'warning' : 'primary'}>
+            {status}
+          </AppText>
+        )}
+      </ListRow>
       <ActionMenu
         isOpen={isMenuOpen}
         title={email}
