@@ -1,4 +1,3 @@
-import { millisecondsInDay } from 'date-fns/constants';
 
 import { getEmailDomain } from '@/domain/license/emailDomain';
 import { TRIAL_DAYS } from '@/domain/license/license';
@@ -13,6 +12,7 @@ import type {
   QuoteReceipt,
   QuoteRequest,
 } from '@/store/api/generatedApi';
+import { millisecondsInDay } from 'date-fns/constants';
 
 import {
   createUser,
