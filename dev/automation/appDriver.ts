@@ -68,7 +68,7 @@ export function createAppDriver(
     longPressMap: (position) =>
       page
         .getByTestId('map')
-        .filter({ visible: true })
+        .and(page.locator(':not([aria-hidden=true] *)'))
         .last()
         .click({ position, delay: LONG_PRESS_DURATION_MS }),
   };
