@@ -40,8 +40,9 @@ def update_mirror(context: Context, nvdb: NvdbClient) -> None:
     deadline = context.get_current_time() + MAX_RUN_DURATION
     with context.open_session() as session:
         create_mirror_if_missing(session)
-        steps = chain(_sync_changes(context, session, nvdb), _import_due(context, session, nvdb))
-        for _ in steps:
+        sync_steps = _sync_changes(context, session, nvdb)
+        import_steps = _import_counties(context, session, nvdb)
+        for _ in chain(sync_steps, import_steps):
             if context.get_current_time() >= deadline:
                 break
         update_coverage_if_stale(session)
@@ -50,24 +51,30 @@ def update_mirror(context: Context, nvdb: NvdbClient) -> None:
 
 def _sync_changes(context: Context, session: Session, nvdb: NvdbClient) -> Iterator[None]:
     """Yields after each sequence."""
-    try:
-        if is_poll_due(session, context.get_current_time()):
+    if is_poll_due(session, context.get_current_time()):
+        with _log_nvdb_error("Polling the change feeds"):
             poll_change_feeds(session, nvdb, context.get_current_time())
+    with _log_nvdb_error("Replacing a sequence"):
         while sequence := get_next_sequence(session):
             replace_sequence(session, nvdb, sequence, context.get_current_time())
             yield
-    except NvdbError as error:
-        logger.error("Synchronization with NVDB failed: %s", error)
 
 
-def _import_due(context: Context, session: Session, nvdb: NvdbClient) -> Iterator[object]:
-    """Yields after each page and each failure."""
+def _import_counties(context: Context, session: Session, nvdb: NvdbClient) -> Iterator[object]:
+    """Yields after each page and each county."""
     for county_number in list_due_counties(session, context.get_current_time()):
-        try:
+        with _log_nvdb_error(f"The import of county {county_number}"):
             yield from import_county(session, nvdb, county_number, context.get_current_time)
-        except NvdbError as error:
-            logger.error("The import of county %d failed: %s", county_number, error)
-            yield None
+        yield None
+
+
+@contextmanager
+def _log_nvdb_error(operation: str) -> Iterator[None]:
+    """Lets the run continue. A later run repeats `operation`."""
+    try:
+        yield
+    except NvdbError as error:
+        logger.error("%s failed: %s", operation, error)
 
 
 def _run_mirror_update(context: Context) -> None:

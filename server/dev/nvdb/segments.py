@@ -33,7 +33,7 @@ def read_recorded_segments(directory: Path) -> list[RawSegment]:
     pages = [json.loads(path.read_bytes()) for path in sorted(directory.glob("*.json"))]
     segments = {segment["referanse"]: segment for page in pages for segment in page["objekter"]}
     if not segments:
-        raise ValueError(f"{directory} has no *.json page with segments")
+        raise SystemExit(f"{directory.resolve()} has no *.json page with NVDB segments.")
     return list(segments.values())
 
 

@@ -58,6 +58,18 @@ def test_polls_the_feeds_every_10_minutes(mirror, upstream, clock, minutes, expe
     assert len(mirror.get_link_ids()) == expected_count
 
 
+def test_a_reimport_deletes_links_although_a_feed_fails(mirror, upstream, clock):
+    mirror.import_segments(*create_segments(2))
+    upstream.delete_segment("1-1-1")
+    mirror.import_county()
+    mirror.fail_requests(lambda url: "hendelser" in url.path)
+    clock.advance(minutes=10)
+
+    mirror.run_update_job()
+
+    assert mirror.get_link_ids() == ["2-1-1"]
+
+
 def test_a_run_right_after_another_sends_no_request(mirror, clock):
     mirror.import_segments(create_segment())
     clock.advance(minutes=10)
