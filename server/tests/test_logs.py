@@ -1,23 +1,17 @@
 import logging
-import socket
-from threading import Thread
 
 import httpx
 import pytest
-import uvicorn
 from sqlalchemy import text
 from sqlalchemy.exc import DataError
+
+from dev.background_server import serve_in_background
 
 
 @pytest.fixture
 def server_url(app):
-    server = uvicorn.Server(uvicorn.Config(app, lifespan="off", log_config=None))
-    with socket.create_server(("127.0.0.1", 0)) as listener:
-        thread = Thread(target=server.run, args=([listener],))
-        thread.start()
-        yield f"http://127.0.0.1:{listener.getsockname()[1]}"
-        server.should_exit = True
-        thread.join()
+    with serve_in_background(app) as url:
+        yield url
 
 
 @pytest.mark.parametrize(
