@@ -121,6 +121,8 @@ defineScenario('saved-list-and-detail', {}, async (app) => {
   await app.capture('saved-detail');
   await app.pressButton(t('gallery.position', { number: 2, total: 2 }));
   await app.capture('saved-photo');
+  await page.getByRole('img', { name: /Loose post/ }).dblclick();
+  await app.capture('saved-photo-zoomed');
   await app.pressButton(t('common.close'));
   await page.getByRole('button', { name: t('savedDetail.delete') }).scrollIntoViewIfNeeded();
 });

@@ -16,6 +16,7 @@ import {
 } from '@/domain/saved/savedReference';
 import { usePhotoReview } from '@/hooks/camera/usePhotoReview';
 import { joinDetails } from '@/hooks/common/joinDetails';
+import { useScrollToForm } from '@/hooks/saved/useScrollToForm';
 import { SPACING } from '@/theme/metrics';
 
 import { AttachmentPicker } from './AttachmentPicker';
@@ -30,6 +31,7 @@ interface PhotoReviewProps {
 export function PhotoReview({ draft, onRetake, onSaved }: PhotoReviewProps): ReactElement {
   const { t } = useTranslation();
   const review = usePhotoReview(draft, onSaved);
+  const { scrollRef, handleFormLayout } = useScrollToForm();
   const isSaving = review.status === 'saving';
   const retakeButton = (
     <Button
@@ -42,21 +44,23 @@ export function PhotoReview({ draft, onRetake, onSaved }: PhotoReviewProps): Rea
   );
   return (
     <>
-      <ScrollContent contentContainerStyle={styles.content}>
+      <ScrollContent ref={scrollRef} contentContainerStyle={styles.content}>
         <StampPreview path={getPhotoPaths(draft.id).capturePath} lines={review.stampLines} />
-        <TextField
-          label={joinDetails([
-            t('camera.comment'),
-            `${draft.comment.length}/${MAX_COMMENT_LENGTH}`,
-          ])}
-          accessibilityLabel={t('camera.comment')}
-          placeholder={t('camera.commentPlaceholder')}
-          value={draft.comment}
-          error={review.commentError}
-          editable={!isSaving}
-          returnKeyType='done'
-          onChangeText={(comment) => review.handleChange({ comment })}
-        />
+        <View onLayout={handleFormLayout}>
+          <TextField
+            label={joinDetails([
+              t('camera.comment'),
+              `${draft.comment.length}/${MAX_COMMENT_LENGTH}`,
+            ])}
+            accessibilityLabel={t('camera.comment')}
+            placeholder={t('camera.commentPlaceholder')}
+            value={draft.comment}
+            error={review.commentError}
+            editable={!isSaving}
+            returnKeyType='done'
+            onChangeText={(comment) => review.handleChange({ comment })}
+          />
+        </View>
         <AttachmentPicker
           draft={draft}
           onChange={(savedRefId) => review.handleChange({ savedRefId })}

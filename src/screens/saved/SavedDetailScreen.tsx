@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { ActionBar } from '@/components/saved/ActionBar';
 import { Button } from '@/components/ui/Button';
@@ -12,7 +13,9 @@ import { useAppSelector } from '@/hooks/common/useAppStore';
 import { useCloseWhen } from '@/hooks/saved/useCloseWhen';
 import { useReferenceForm } from '@/hooks/saved/useReferenceForm';
 import { useSavedDetail } from '@/hooks/saved/useSavedDetail';
+import { useScrollToForm } from '@/hooks/saved/useScrollToForm';
 import { selectSavedReference } from '@/store/slices/savedSlice';
+import { SPACING } from '@/theme/metrics';
 
 import { LocationCard } from './LocationCard';
 import { PhotoGallery } from './PhotoGallery';
@@ -27,6 +30,7 @@ function SavedDetail({ reference, isRenaming }: SavedDetailProps): ReactElement 
   const { t } = useTranslation();
   const { control, isDirty, handleSave } = useReferenceForm(reference);
   const { hasAccess, handleNavigate, handleShare, handleDelete } = useSavedDetail(reference);
+  const { scrollRef, handleFormLayout } = useScrollToForm();
   return (
     <PushedScreen
       title={reference.name}
@@ -39,26 +43,28 @@ function SavedDetail({ reference, isRenaming }: SavedDetailProps): ReactElement 
         />
       }
     >
-      <ScrollContent>
+      <ScrollContent ref={scrollRef}>
         <LocationCard position={reference.position} />
         <PhotoGallery reference={reference} canAdd={hasAccess} />
-        <FormTextField
-          control={control}
-          name='name'
-          label={t('savedDetail.name')}
-          editable={hasAccess}
-          autoFocus={isRenaming}
-          selectTextOnFocus={isRenaming}
-          returnKeyType='done'
-        />
-        <FormTextField
-          control={control}
-          name='note'
-          label={t('savedDetail.note')}
-          placeholder={hasAccess ? t('savedDetail.notePlaceholder') : undefined}
-          editable={hasAccess}
-          multiline
-        />
+        <View onLayout={handleFormLayout} style={styles.form}>
+          <FormTextField
+            control={control}
+            name='name'
+            label={t('savedDetail.name')}
+            editable={hasAccess}
+            autoFocus={isRenaming}
+            selectTextOnFocus={isRenaming}
+            returnKeyType='done'
+          />
+          <FormTextField
+            control={control}
+            name='note'
+            label={t('savedDetail.note')}
+            placeholder={hasAccess ? t('savedDetail.notePlaceholder') : undefined}
+            editable={hasAccess}
+            multiline
+          />
+        </View>
         <RecordTable reference={reference} />
         {hasAccess && (
           <Button
@@ -97,3 +103,7 @@ export function SavedDetailScreen({
     )
   );
 }
+
+const styles = StyleSheet.create({
+  form: { gap: SPACING.md },
+});
