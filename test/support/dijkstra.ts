@@ -1,7 +1,7 @@
 import TinyQueue from 'tinyqueue';
 
-import { getLinkCost } from '@/domain/routing/cost';
 import type { LinkPosition, RoadLink } from '@/domain/road/roadLink';
+import { getLinkCost } from '@/domain/routing/cost';
 
 export interface WeightedLink extends Pick<
   RoadLink,

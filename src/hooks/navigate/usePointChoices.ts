@@ -21,7 +21,7 @@ interface PointChoice {
   distance: string | null;
 }
 
-/** Describes the points of one reference by what sets them apart, nearest first. */
+/** Describes the points of one reference by what sets them apart. */
 export function usePointChoices(points: ReferencePoint[]): PointChoice[] {
   const { t } = useTranslation();
   const { formatCoordinates, formatDistance } = useFormatters();
@@ -61,8 +61,10 @@ export function usePointChoices(points: ReferencePoint[]): PointChoice[] {
   }
 
   // Two carriageways are about equally far away, and would swap places under the user's finger.
-  const sortedPoints = isOneMunicipality
-    ? points
-    : [...points].sort((a, b) => getMeters(a) - getMeters(b));
+  const sortedPoints = [...points].sort((a, b) =>
+    isOneMunicipality
+      ? b.link.travelDirection.localeCompare(a.link.travelDirection)
+      : getMeters(a) - getMeters(b),
+  );
   return sortedPoints.map(createChoice);
 }

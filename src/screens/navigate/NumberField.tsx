@@ -62,8 +62,7 @@ const styles = StyleSheet.create({
   digits: {
     flex: 1,
     minWidth: 0,
-    paddingLeft: SPACING.xxs,
-    paddingRight: 0,
+    paddingHorizontal: SPACING.xxs,
     fontFamily: FONT_FAMILIES.bold,
     fontSize: 22,
   },

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { ScrollContent } from '@/components/ui/ScrollContent';
+import { useScrollToFocusedField } from '@/hooks/navigate/useScrollToFocusedField';
 import { SPACING, TAB_BAR_OVERHANG } from '@/theme/metrics';
 
 import { ActiveTargetCard } from './ActiveTargetCard';
@@ -19,9 +20,10 @@ interface TargetFormProps {
 /** Scrolling fields above a button that stays in reach, since a number pad has no return key. */
 export function TargetForm({ result, isBusy, onSubmit, children }: TargetFormProps): ReactElement {
   const { t } = useTranslation();
+  const scrollProps = useScrollToFocusedField();
   return (
     <>
-      <ScrollContent contentContainerStyle={styles.content}>
+      <ScrollContent {...scrollProps} contentContainerStyle={styles.content}>
         <ActiveTargetCard />
         {children}
       </ScrollContent>
@@ -39,6 +41,6 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     paddingHorizontal: SPACING.lg,
     paddingTop: SPACING.sm,
-    paddingBottom: TAB_BAR_OVERHANG + SPACING.sm,
+    paddingBottom: TAB_BAR_OVERHANG + SPACING.xs,
   },
 });

@@ -1,3 +1,4 @@
+import { getTileKeysInBounds } from '@/domain/coverage/tile';
 import { type GeoPoint, getBoundsAround } from '@/domain/geometry/point';
 import type { RoadPoint } from '@/domain/matching/roadMatch';
 import type { RoadLink } from '@/domain/road/roadLink';
@@ -7,8 +8,7 @@ import {
   type NearestRoadFailure,
 } from '@/storage/nearestRoad';
 
-import type { Corridor } from '../api/generatedApi';
-import { requestApi } from '../api/requestApi';
+import { fetchTiles, RoadRequestError } from '../api/roadRequests';
 import type { AppThunk } from '../storeTypes';
 
 const SERVER_RADIUS_METERS = 250;
@@ -28,19 +28,20 @@ export function lookUpNearestRoad(
     const stored = await findNearestRoad(storage.roads, point, hasMeters);
     if (stored !== 'missingData') return stored;
 
-    const { west, south, east, north } = getBoundsAround(point, SERVER_RADIUS_METERS);
-    const { data } = await dispatch(
-      requestApi<Corridor>(
-        {
-          url: '/roads/corridor',
-          params: { bbox: [west, south, east, north].join() },
-        },
-        signal,
-      ),
-    );
-    const nearest = getNearestRoadPoint(data?.links.filter(hasMeters) ?? [], point);
-    return nearest !== null && nearest.distanceMeters <= SERVER_RADIUS_METERS
-      ? nearest
-      : 'missingData';
+    const tileKeys = getTileKeysInBounds(getBoundsAround(point, SERVER_RADIUS_METERS));
+    try {
+      // One request per tile, since the server cuts a response short after a dense tile.
+      const corridors = await Promise.all(
+        tileKeys.map((tileKey) => dispatch(fetchTiles([tileKey], null, signal))),
+      );
+      const links = corridors.flatMap((corridor) => corridor.links);
+      const nearest = getNearestRoadPoint(links.filter(hasMeters), point);
+      return nearest !== null && nearest.distanceMeters <= SERVER_RADIUS_METERS
+        ? nearest
+        : 'missingData';
+    } catch (error) {
+      if (error instanceof RoadRequestError) return 'missingData';
+      throw error;
+    }
   };
 }

@@ -6,6 +6,9 @@ import type { GetReferenceLinksApiArg, ReferenceLinks } from '../api/generatedAp
 import { requestApi } from '../api/requestApi';
 import type { AppThunk } from '../storeTypes';
 
+/** On a poor connection, the stored answer is better than a long wait. */
+const TIMEOUT_WITH_FALLBACK_MS = 3000;
+
 /** `unavailable`: neither the phone nor the server could tell whether the reference exists. */
 export type ReferenceLookup = ReferenceResolution | { status: 'unavailable' };
 
@@ -30,17 +33,19 @@ export function lookUpReference(reference: RoadReference): AppThunk<Promise<Refe
     const isStored = stored.resolution.status === 'found';
     if (isStored && stored.isConclusive) return stored.resolution;
 
+    const hasFallback = isStored || stored.isConclusive;
     // Also after a conclusive miss, since the road can be newer than the download.
     const { data } = await dispatch(
       requestApi<ReferenceLinks>({
         url: '/roads/reference',
         params: getQueryParameters(reference),
+        timeoutMs: hasFallback ? TIMEOUT_WITH_FALLBACK_MS : undefined,
       }),
     );
-    if (data !== undefined) {
+    if (data) {
       const resolution = resolveReference(reference, data.links);
       if (resolution.status === 'found' || data.isComplete) return resolution;
     }
-    return isStored || stored.isConclusive ? stored.resolution : { status: 'unavailable' };
+    return hasFallback ? stored.resolution : { status: 'unavailable' };
   };
 }

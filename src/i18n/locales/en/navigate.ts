@@ -89,7 +89,7 @@ export const navigate = {
     lastPosition: 'Last seen at {{reference}}',
     noReference: 'No reference at your position',
     waitingTitle: 'No position yet',
-    waitingMessage: 'Guidance starts when GPS finds you',
+    waitingMessage: 'Waiting for GPS',
     noAccessMessage: 'Allow location on the Position tab',
     searchingTitle: 'Finding a route…',
     reroutingTitle: 'Finding a new route…',

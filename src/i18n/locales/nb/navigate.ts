@@ -93,7 +93,7 @@ export const navigate: Translation<typeof english> = {
     lastPosition: 'Sist sett ved {{reference}}',
     noReference: 'Ingen referanse der du er',
     waitingTitle: 'Ingen posisjon ennå',
-    waitingMessage: 'Navigeringen starter når GPS finner deg',
+    waitingMessage: 'Venter på GPS',
     noAccessMessage: 'Tillat posisjon i fanen Posisjon',
     searchingTitle: 'Finner rute …',
     reroutingTitle: 'Finner ny rute …',
