@@ -1,8 +1,6 @@
-"""Change tokens, and the changes that a phone receives for one."""
+"""What corridors and county pages share: change tokens and the query for tombstones."""
 
 import re
-from collections.abc import Iterable
-from typing import NamedTuple
 
 from sqlalchemy import select
 
@@ -12,20 +10,6 @@ from app.roads.models import Mirror, StoredLink, Tombstone
 SELECT_DEPARTED_LINKS = select(Tombstone.link_id, StoredLink.document).outerjoin(
     StoredLink, StoredLink.id == Tombstone.link_id
 )
-
-
-class Changes(NamedTuple):
-    documents: list[str]
-    deleted_ids: list[str]
-
-
-def merge_changes(rows: Iterable[tuple[str, str | None]]) -> Changes:
-    """`rows` are link ids with a document, or None for a deletion. The last row of an id counts."""
-    documents_by_id = dict(rows)
-    return Changes(
-        [document for document in documents_by_id.values() if document is not None],
-        [link_id for link_id, document in documents_by_id.items() if document is None],
-    )
 
 
 def encode_token(mirror: Mirror, *numbers: int) -> str:

@@ -1,13 +1,14 @@
 """Serves the links of the tiles ahead of a phone."""
 
+from functools import cache
 from math import dist
 
-from sqlalchemy import Integer, bindparam, func, select
+from sqlalchemy import BigInteger, Executable, Integer, bindparam, func, select, union
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Session
 
 from app.errors import InvalidRequestError
-from app.roads.changes import SELECT_DEPARTED_LINKS, decode_since, encode_token, merge_changes
+from app.roads.changes import SELECT_DEPARTED_LINKS, decode_since, encode_token
 from app.roads.coverage import describe_tiles
 from app.roads.mirror import get_mirror
 from app.roads.models import LinkTile, StoredLink, Tombstone
@@ -19,25 +20,6 @@ MAX_WIDTH_DEGREES = 2
 MAX_HEIGHT_DEGREES = 1
 # A response ends with the tile in which it reaches this count, so that a phone parses it quickly.
 TARGET_LINK_COUNT = 1500
-
-_TILES = (
-    func.unnest(bindparam("tile_ids", type_=ARRAY(Integer)))
-    .table_valued("id", with_ordinality="position")
-    .render_derived()
-)
-# WITH TIES completes the tile in which the rows reach link_count.
-_SELECT_LINKS = (
-    select(LinkTile.tile_id, StoredLink.id, StoredLink.document)
-    .join_from(_TILES, LinkTile, LinkTile.tile_id == _TILES.c.id)
-    .join(StoredLink)
-    .where(StoredLink.revision > bindparam("since_revision"))
-    .order_by(_TILES.c.position)
-    .fetch(bindparam("link_count"), with_ties=True)
-)
-_SELECT_TOMBSTONES = SELECT_DEPARTED_LINKS.where(
-    Tombstone.revision > bindparam("since_revision"),
-    Tombstone.tile_ids.overlap(bindparam("tile_ids")),
-)
 
 
 def select_tiles(bbox: str, tile_keys: str | None) -> list[Tile]:
@@ -65,24 +47,54 @@ def encode_corridor(session: Session, tiles: list[Tile], since: str | None) -> s
     descriptions = describe_tiles(session, tiles)
     tile_ids = [tile.id for tile, item in zip(tiles, descriptions, strict=True) if item.is_complete]
 
-    parameters = {"tile_ids": tile_ids, "since_revision": since_revision or 0}
-    link_rows = session.execute(_SELECT_LINKS, parameters | {"link_count": TARGET_LINK_COUNT}).all()
-    if len(link_rows) >= TARGET_LINK_COUNT:
-        last_tile = Tile.from_id(link_rows[-1].tile_id)
+    changes = session.execute(
+        _build_changes_query(),
+        {"tile_ids": tile_ids, "since_revision": since_revision, "link_count": TARGET_LINK_COUNT},
+    ).one()
+    if changes.last_position is not None:
+        last_tile = Tile.from_id(tile_ids[changes.last_position - 1])
         descriptions = descriptions[: tiles.index(last_tile) + 1]
-        parameters["tile_ids"] = tile_ids[: tile_ids.index(last_tile.id) + 1]
-
-    rows = [(link_id, document) for _, link_id, document in link_rows]
-    if since_revision is not None:
-        rows += session.execute(_SELECT_TOMBSTONES, parameters)
-    changes = merge_changes(rows)
     return Corridor(
         links=[],
         tiles=descriptions,
-        deleted_ids=changes.deleted_ids,
+        deleted_ids=changes.deleted_ids or [],
         is_delta=since_revision is not None,
         change_token=encode_token(mirror, mirror.revision),
-    ).encode_with_links(changes.documents)
+    ).encode_with_links([changes.documents or ""])
+
+
+@cache
+def _build_changes_query() -> Executable:
+    """Selects a single row, because handling a row per link in Python limits the throughput.
+
+    `documents` is comma-separated. `last_position` counts from 1 in `tile_ids`, and is null unless
+    the links reach `link_count`. A null `since_revision` selects all links and no tombstone.
+    """
+    tile_ids = bindparam("tile_ids", type_=ARRAY(Integer))
+    since_revision = bindparam("since_revision", type_=BigInteger)
+    link_count = bindparam("link_count", type_=Integer)
+    tiles = func.unnest(tile_ids).table_valued("id", with_ordinality="position").render_derived()
+    links = (
+        select(tiles.c.position, StoredLink.id, StoredLink.document)
+        .join_from(tiles, LinkTile, LinkTile.tile_id == tiles.c.id)
+        .join(StoredLink)
+        .where(StoredLink.revision > func.coalesce(since_revision, 0))
+        .order_by(tiles.c.position)
+        # WITH TIES completes the last tile.
+        .fetch(link_count, with_ties=True)
+        .cte()
+    )
+    departed_links = SELECT_DEPARTED_LINKS.where(
+        Tombstone.revision > since_revision, Tombstone.tile_ids.overlap(tile_ids)
+    )
+    link_id, document = union(select(links.c.id, links.c.document), departed_links).subquery().c
+    last_position = select(func.max(links.c.position)).having(func.count() >= link_count)
+    return select(
+        # Adjacent links of a sequence are similar, so this order compresses best.
+        func.string_agg(document, ",").aggregate_order_by(link_id).label("documents"),
+        func.array_agg(link_id).filter(document.is_(None)).label("deleted_ids"),
+        last_position.label("last_position"),
+    )
 
 
 def _parse_bbox(bbox: str) -> Bounds:

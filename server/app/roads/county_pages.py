@@ -16,7 +16,6 @@ from app.roads.changes import (
     decode_token,
     encode_token,
     has_history_since,
-    merge_changes,
 )
 from app.roads.counties import COUNTIES
 from app.roads.coverage import get_county_coverage
@@ -58,10 +57,11 @@ def encode_county_page(
         cursor = _create_cursor(session, county, since_revision)
 
     rows, has_more = _read_page(session, county, cursor)
-    changes = merge_changes((row.link_id, row.document) for row in rows)
+    # A link can have several tombstones, or a tombstone and a row of its own.
+    documents = {row.link_id: row.document for row in rows}
     page = CountyPage(
         links=[],
-        deleted_ids=changes.deleted_ids,
+        deleted_ids=[link_id for link_id, document in documents.items() if document is None],
         starts_full_reload=starts_full_reload,
         progress=100,
         next_cursor=None,
@@ -77,7 +77,7 @@ def encode_county_page(
         page.change_token = encode_token(mirror, county.revision)
         if county.coverage_revision > cursor.coverage_revision:
             page.coverage = get_county_coverage(session, county.number)
-    return page.encode_with_links(changes.documents)
+    return page.encode_with_links(filter(None, documents.values()))
 
 
 def _get_imported_county(session: Session, county_number: int) -> CountyState:

@@ -3,7 +3,7 @@
 from collections import defaultdict
 from collections.abc import Sequence
 
-from sqlalchemy import delete, func, select
+from sqlalchemy import bindparam, delete, func, select
 from sqlalchemy.orm import Session
 
 from app.roads.bulk_insert import copy_rows
@@ -21,6 +21,11 @@ _SELECT_RUNS = select(
     TileRun.county,
     TileRun.required_counties,
     TileRun.is_complete,
+)
+_SELECT_RUNS_IN_AREA = _SELECT_RUNS.where(
+    TileRun.row.between(bindparam("south"), bindparam("north")),
+    TileRun.first_column <= bindparam("east"),
+    TileRun.last_column >= bindparam("west"),
 )
 
 
@@ -58,12 +63,8 @@ def get_county_coverage(session: Session, county_number: int) -> list[CoverageAr
 
 def describe_tiles(session: Session, tiles: Sequence[Tile]) -> list[CorridorTile]:
     rows, columns = zip(*tiles, strict=True)
-    query = _SELECT_RUNS.where(
-        TileRun.row.between(min(rows), max(rows)),
-        TileRun.first_column <= max(columns),
-        TileRun.last_column >= min(columns),
-    )
-    runs = [Run._make(row) for row in session.execute(query)]
+    area = {"south": min(rows), "north": max(rows), "west": min(columns), "east": max(columns)}
+    runs = [Run._make(row) for row in session.execute(_SELECT_RUNS_IN_AREA, area)]
     return [_describe_tile(tile, runs) for tile in tiles]
 
 
