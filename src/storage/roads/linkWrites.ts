@@ -37,16 +37,25 @@ function toRow(link: RoadLink): unknown[] {
   ];
 }
 
-function upsertLinks(connection: SqlConnection, links: RoadLink[]): Promise<void> {
-  return connection.execute(
-    `INSERT OR REPLACE INTO links
-       (id, sequence_id, county, road_number, section, cell,
-        south, west, north, east, length_meters, record)
-     SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5,
-       value ->> 6, value ->> 7, value ->> 8, value ->> 9, value ->> 10, value -> 11
-     FROM json_each(?)`,
-    [JSON.stringify(links.map(toRow))],
-  );
+/**
+ * One JSON parameter, because each parameter crosses the native bridge. Without MATERIALIZED,
+ * SQLite would serialize and parse each row again for every column.
+ */
+const UPSERT_LINKS = `
+  INSERT OR REPLACE INTO links (
+    id, sequence_id, county, road_number, section, cell,
+    south, west, north, east, length_meters, record
+  )
+  WITH new_links (fields) AS MATERIALIZED (SELECT jsonb(value) FROM json_each(?))
+  SELECT fields ->> 0, fields ->> 1, fields ->> 2, fields ->> 3, fields ->> 4, fields ->> 5,
+    fields ->> 6, fields ->> 7, fields ->> 8, fields ->> 9, fields ->> 10, fields -> 11
+  FROM new_links`;
+
+export async function upsertLinks(transaction: SqlConnection, links: RoadLink[]): Promise<void> {
+  for (let offset = 0; offset < links.length; offset += UPSERT_BATCH_SIZE) {
+    const rows = links.slice(offset, offset + UPSERT_BATCH_SIZE).map(toRow);
+    await transaction.execute(UPSERT_LINKS, [JSON.stringify(rows)]);
+  }
 }
 
 /** Returns the highest `write_order` before the changes; every link that they wrote is above it. */
@@ -60,9 +69,7 @@ export async function applyLinkChanges(
   await transaction.execute('DELETE FROM links WHERE id IN (SELECT value FROM json_each(?))', [
     JSON.stringify(deletedIds),
   ]);
-  for (let offset = 0; offset < links.length; offset += UPSERT_BATCH_SIZE) {
-    await upsertLinks(transaction, links.slice(offset, offset + UPSERT_BATCH_SIZE));
-  }
+  await upsertLinks(transaction, links);
   // No later change would reach a link that has moved out of everything that the phone syncs.
   await transaction.execute(`DELETE FROM links WHERE write_order > ? AND ${IS_UNREFERENCED}`, [
     previousWriteOrder,

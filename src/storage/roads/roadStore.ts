@@ -1,4 +1,4 @@
-import type { CountyPackage, Municipality } from '@/domain/coverage/county';
+import type { CountyPackage } from '@/domain/coverage/county';
 import type { UncoveredTile } from '@/domain/coverage/lookAhead';
 import { getTile, getTileKeysInBounds, type TileKey } from '@/domain/coverage/tile';
 import type { Bounds, GeoPoint } from '@/domain/geometry/point';
@@ -46,7 +46,6 @@ export interface RoadStore extends RoadSync {
   getUsedBytes(): Promise<number>;
   getCatalog(): Promise<Catalog>;
   updateCatalog(entries: Partial<Catalog>): Promise<void>;
-  getMunicipalities(): Promise<Municipality[]>;
   /** Calls `listener` after links or their completeness changed. Returns the unsubscriber. */
   subscribe(listener: () => void): () => void;
 }
@@ -54,9 +53,25 @@ export interface RoadStore extends RoadSync {
 export function openRoadStore(service: DatabaseService): RoadStore {
   const database = openDatabase(service, ROAD_DATABASE_NAME, ROAD_MIGRATIONS);
   const listeners = new Set<() => void>();
+  // Consecutive fixes mostly ask about the same tiles.
+  let lastCompleteTileKeys: TileKey[] = [];
+
+  function notifyListeners(): void {
+    lastCompleteTileKeys = [];
+    listeners.forEach((listener) => listener());
+  }
+
+  async function isComplete(bounds: Bounds): Promise<boolean> {
+    const tileKeys = getTileKeysInBounds(bounds);
+    if (tileKeys.every((tileKey) => lastCompleteTileKeys.includes(tileKey))) return true;
+    const tiles = await getUncoveredTiles(database, tileKeys);
+    if (tiles.some((tile) => tile.fetchedAtMs === null)) return false;
+    lastCompleteTileKeys = tileKeys;
+    return true;
+  }
 
   return {
-    ...createRoadSync(database, () => listeners.forEach((listener) => listener())),
+    ...createRoadSync(database, notifyListeners),
     getLinksInBounds: (bounds) => getLinksInBounds(database, bounds),
     getRoadLinksInBounds: (roadNumber, bounds) =>
       getRoadLinksInBounds(database, roadNumber, bounds),
@@ -64,10 +79,7 @@ export function openRoadStore(service: DatabaseService): RoadStore {
     getSequenceLinks: (sequenceId) => getSequenceLinks(database, sequenceId),
     getLinksByIds: (linkIds) => getLinksByIds(database, linkIds),
     getEdgesInBounds: (bounds) => getEdgesInBounds(database, bounds),
-    async isComplete(bounds) {
-      const tiles = await getUncoveredTiles(database, getTileKeysInBounds(bounds));
-      return tiles.every((tile) => tile.fetchedAtMs !== null);
-    },
+    isComplete,
     getUncoveredTiles: (tileKeys) => getUncoveredTiles(database, tileKeys),
     getMissingBorderTiles: (countyNumber) => getMissingBorderTiles(database, countyNumber),
     getCountyAt: (point) => getTileCounty(database, getTile(point)),
@@ -75,7 +87,6 @@ export function openRoadStore(service: DatabaseService): RoadStore {
     getUsedBytes: () => getDatabaseBytes(database),
     getCatalog: () => getCatalog(database),
     updateCatalog: (entries) => updateCatalog(database, entries),
-    getMunicipalities: async () => (await getCatalog(database)).municipalities,
     subscribe(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);
