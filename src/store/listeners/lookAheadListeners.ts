@@ -1,4 +1,5 @@
 import { LOOK_AHEAD_INTERVAL_MS } from '@/domain/coverage/lookAhead';
+import type { TileKey } from '@/domain/coverage/tile';
 import type { PositionReading } from '@/domain/position/position';
 import { waitForDelay } from '@/services/clock';
 import { isDatabaseFullError } from '@/storage/database';
@@ -12,11 +13,13 @@ import { selectTranslator } from '../slices/settingsSlice';
 import { selectIsConnected } from '../slices/systemSlice';
 import type { ListenerApi, StartListening } from '../storeTypes';
 import { downloadTiles, planLookAhead } from '../thunks/lookAheadThunks';
+import { reportUnexpectedError } from '../thunks/reportUnexpectedError';
 
+/** A run plans the tiles ahead, and sends a request only if some are missing or expired. */
 interface Schedule {
   isRunning: boolean;
-  lastPlanAtMs: number;
-  lastRequestAtMs: number;
+  runEndedAtMs: number;
+  requestEndedAtMs: number;
 }
 
 function reportFullDisk({ dispatch, getState }: ListenerApi): void {
@@ -32,30 +35,40 @@ function reportFullDisk({ dispatch, getState }: ListenerApi): void {
   );
 }
 
+async function requestTiles(tileKeys: TileKey[], api: ListenerApi): Promise<void> {
+  try {
+    await api.dispatch(downloadTiles(tileKeys));
+  } catch (error) {
+    // The badge shows a failed request, and the next run repeats it.
+    if (error instanceof RoadRequestError) return;
+    if (isDatabaseFullError(error)) reportFullDisk(api);
+    else api.dispatch(reportUnexpectedError(error));
+  }
+}
+
+function isDue(schedule: Schedule, { roadData }: PositionReading, nowMs: number): boolean {
+  // Without data at the position, only the limit on requests is a reason to wait.
+  const lastAtMs = roadData === 'missing' ? schedule.requestEndedAtMs : schedule.runEndedAtMs;
+  // The difference is negative after the clock was set back.
+  return !schedule.isRunning && Math.abs(nowMs - lastAtMs) >= LOOK_AHEAD_INTERVAL_MS;
+}
+
 async function lookAheadIfDue(
   schedule: Schedule,
   reading: PositionReading,
   api: ListenerApi,
 ): Promise<void> {
-  const nowMs = api.extra.services.clock.getTimeMs();
-  // Without data at the position, only the limit on requests is a reason to wait.
-  const lastRunAtMs =
-    reading.roadData === 'missing' ? schedule.lastRequestAtMs : schedule.lastPlanAtMs;
-  if (schedule.isRunning || Math.abs(nowMs - lastRunAtMs) < LOOK_AHEAD_INTERVAL_MS) return;
+  const { clock } = api.extra.services;
+  if (!isDue(schedule, reading, clock.getTimeMs())) return;
 
   schedule.isRunning = true;
-  schedule.lastPlanAtMs = nowMs;
   try {
     const tileKeys = await api.dispatch(planLookAhead(reading));
     if (tileKeys.length === 0) return;
-    schedule.lastRequestAtMs = nowMs;
-    await api.dispatch(downloadTiles(tileKeys));
-  } catch (error) {
-    // The badge shows a failed request, and the next run repeats it.
-    if (error instanceof RoadRequestError) return;
-    if (!isDatabaseFullError(error)) throw error;
-    reportFullDisk(api);
+    await requestTiles(tileKeys, api);
+    schedule.requestEndedAtMs = clock.getTimeMs();
   } finally {
+    schedule.runEndedAtMs = clock.getTimeMs();
     schedule.isRunning = false;
   }
 }
@@ -63,8 +76,8 @@ async function lookAheadIfDue(
 export function addLookAheadListeners(startListening: StartListening): void {
   const schedule: Schedule = {
     isRunning: false,
-    lastPlanAtMs: -Infinity,
-    lastRequestAtMs: -Infinity,
+    runEndedAtMs: -Infinity,
+    requestEndedAtMs: -Infinity,
   };
   startListening({
     predicate: createChangePredicate(selectReading, selectIsConnected),
