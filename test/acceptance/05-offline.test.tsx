@@ -47,7 +47,7 @@ test('the county without data is offered when the app is next online', async () 
 test('accepting the offer downloads the county', async () => {
   const app = await renderWithCountyOffer();
 
-  await app.pressControl(/^Download 10/);
+  await app.pressControl('Download Oslo');
 
   expect(getCountyState(app, OSLO)).toBe('ready');
   expect(screen.queryByText('Download Oslo?')).toBeNull();

@@ -1,7 +1,9 @@
 import type { TileKey } from '@/domain/coverage/tile';
 import { getBoundsAround } from '@/domain/geometry/point';
 import type { RoadLink } from '@/domain/road/roadLink';
+import type { DatabaseService } from '@/services/database';
 import { openRoadStore, type RoadStore } from '@/storage/roads/roadStore';
+import { ROAD_DATABASE_NAME } from '@/storage/roads/schema';
 
 import { createMemoryDatabaseService } from '../../dev/fakes/memoryDatabase';
 import { createRoadServer } from '../fakes/roadServer';
@@ -58,4 +60,11 @@ export function createDirectRoadSync(links: RoadLink[]) {
     isCompleteAt: (eastMeters: number) =>
       roadStore.isComplete(getBoundsAround(getGridPoint(eastMeters, 0), 50)),
   };
+}
+
+/** Stops the road database from growing. Returns the function that lets it grow again. */
+export async function fillDisk(databaseService: DatabaseService) {
+  const connection = await databaseService.openConnection(ROAD_DATABASE_NAME);
+  await connection.executeScript('PRAGMA max_page_count = 1');
+  return () => connection.executeScript('PRAGMA max_page_count = 100000');
 }

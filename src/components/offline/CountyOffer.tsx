@@ -4,12 +4,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { isUsable } from '@/domain/coverage/county';
 import { formatBytes } from '@/domain/coverage/formatBytes';
+import { joinDetails } from '@/hooks/common/joinDetails';
 import { useCountyActions } from '@/hooks/offline/useCountyActions';
 import type { CountyStatus } from '@/store/roadDataSelectors';
 import { SPACING } from '@/theme/metrics';
 
 import { CountyRow } from './CountyRow';
-import { Button } from '../ui/Button';
+import { IconButton } from '../ui/IconButton';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
 
@@ -34,30 +35,37 @@ export function CountyOffer({ status, message, onDismiss }: CountyOfferProps): R
       </ListGroup>
     );
   }
-  const size = formatBytes(county.downloadBytes, i18n.language);
+  const actions = (
+    <View style={styles.actions}>
+      <IconButton
+        icon='cloud-download-outline'
+        color='primary'
+        label={t('county.downloadLabel', { county: county.name })}
+        onPress={downloadCounty}
+      />
+      {onDismiss && (
+        <IconButton
+          icon='close'
+          color='textSecondary'
+          label={t('countyOffer.notNow')}
+          onPress={onDismiss}
+        />
+      )}
+    </View>
+  );
   return (
     <ListGroup>
       <ListRow
-        icon='cloud-download-outline'
+        icon='map-outline'
         title={t('countyOffer.title', { county: county.name })}
-        caption={message}
-      >
-        <View style={styles.actions}>
-          <Button
-            variant='tonal'
-            isCompact
-            label={t('countyOffer.download', { size })}
-            onPress={downloadCounty}
-          />
-          {onDismiss && (
-            <Button variant='plain' isCompact label={t('countyOffer.notNow')} onPress={onDismiss} />
-          )}
-        </View>
-      </ListRow>
+        caption={joinDetails([formatBytes(county.downloadBytes, i18n.language), message])}
+        trailing={actions}
+      />
     </ListGroup>
   );
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', flexWrap: 'wrap', marginTop: SPACING.sm },
+  // The buttons' own padding replaces part of the row's.
+  actions: { flexDirection: 'row', marginHorizontal: -SPACING.sm },
 });

@@ -31,7 +31,7 @@ export function describeCounty(status: CountyStatus, t: TFunction, locale: strin
       if (county.changeToken === null) return [t('county.notAvailable')];
       return [
         formatBytes(county.downloadBytes, locale),
-        t('county.sizeOnPhone', { size: formatBytes(county.storageBytes, locale) }),
+        t('county.unpackedSize', { size: formatBytes(county.storageBytes, locale) }),
       ];
     case 'downloading':
       return describeSync(status, t, locale);

@@ -9,6 +9,7 @@ import {
   countySyncRequested,
 } from '@/store/slices/roadDataSlice';
 
+import { showToast } from '../common/showToast';
 import { useAppDispatch } from '../common/useAppStore';
 import { useConfirm } from '../common/useConfirm';
 
@@ -47,6 +48,8 @@ export function useCountyActions(county: County): CountyActions {
       const freeBytes = files.getFreeBytes();
       if (isStorageLow(freeBytes, county) && !(await confirmLowStorage(freeBytes))) return;
       dispatch(countySyncRequested(county.number));
+      // The county's row moves to the top of the list, which can be out of view.
+      showToast({ tone: 'primary', title: t('county.startedNotice', { county: county.name }) });
     },
     syncCounty: () => dispatch(countySyncRequested(county.number)),
     cancelSync: () => dispatch(countySyncCancelled(county.number)),

@@ -1,5 +1,4 @@
-import { ROAD_DATABASE_NAME } from './schema';
-import { createDirectRoadSync, createLinkAt } from '../../../test/support/directRoadSync';
+import { createDirectRoadSync, createLinkAt, fillDisk } from '../../../test/support/directRoadSync';
 
 const AKERSHUS = 32;
 const OSLO = 3;
@@ -31,12 +30,11 @@ test('a county is complete after its last page', async () => {
 test('a page that does not fit on the disk leaves neither links nor a cursor', async () => {
   const sync = createDirectRoadSync(MANY_LINKS);
   await sync.syncPage(AKERSHUS);
-  const connection = await sync.databaseService.openConnection(ROAD_DATABASE_NAME);
-  await connection.executeScript('PRAGMA max_page_count = 1');
+  const freeDisk = await fillDisk(sync.databaseService);
   await expect(sync.syncPage(AKERSHUS)).rejects.toThrow('disk is full');
   expect(await sync.getStoredIds()).toHaveLength(1000);
 
-  await connection.executeScript('PRAGMA max_page_count = 100000');
+  await freeDisk();
   await sync.syncCounty(AKERSHUS);
 
   expect(await sync.getStoredIds()).toHaveLength(4500);
@@ -91,6 +89,7 @@ test.each([
 test('a deleted county is no longer complete', async () => {
   const sync = createPagedSync();
   await sync.syncCounty(AKERSHUS);
+  expect(await sync.isCompleteAt(0)).toBe(true);
 
   await sync.roadStore.deleteCounty(AKERSHUS);
 

@@ -1,7 +1,5 @@
-import { ROAD_DATABASE_NAME } from '@/storage/roads/schema';
-
 import { createFix } from '../../../test/fixtures/drives';
-import { createLinkAt } from '../../../test/support/directRoadSync';
+import { createLinkAt, fillDisk } from '../../../test/support/directRoadSync';
 import { launchApp } from '../../../test/support/launchApp';
 import {
   AKERSHUS,
@@ -120,8 +118,7 @@ test('cancelling an update keeps the county', async () => {
 test('a full disk fails at once, without retries', async () => {
   const serverLinks = Array.from({ length: 100 }, (_, index) => createLinkAt(`${index}`, index));
   const app = await launchApp({ serverLinks });
-  const connection = await app.services.database.openConnection(ROAD_DATABASE_NAME);
-  await connection.executeScript('PRAGMA max_page_count = 1');
+  await fillDisk(app.services.database);
 
   await requestCountySync(app, AKERSHUS);
 

@@ -1,6 +1,6 @@
 import { createDrive, createFix, getFixTime } from '../../../test/fixtures/drives';
 import { createLink } from '../../../test/fixtures/links';
-import { createLinkAt } from '../../../test/support/directRoadSync';
+import { createLinkAt, fillDisk } from '../../../test/support/directRoadSync';
 import { launchApp } from '../../../test/support/launchApp';
 import {
   createPhoneWithAkershus,
@@ -111,4 +111,14 @@ test('a county that the server has not imported is No data and is not requested 
 
   expect(selectDataStatus(app.store.getState())).toBe('noData');
   expect(getRoadRequests(app, 'corridor')).toHaveLength(1);
+});
+
+test('tiles that do not fit on the disk give No data instead of endless loading', async () => {
+  const serverLinks = Array.from({ length: 100 }, (_, index) => createLinkAt(`${index}`, index));
+  const app = await launchApp({ serverLinks });
+  await fillDisk(app.services.database);
+
+  await app.playFixes([createFix([0, 0])]);
+
+  expect(selectDataStatus(app.store.getState())).toBe('noData');
 });

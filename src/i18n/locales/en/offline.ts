@@ -30,9 +30,9 @@ export const offline = {
     stillUsable: 'still works offline',
     deleting: 'Deleting',
     notAvailable: 'Not available yet',
-    youAreHere: 'you are here',
+    youAreHere: 'you\u00a0are\u00a0here',
     downloadedOfTotal: '{{downloaded}} of {{total}}',
-    sizeOnPhone: '{{size}} on the phone',
+    unpackedSize: '{{size}} unpacked',
     lastUpdated: 'Last updated {{date}}',
     download: 'Download',
     update: 'Update',
@@ -47,8 +47,8 @@ export const offline = {
     deleteMessage:
       'You will need a connection to get references there. Your saved references and photos are kept.',
     lowStorageTitle: 'Low on storage',
-    lowStorageMessage:
-      'This phone has {{free}} free, and {{county}} needs about {{size}}. Photos need space too.',
+    lowStorageMessage: 'This phone has {{free}} free, and {{county}} needs about {{size}}.',
+    startedNotice: 'Downloading {{county}}',
     readyNotice: '{{county}} now works offline',
     failedNotice: 'Could not download {{county}}',
   },
@@ -60,8 +60,7 @@ export const offline = {
   },
   countyOffer: {
     title: 'Download {{county}}?',
-    noDataMessage: 'You had no road data there while offline.',
-    download: 'Download {{size}}',
+    noDataMessage: 'You had no data there offline.',
     notNow: 'Not now',
   },
   lookAhead: {

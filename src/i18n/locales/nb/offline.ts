@@ -33,9 +33,9 @@ export const offline: Translation<typeof english> = {
     stillUsable: 'virker fortsatt uten nett',
     deleting: 'Sletter',
     notAvailable: 'Ikke tilgjengelig ennå',
-    youAreHere: 'du er her',
+    youAreHere: 'du\u00a0er\u00a0her',
     downloadedOfTotal: '{{downloaded}} av {{total}}',
-    sizeOnPhone: '{{size}} på telefonen',
+    unpackedSize: '{{size}} utpakket',
     lastUpdated: 'Sist oppdatert {{date}}',
     download: 'Last ned',
     update: 'Oppdater',
@@ -50,8 +50,8 @@ export const offline: Translation<typeof english> = {
     deleteMessage:
       'Du trenger da nett for å få referanser der. Lagrede referanser og bilder beholdes.',
     lowStorageTitle: 'Lite lagringsplass',
-    lowStorageMessage:
-      'Telefonen har {{free}} ledig, og {{county}} trenger omtrent {{size}}. Bilder trenger også plass.',
+    lowStorageMessage: 'Telefonen har {{free}} ledig, og {{county}} trenger omtrent {{size}}.',
+    startedNotice: 'Laster ned {{county}}',
     readyNotice: '{{county}} virker nå uten nett',
     failedNotice: 'Kunne ikke laste ned {{county}}',
   },
@@ -63,8 +63,7 @@ export const offline: Translation<typeof english> = {
   },
   countyOffer: {
     title: 'Laste ned {{county}}?',
-    noDataMessage: 'Du manglet vegdata der mens du var uten nett.',
-    download: 'Last ned {{size}}',
+    noDataMessage: 'Du manglet data der uten nett.',
     notNow: 'Ikke nå',
   },
   lookAhead: {
