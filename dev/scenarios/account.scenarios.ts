@@ -30,7 +30,7 @@ defineScenario('create-account-sent', SIGNED_OUT, async (app) => {
   const { page, t } = app;
   await app.pressButton(t('signIn.createAccount'));
   await app.capture('create-account');
-  await app.fillField(t('signIn.email'), 'bridge.inspector@contractor.example.com');
+  await app.fillField(t('signIn.email'), 'apprentice@contractor.example.com');
   await app.pressButton(t('passwordLink.submit'));
   await page.getByText(t('passwordLink.sentTitle')).waitFor();
 });
@@ -58,7 +58,7 @@ defineScenario('settings-sign-out', {}, async (app) => {
 
 defineScenario('delete-account-refused', { email: DEV_EMAILS.administrator }, async (app) => {
   const { page, t } = app;
-  await app.pressButton(t('saved.save'));
+  await app.pressButton(t('saved.saveShort'));
   await app.openTab('Settings');
   await app.pressButton(t('deleteAccount.title'));
   await page.getByRole('alert').last().click();

@@ -11,7 +11,7 @@ import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 import { Touchable } from '../ui/Touchable';
 
-/** One line that opens License. It is lower than a banner, to leave the height to the reference. */
+/** One line that opens License. A full banner would take too much height from Live Position. */
 export function LicenseNotice(): ReactElement | null {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -21,7 +21,7 @@ export function LicenseNotice(): ReactElement | null {
     <View style={styles.notice}>
       <Touchable onPress={notice.handleOpen} style={styles.link}>
         <Icon name='key-outline' color='warning' />
-        <AppText variant='bodyStrong' color='warning' style={styles.title}>
+        <AppText variant='label' color='warning' style={styles.title}>
           {notice.title}
         </AppText>
         <Icon name='chevron-forward' size={16} color='warning' />

@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 
 import { FormCard } from '@/components/forms/FormCard';
 import { FormMessage } from '@/components/forms/FormMessage';
+import { FormScrollContent } from '@/components/forms/FormScrollContent';
 import { EMAIL_INPUT_PROPS } from '@/components/forms/inputProps';
 import { RequestErrorBanner } from '@/components/forms/RequestErrorBanner';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { PushedScreen } from '@/components/ui/PushedScreen';
-import { ScrollContent } from '@/components/ui/ScrollContent';
 import { type PasswordLinkParams, usePasswordLink } from '@/hooks/auth/usePasswordLink';
 
 /** Create account and Forgot password. */
@@ -65,7 +65,7 @@ export function PasswordLinkScreen({ route }: StaticScreenProps<PasswordLinkPara
 
   return (
     <PushedScreen title={t(`signIn.${purpose}`)}>
-      <ScrollContent>{form.isSent ? confirmation : emailForm}</ScrollContent>
+      <FormScrollContent>{form.isSent ? confirmation : emailForm}</FormScrollContent>
     </PushedScreen>
   );
 }

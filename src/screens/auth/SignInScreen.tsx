@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { BrandMark } from '@/components/brand/BrandMark';
 import { FormCard } from '@/components/forms/FormCard';
+import { FormScrollContent } from '@/components/forms/FormScrollContent';
 import { EMAIL_INPUT_PROPS, PASSWORD_INPUT_PROPS } from '@/components/forms/inputProps';
 import { RequestErrorBanner } from '@/components/forms/RequestErrorBanner';
 import { AppText } from '@/components/ui/AppText';
@@ -12,10 +13,10 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { ScreenFrame } from '@/components/ui/ScreenFrame';
-import { ScrollContent } from '@/components/ui/ScrollContent';
 import { TRIAL_DAYS } from '@/domain/license/license';
 import { useSignIn } from '@/hooks/auth/useSignIn';
 import { SPACING } from '@/theme/metrics';
+import { useIsCompactWindow } from '@/theme/useIsCompactWindow';
 
 interface SignInScreenProps {
   route: Route<'SignIn', { email: string } | undefined>;
@@ -23,12 +24,13 @@ interface SignInScreenProps {
 
 export function SignInScreen({ route }: SignInScreenProps): ReactElement {
   const { t } = useTranslation();
+  const isCompact = useIsCompactWindow();
   const { form, wasTokenRejected, handleOpenPasswordLink } = useSignIn(route.params?.email);
   return (
     <ScreenFrame edges={['top', 'bottom']}>
-      <ScrollContent contentContainerStyle={styles.content}>
+      <FormScrollContent contentContainerStyle={styles.content}>
         <View style={styles.header}>
-          <BrandMark size={72} />
+          <BrandMark size={isCompact ? 48 : 72} />
           <AppText role='heading' variant='pageTitle' style={styles.appName}>
             {t('about.appName')}
           </AppText>
@@ -87,13 +89,13 @@ export function SignInScreen({ route }: SignInScreenProps): ReactElement {
         <AppText variant='caption' color='textSecondary' isCentered style={styles.offer}>
           {t('signIn.offer', { days: TRIAL_DAYS })}
         </AppText>
-      </ScrollContent>
+      </FormScrollContent>
     </ScreenFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { justifyContent: 'center', paddingTop: SPACING.lg, paddingBottom: SPACING.lg },
+  content: { justifyContent: 'center', paddingTop: SPACING.md, paddingBottom: SPACING.md },
   header: { alignItems: 'center', marginBottom: SPACING.md },
   appName: { marginTop: SPACING.md },
   actions: { gap: SPACING.xs, marginTop: SPACING.xs, marginBottom: -SPACING.md },

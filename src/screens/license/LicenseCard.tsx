@@ -6,6 +6,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
 import type { IconName } from '@/components/ui/Icon';
+import { IconCircle } from '@/components/ui/IconCircle';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import {
   getDaysLeft,
@@ -19,6 +20,7 @@ import { selectLanguage } from '@/store/slices/settingsSlice';
 import { SPACING } from '@/theme/metrics';
 import { TONES } from '@/theme/palettes';
 
+const MAX_DISPLAY_FONT_SCALE = 1.2;
 const KIND_ICONS: Record<License['kind'], IconName> = { trial: 'time', site: 'shield-checkmark' };
 
 interface LicenseCardProps {
@@ -32,19 +34,30 @@ export function LicenseCard({ license, organizationName }: LicenseCardProps): Re
   const { tone, headline, explanation } = describeLicense(t, language, license);
   const { kind } = license;
   const isLocked = getLicenseValidity(license) !== 'valid';
+
+  const validHeader = (
+    <>
+      <View style={styles.row}>
+        <Chip tone={tone} icon={KIND_ICONS[kind]} label={t(`license.${kind}`)} />
+      </View>
+      <AppText role='heading' variant='display' maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}>
+        {headline}
+      </AppText>
+    </>
+  );
+  const lockedHeader = (
+    <View style={styles.row}>
+      <IconCircle name='lock-closed-outline' tone={tone} size={40} />
+      <AppText role='heading' variant='title' style={styles.lockedHeadline}>
+        {headline}
+      </AppText>
+    </View>
+  );
+
   return (
     <Card style={styles.card}>
       <View style={styles.summary}>
-        <View style={styles.chipRow}>
-          <Chip
-            tone={tone}
-            icon={isLocked ? 'lock-closed' : KIND_ICONS[kind]}
-            label={t(`license.${kind}`)}
-          />
-        </View>
-        <AppText role='heading' variant={isLocked ? 'pageTitle' : 'display'}>
-          {headline}
-        </AppText>
+        {isLocked ? lockedHeader : validHeader}
         {kind === 'site' && <AppText variant='heading'>{organizationName}</AppText>}
         <AppText color='textSecondary'>{explanation}</AppText>
       </View>
@@ -62,5 +75,6 @@ export function LicenseCard({ license, organizationName }: LicenseCardProps): Re
 const styles = StyleSheet.create({
   card: { gap: SPACING.md },
   summary: { gap: SPACING.xs },
-  chipRow: { flexDirection: 'row', marginBottom: SPACING.xs },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, marginBottom: SPACING.xs },
+  lockedHeadline: { flex: 1 },
 });

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { FormScrollContent } from '@/components/forms/FormScrollContent';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { PushedScreen } from '@/components/ui/PushedScreen';
-import { ScrollContent } from '@/components/ui/ScrollContent';
 import { TabScreen } from '@/components/ui/TabScreen';
 import { useAppSelector } from '@/hooks/common/useAppStore';
 import { useAutomaticLicenseCheck, useManualLicenseCheck } from '@/hooks/license/useLicenseCheck';
@@ -21,7 +21,7 @@ function LicenseContent(): ReactElement | null {
   if (session === null) return null;
   const { account, license } = session;
   return (
-    <ScrollContent>
+    <FormScrollContent>
       <LicenseCard license={license} organizationName={account.organizationName} />
       {account.isDomainSeatUnavailable && (
         <Banner
@@ -33,7 +33,7 @@ function LicenseContent(): ReactElement | null {
       )}
       {account.isAdmin && <OrganizationSections account={account} />}
       <QuoteSection account={account} />
-    </ScrollContent>
+    </FormScrollContent>
   );
 }
 

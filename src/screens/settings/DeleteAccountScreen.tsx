@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FormCard } from '@/components/forms/FormCard';
+import { FormScrollContent } from '@/components/forms/FormScrollContent';
 import { PASSWORD_INPUT_PROPS } from '@/components/forms/inputProps';
 import { RequestErrorBanner } from '@/components/forms/RequestErrorBanner';
 import { ExportAllButton } from '@/components/saved/ExportAllButton';
@@ -12,7 +13,6 @@ import { FormTextField } from '@/components/ui/FormTextField';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { PushedScreen } from '@/components/ui/PushedScreen';
-import { ScrollContent } from '@/components/ui/ScrollContent';
 import { useAppSelector } from '@/hooks/common/useAppStore';
 import { useDeleteAccountForm } from '@/hooks/settings/useDeleteAccountForm';
 import type { Account } from '@/storage/sessionStorage';
@@ -84,11 +84,11 @@ export function DeleteAccountScreen(): ReactElement | null {
   if (account === null) return null;
   return (
     <PushedScreen title={t('deleteAccount.title')}>
-      <ScrollContent>
+      <FormScrollContent>
         <Banner tone='danger' icon='warning-outline' title={t('deleteAccount.warningTitle')} />
         <DeletionConsequences account={account} />
         <DeletionForm userId={account.id} />
-      </ScrollContent>
+      </FormScrollContent>
     </PushedScreen>
   );
 }

@@ -78,7 +78,7 @@ test('the language applies at once', async () => {
 
   await app.pressControl('Norsk bokmål', 'radio');
 
-  expect(screen.getByRole('heading', { name: 'Innstillinger' })).toBeVisible();
+  expect(screen.getByRole('heading', { name: 'Oppsett' })).toBeVisible();
 });
 
 describe('About', () => {

@@ -12,7 +12,7 @@ export const account = {
     rejectedMessage: 'Your session has ended. Your saved references are still on this phone.',
   },
   passwordLink: {
-    createAccountTitle: 'Start with your e-mail',
+    createAccountTitle: 'Get started',
     createAccountMessage:
       'We will send you a link where you choose a password. If your company has a site license, use your work e-mail.',
     forgotPasswordTitle: 'Choose a new password',

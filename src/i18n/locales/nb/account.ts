@@ -15,7 +15,7 @@ export const account: Translation<typeof english> = {
     rejectedMessage: 'Økten er avsluttet. De lagrede referansene ligger fortsatt på telefonen.',
   },
   passwordLink: {
-    createAccountTitle: 'Start med e-postadressen',
+    createAccountTitle: 'Kom i gang',
     createAccountMessage:
       'Vi sender deg en lenke der du velger passord. Har bedriften lisens, bruker du jobbadressen din.',
     forgotPasswordTitle: 'Velg nytt passord',
@@ -55,7 +55,7 @@ export const account: Translation<typeof english> = {
   },
   license: {
     title: 'Lisens',
-    trial: 'Gratis prøveperiode',
+    trial: 'Prøveperiode',
     site: 'Bedriftslisens',
     daysLeft_one: '{{count}} dag igjen',
     daysLeft_other: '{{count}} dager igjen',
@@ -141,7 +141,7 @@ export const account: Translation<typeof english> = {
     otherDomains: 'Trenger du et annet domene, kan du be om det i skjemaet under.',
   },
   settings: {
-    title: 'Innstillinger',
+    title: 'Oppsett',
     positionSection: 'Posisjon',
     coordinateFormat: 'Koordinatformat',
     coordinateFormatCaption: 'Brukes på skjermen og i bildestempler',
