@@ -16,6 +16,13 @@ async function openPointTab(app: ScenarioDriver): Promise<void> {
   await app.page.getByRole('tab', { name: app.t('navigate.PointTarget') }).click();
 }
 
+async function collapseSheet({ page, t }: ScenarioDriver): Promise<void> {
+  await page.getByText(t('guidance.roadDistance')).hover();
+  await page.mouse.down();
+  await page.mouse.move(100, page.viewportSize()?.height ?? 0, { steps: 10 });
+  await page.mouse.up();
+}
+
 function waitForText(app: ScenarioDriver, text: string): Promise<void> {
   return app.page.getByText(text).last().waitFor();
 }
@@ -70,6 +77,7 @@ defineScenario('guidance-arrived', { driveStartMeters: 2100 }, async (app) => {
 defineScenario('guidance-roundabout', { driveId: 'ramp', elapsedSeconds: 12 }, async (app) => {
   await startGuidance(app, 'FV203 S1D1 m1100');
   await app.capture('guidance-ramp');
+  await collapseSheet(app);
   await app.advanceSeconds(35);
 });
 

@@ -1,7 +1,7 @@
 import type { Axis, CoordinateToken, NumberToken } from './coordinateTokens';
 
 /** Degrees or metres, and the axis if a label names it. */
-export interface Coordinate {
+interface Coordinate {
   value: number;
   axis: Axis | null;
 }

@@ -13,7 +13,7 @@ const MIN_U_TURN_DEGREES = 150;
 /** Two ways on that differ by less than this are a fork. */
 const MAX_FORK_DEGREES = 35;
 
-export type Side = 'left' | 'right';
+type Side = 'left' | 'right';
 
 export type ManeuverAction =
   | { kind: 'turn' | 'fork' | 'ramp'; side: Side }

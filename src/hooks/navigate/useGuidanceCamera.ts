@@ -17,8 +17,8 @@ const OVERVIEW_END_METERS = 75;
 /** A smaller overview would be closer than the following view. */
 const MIN_OVERVIEW_METERS = 200;
 
-/** Leaves room for the markers at both ends. */
-const OVERVIEW_SCALE = 1.35;
+/** Keeps the markers at both ends clear of the map's buttons. */
+const OVERVIEW_SCALE = 1.6;
 
 type CameraMode = 'overview' | 'following' | 'released';
 

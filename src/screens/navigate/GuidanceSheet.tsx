@@ -21,6 +21,9 @@ import { TargetSummary } from './TargetSummary';
 
 const HANDLE_HEIGHT = 21;
 
+/** The figure is already large, and has only half the screen's width. */
+const MAX_DISTANCE_FONT_SCALE = 1.15;
+
 interface DistanceTileProps {
   label: string;
   meters: number | null;
@@ -50,6 +53,7 @@ function DistanceTile({ label, meters, isMeasured }: DistanceTileProps): ReactEl
         isTabular
         numberOfLines={1}
         adjustsFontSizeToFit
+        maxFontSizeMultiplier={MAX_DISTANCE_FONT_SCALE}
       >
         {distance}
       </AppText>
@@ -81,7 +85,7 @@ export function GuidanceSheet({
   return (
     <BottomSheet
       index={1}
-      snapPoints={[HANDLE_HEIGHT + summaryHeight + bottomPadding]}
+      snapPoints={[HANDLE_HEIGHT + summaryHeight + SPACING.md]}
       maxDynamicContentSize={maxHeight}
       animatedPosition={animatedTop}
       onChange={(_index, top) => onSettle(top)}
@@ -133,6 +137,8 @@ const useStyles = createStylesHook((palette) => ({
   sheet: {
     borderTopLeftRadius: RADIUS.lg,
     borderTopRightRadius: RADIUS.lg,
+    borderTopWidth: 1,
+    borderColor: palette.border,
     backgroundColor: palette.surface,
     boxShadow: SHADOWS.floating,
   },

@@ -20,7 +20,7 @@ export function TargetSummary({ target, isLarge, caption }: TargetSummaryProps):
     <View style={styles.row}>
       {reference ? <RoadPlate road={reference} /> : <IconCircle name='location' tone='danger' />}
       <View style={styles.text}>
-        <AppText variant={isLarge ? 'title' : 'bodyStrong'} numberOfLines={2}>
+        <AppText variant={isLarge ? 'title' : 'bodyStrong'} numberOfLines={3}>
           {title}
         </AppText>
         {details !== '' && <AppText variant='label'>{details}</AppText>}

@@ -34,7 +34,7 @@ export function lookUpReference(reference: RoadReference): AppThunk<Promise<Refe
     if (isStored && stored.isConclusive) return stored.resolution;
 
     const hasFallback = isStored || stored.isConclusive;
-    // Also after a conclusive miss, since the road can be newer than the download.
+    // The server is asked after a conclusive miss too, since the road can be newer than the download.
     const { data } = await dispatch(
       requestApi<ReferenceLinks>({
         url: '/roads/reference',

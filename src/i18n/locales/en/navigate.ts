@@ -60,7 +60,7 @@ export const navigate = {
     mapHint: 'Press and hold to set a point',
     required: 'Type coordinates, press and hold the map, or choose a saved reference.',
     chooseSaved: 'Choose a saved reference',
-    searchSaved: 'Search saved references',
+    searchSaved: 'Search saved',
     noSavedTitle: 'Nothing saved yet',
     noSavedMessage:
       'Save a reference from Live Position, and you can navigate back to it from here.',

@@ -65,7 +65,7 @@ export const navigate: Translation<typeof english> = {
     mapHint: 'Trykk og hold for å sette et punkt',
     required: 'Skriv koordinater, trykk og hold på kartet, eller velg en lagret referanse.',
     chooseSaved: 'Velg en lagret referanse',
-    searchSaved: 'Søk i lagrede referanser',
+    searchSaved: 'Søk i lagret',
     noSavedTitle: 'Ingenting er lagret ennå',
     noSavedMessage: 'Lagre en referanse fra Posisjon, så kan du navigere tilbake til den herfra.',
     noMatchTitle: 'Ingen treff',
