@@ -40,10 +40,10 @@ export function ConfirmProvider({ children }: { children: ReactNode }): ReactEle
         <Dialog isOpen={confirmation.isOpen} onDismiss={() => handleAnswer(false)}>
           <View style={styles.content}>
             <IconCircle name={confirmation.icon} tone={confirmation.tone} size={52} />
-            <AppText role='heading' variant='heading' isCentered>
+            <AppText role='heading' variant='heading' isCentered style={styles.text}>
               {confirmation.title}
             </AppText>
-            <AppText color='textSecondary' isCentered>
+            <AppText color='textSecondary' isCentered style={styles.text}>
               {confirmation.message}
             </AppText>
           </View>
@@ -66,5 +66,6 @@ export function ConfirmProvider({ children }: { children: ReactNode }): ReactEle
 }
 
 const styles = StyleSheet.create({
+  text: { alignSelf: 'stretch' },
   content: { alignItems: 'center', gap: SPACING.md, marginBottom: SPACING.sm },
 });
