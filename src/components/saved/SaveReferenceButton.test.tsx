@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { JUNCTION_LINKS } from '../../../test/fixtures/junction';
 import { renderApp } from '../../../test/support/renderApp';
 import { DRIVE, renderAtRoadside } from '../../../test/support/renderAtRoadside';
+import { killApp } from '../../../test/support/roadDataApp';
 
 async function tapSaveInTunnel() {
   const app = await renderAtRoadside({
@@ -95,4 +96,19 @@ test('a correction that does not exist is refused', async () => {
 
   expect(screen.getByText(/Reference not found/)).toBeOnTheScreen();
   expect(app.getReferences()).toEqual([]);
+});
+
+test('a later change of the road data leaves the saved text as it was', async () => {
+  const app = await renderAtRoadside();
+  await app.pressControl('Save reference');
+  screen.unmount();
+
+  const cachedLinks = [{ ...JUNCTION_LINKS[0], section: 79 }];
+  const restartedApp = await renderAtRoadside({
+    services: killApp(app.services),
+    cachedLinks,
+    signsIn: false,
+  });
+
+  expect(restartedApp.getReferences()[0].position.road.referenceText).toBe('EV6 S78D1 m1100');
 });

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { parseReference } from '@/domain/reference/parseReference';
@@ -35,19 +35,29 @@ export function useReferenceEntry(
   const [text, setText] = useState(suggestedText);
   const [error, setError] = useState<string>();
   const [isResolving, setIsResolving] = useState(false);
+  const isOpenRef = useRef(true);
   const isEdited = text !== suggestedText;
+
+  useEffect(() => {
+    isOpenRef.current = true;
+    return () => {
+      isOpenRef.current = false;
+    };
+  }, []);
 
   async function confirmEnteredText(): Promise<void> {
     const parsed = parseReference(text);
     if ('error' in parsed) return setError(describeReferenceError(parsed.error, text, t));
 
     const resolution = await dispatch(resolveEnteredReference(parsed.reference, snapshot));
+    if (!isOpenRef.current) return;
     if (resolution.status === 'found') return onConfirm(resolution.position);
     const { title, message } = describeLookupFailure(resolution, parsed.reference, t);
     setError(`${title}. ${message}`);
   }
 
   async function handleSubmit(): Promise<void> {
+    if (isResolving) return;
     if (suggestion !== null && !isEdited) return onConfirm(suggestion);
     setIsResolving(true);
     await awaitOperation(confirmEnteredText(), t('saved.saveFailed'));

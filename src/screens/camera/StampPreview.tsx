@@ -48,7 +48,7 @@ export function StampPreview({ path, lines }: StampPreviewProps): ReactElement {
 
 const styles = StyleSheet.create({
   frame: { flexGrow: 1, overflow: 'hidden', borderRadius: RADIUS.lg, backgroundColor: BAND.color },
-  picture: { flexGrow: 1, alignItems: 'flex-end', padding: SPACING.sm },
+  picture: { flexGrow: 1, minHeight: 120, alignItems: 'flex-end', padding: SPACING.sm },
   band: {
     gap: BAND.lineGap,
     padding: BAND.padding,

@@ -70,6 +70,8 @@ const useStyles = createStylesHook((palette) => ({
     paddingVertical: SPACING.md,
     paddingLeft: SPACING.lg,
     paddingRight: SPACING.xs,
+    borderTopWidth: 1,
+    borderTopColor: palette.border,
   },
   text: { flex: 1, gap: 6 },
   road: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },

@@ -1,5 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
+import { selectTarget } from '@/store/slices/navigationSlice';
+
 import { renderAtRoadside } from '../../../test/support/renderAtRoadside';
 
 async function renderDetail() {
@@ -102,4 +104,26 @@ test('deleting the only photo returns to its reference', async () => {
 
   expect(screen.getByRole('button', { name: 'Add photo' })).toBeOnTheScreen();
   expect(app.getReferences()[0].photos).toEqual([]);
+});
+
+test('Navigate here starts guidance to the reference', async () => {
+  const app = await renderDetail();
+
+  await app.pressControl('Navigate here');
+
+  expect(selectTarget(app.store.getState())).toMatchObject({
+    name: 'Pothole',
+    referenceText: 'EV6 S78D1 m1100',
+  });
+});
+
+test('Add photo attaches the photo to this reference', async () => {
+  const app = await renderDetail();
+
+  await app.openCamera('Add photo');
+  await app.savePhoto('After repair');
+
+  expect(app.getReferences()).toMatchObject([
+    { photos: [{ comment: 'Pothole' }, { comment: 'After repair' }] },
+  ]);
 });

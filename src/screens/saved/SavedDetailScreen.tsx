@@ -3,7 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ActionBar } from '@/components/saved/ActionBar';
+import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { IconButton } from '@/components/ui/IconButton';
 import { PushedScreen } from '@/components/ui/PushedScreen';
@@ -46,25 +48,32 @@ function SavedDetail({ reference, isRenaming }: SavedDetailProps): ReactElement 
       <ScrollContent ref={scrollRef}>
         <LocationCard position={reference.position} />
         <PhotoGallery reference={reference} canAdd={hasAccess} />
-        <View onLayout={handleFormLayout} style={styles.form}>
-          <FormTextField
-            control={control}
-            name='name'
-            label={t('savedDetail.name')}
-            editable={hasAccess}
-            autoFocus={isRenaming}
-            selectTextOnFocus={isRenaming}
-            returnKeyType='done'
-          />
-          <FormTextField
-            control={control}
-            name='note'
-            label={t('savedDetail.note')}
-            placeholder={hasAccess ? t('savedDetail.notePlaceholder') : undefined}
-            editable={hasAccess}
-            multiline
-          />
-        </View>
+        {hasAccess ? (
+          <View onLayout={handleFormLayout} style={styles.form}>
+            <FormTextField
+              control={control}
+              name='name'
+              label={t('savedDetail.name')}
+              autoFocus={isRenaming}
+              selectTextOnFocus={isRenaming}
+              returnKeyType='done'
+            />
+            <FormTextField
+              control={control}
+              name='note'
+              label={t('savedDetail.note')}
+              placeholder={t('savedDetail.notePlaceholder')}
+              multiline
+            />
+          </View>
+        ) : (
+          <Card style={styles.text}>
+            <AppText selectable variant='heading'>
+              {reference.name}
+            </AppText>
+            {reference.note !== '' && <AppText selectable>{reference.note}</AppText>}
+          </Card>
+        )}
         <RecordTable reference={reference} />
         {hasAccess && (
           <Button
@@ -106,4 +115,5 @@ export function SavedDetailScreen({
 
 const styles = StyleSheet.create({
   form: { gap: SPACING.md },
+  text: { gap: SPACING.xs },
 });

@@ -2,11 +2,12 @@ import { parseReference } from '@/domain/reference/parseReference';
 import { recordManualPosition } from '@/domain/saved/recordedPosition';
 
 import { resolveEnteredReference } from './resolveEnteredReference';
+import { JUNCTION_LINKS } from '../../../test/fixtures/junction';
 import { createLink, getGridPoint } from '../../../test/fixtures/links';
 import { launchApp } from '../../../test/support/launchApp';
 
-async function resolveLinkId(text, links, lastLink) {
-  const { store } = await launchApp({ cachedLinks: links });
+async function resolveLinkId(text, launchOptions, lastLink = null) {
+  const { store } = await launchApp(launchOptions);
   const snapshot = {
     status: 'unconfirmed',
     suggestion: lastLink && recordManualPosition({ link: lastLink, fraction: 0 }),
@@ -36,7 +37,9 @@ test('a corrected metre stays in its own tube, though the other is nearer', asyn
     { travelDirection: 'backward' },
   );
 
-  expect(await resolveLinkId('EV6 S78D1 m300', [otherTube, ownTube], ownTube)).toBe('own');
+  expect(
+    await resolveLinkId('EV6 S78D1 m300', { cachedLinks: [otherTube, ownTube] }, ownTube),
+  ).toBe('own');
 });
 
 test('a municipal road without its municipality is the nearest of that number', async () => {
@@ -59,5 +62,9 @@ test('a municipal road without its municipality is the nearest of that number', 
     ),
   ];
 
-  expect(await resolveLinkId('KV6 S78D1 m300', links, null)).toBe('near');
+  expect(await resolveLinkId('KV6 S78D1 m300', { cachedLinks: links })).toBe('near');
+});
+
+test('a reference that the phone lacks is found through the server', async () => {
+  expect(await resolveLinkId('EV6 S78D1 m1500', { serverLinks: JUNCTION_LINKS })).toBe('main-2');
 });

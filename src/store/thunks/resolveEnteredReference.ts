@@ -10,22 +10,22 @@ import {
 } from '@/domain/saved/recordedPosition';
 import { resolveStoredReference } from '@/storage/storedReference';
 
-import type { ReferenceLookup } from './lookUpReference';
+import { lookUpReference, type ReferenceLookup } from './lookUpReference';
 import type { AppThunk } from '../storeTypes';
 
 type EntryResolution =
   { status: 'found'; position: RecordedPosition } | Exclude<ReferenceLookup, { status: 'found' }>;
 
-/**
- * Finds `reference` in the stored roads, since a tunnel seldom has coverage. Of several points, it
- * takes the nearest one that is not on the opposite carriageway of `snapshot`.
- */
+/** Of several points, takes the nearest that is not on the carriageway opposite `snapshot`. */
 export function resolveEnteredReference(
   reference: RoadReference,
   snapshot: PositionSnapshot,
 ): AppThunk<Promise<EntryResolution>> {
-  return async (_dispatch, _getState, { storage: { roads } }) => {
-    const { resolution } = await resolveStoredReference(roads, reference);
+  return async (dispatch, _getState, { storage: { roads } }) => {
+    const stored = await resolveStoredReference(roads, reference);
+    // A tunnel seldom has coverage, so the server is asked only as a last resort.
+    const isAnswered = stored.resolution.status === 'found' || stored.isConclusive;
+    const resolution = isAnswered ? stored.resolution : await dispatch(lookUpReference(reference));
     if (resolution.status !== 'found') return resolution;
 
     const lastRoad = getSnapshotPosition(snapshot)?.road;

@@ -112,7 +112,7 @@ export const saved: Translation<typeof english> = {
     auto: 'Auto',
     on: 'På',
     off: 'Av',
-    noGps: 'Ingen GPS-signal',
+    noGps: 'Ingen GPS',
     needsPosition: 'Et bilde trenger en posisjon i Norge',
     confirmLater: 'Du bekrefter referansen når du lagrer',
     captureFailed: 'Kunne ikke ta bildet',
