@@ -1,4 +1,3 @@
-
 import { getEmailDomain } from '@/domain/license/emailDomain';
 import { TRIAL_DAYS } from '@/domain/license/license';
 import type { Clock } from '@/services/clock';
@@ -34,7 +33,7 @@ export const WORKER_LOGIN: LoginRequest = {
 };
 
 /** The tables and their records may be changed between requests. */
-export interface AccountServer extends AccountTables, Pick<HttpService, 'fetch'> {
+interface AccountServer extends AccountTables, Pick<HttpService, 'fetch'> {
   /** The account of `WORKER_LOGIN`. */
   worker: FakeUser;
   quotes: QuoteRequest[];

@@ -22,7 +22,7 @@ export interface License {
   deviceTimeMs: number;
 }
 
-export type LicenseValidity = 'valid' | 'expired' | 'checkOverdue';
+type LicenseValidity = 'valid' | 'expired' | 'checkOverdue';
 
 /**
  * A clock that was set back hides an unknown duration, so a change in either direction counts as

@@ -2,7 +2,7 @@ import { type ApiErrorCode, getApiErrorCode } from './apiError';
 import { type ApiRequest, baseApi } from './baseApi';
 import type { AppThunk } from '../storeTypes';
 
-export type ApiResult<Data> =
+type ApiResult<Data> =
   { data: Data; errorCode?: undefined } | { data?: undefined; errorCode: ApiErrorCode };
 
 const { sendRequest } = baseApi.injectEndpoints({
