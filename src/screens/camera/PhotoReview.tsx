@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { FormScrollContent } from '@/components/forms/FormScrollContent';
 import { ActionBar } from '@/components/saved/ActionBar';
 import { ReferenceEntryDialog } from '@/components/saved/ReferenceEntryDialog';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { ScrollContent } from '@/components/ui/ScrollContent';
 import { TextField } from '@/components/ui/TextField';
 import {
   getPhotoPaths,
@@ -16,7 +16,6 @@ import {
 } from '@/domain/saved/savedReference';
 import { usePhotoReview } from '@/hooks/camera/usePhotoReview';
 import { joinDetails } from '@/hooks/common/joinDetails';
-import { useScrollToForm } from '@/hooks/saved/useScrollToForm';
 import { SPACING } from '@/theme/metrics';
 
 import { AttachmentPicker } from './AttachmentPicker';
@@ -31,7 +30,6 @@ interface PhotoReviewProps {
 export function PhotoReview({ draft, onRetake, onSaved }: PhotoReviewProps): ReactElement {
   const { t } = useTranslation();
   const review = usePhotoReview(draft, onSaved);
-  const { scrollRef, handleFormLayout } = useScrollToForm();
   const isSaving = review.status === 'saving';
   const retakeButton = (
     <Button
@@ -44,28 +42,26 @@ export function PhotoReview({ draft, onRetake, onSaved }: PhotoReviewProps): Rea
   );
   return (
     <>
-      <ScrollContent ref={scrollRef} contentContainerStyle={styles.content}>
+      <FormScrollContent contentContainerStyle={styles.content}>
         <StampPreview path={getPhotoPaths(draft.id).capturePath} lines={review.stampLines} />
-        <View onLayout={handleFormLayout}>
-          <TextField
-            label={joinDetails([
-              t('camera.comment'),
-              `${draft.comment.length}/${MAX_COMMENT_LENGTH}`,
-            ])}
-            accessibilityLabel={t('camera.comment')}
-            placeholder={t('camera.commentPlaceholder')}
-            value={draft.comment}
-            error={review.commentError}
-            editable={!isSaving}
-            returnKeyType='done'
-            onChangeText={(comment) => review.handleChange({ comment })}
-          />
-        </View>
+        <TextField
+          label={joinDetails([
+            t('camera.comment'),
+            `${draft.comment.length}/${MAX_COMMENT_LENGTH}`,
+          ])}
+          accessibilityLabel={t('camera.comment')}
+          placeholder={t('camera.commentPlaceholder')}
+          value={draft.comment}
+          error={review.commentError}
+          editable={!isSaving}
+          returnKeyType='done'
+          onChangeText={(comment) => review.handleChange({ comment })}
+        />
         <AttachmentPicker
           draft={draft}
           onChange={(savedRefId) => review.handleChange({ savedRefId })}
         />
-      </ScrollContent>
+      </FormScrollContent>
       {review.failureMessage !== null && (
         <View style={styles.failure}>
           <Banner

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
+import { FormScrollContent } from '@/components/forms/FormScrollContent';
 import { ActionBar } from '@/components/saved/ActionBar';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -9,13 +10,11 @@ import { Card } from '@/components/ui/Card';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { IconButton } from '@/components/ui/IconButton';
 import { PushedScreen } from '@/components/ui/PushedScreen';
-import { ScrollContent } from '@/components/ui/ScrollContent';
 import type { SavedReference } from '@/domain/saved/savedReference';
 import { useAppSelector } from '@/hooks/common/useAppStore';
 import { useCloseWhen } from '@/hooks/saved/useCloseWhen';
 import { useReferenceForm } from '@/hooks/saved/useReferenceForm';
 import { useSavedDetail } from '@/hooks/saved/useSavedDetail';
-import { useScrollToForm } from '@/hooks/saved/useScrollToForm';
 import { selectSavedReference } from '@/store/slices/savedSlice';
 import { SPACING } from '@/theme/metrics';
 
@@ -32,7 +31,6 @@ function SavedDetail({ reference, isRenaming }: SavedDetailProps): ReactElement 
   const { t } = useTranslation();
   const { control, isDirty, handleSave } = useReferenceForm(reference);
   const { hasAccess, handleNavigate, handleShare, handleDelete } = useSavedDetail(reference);
-  const { scrollRef, handleFormLayout } = useScrollToForm();
   return (
     <PushedScreen
       title={reference.name}
@@ -45,11 +43,11 @@ function SavedDetail({ reference, isRenaming }: SavedDetailProps): ReactElement 
         />
       }
     >
-      <ScrollContent ref={scrollRef}>
+      <FormScrollContent>
         <LocationCard position={reference.position} />
         <PhotoGallery reference={reference} canAdd={hasAccess} />
         {hasAccess ? (
-          <View onLayout={handleFormLayout} style={styles.form}>
+          <>
             <FormTextField
               control={control}
               name='name'
@@ -65,7 +63,7 @@ function SavedDetail({ reference, isRenaming }: SavedDetailProps): ReactElement 
               placeholder={t('savedDetail.notePlaceholder')}
               multiline
             />
-          </View>
+          </>
         ) : (
           <Card style={styles.text}>
             <AppText selectable variant='heading'>
@@ -83,7 +81,7 @@ function SavedDetail({ reference, isRenaming }: SavedDetailProps): ReactElement 
             onPress={handleDelete}
           />
         )}
-      </ScrollContent>
+      </FormScrollContent>
       {hasAccess && (
         <ActionBar>
           {isDirty ? (
@@ -114,6 +112,5 @@ export function SavedDetailScreen({
 }
 
 const styles = StyleSheet.create({
-  form: { gap: SPACING.md },
   text: { gap: SPACING.xs },
 });
