@@ -7,6 +7,7 @@ import type { Services } from '@/services/services';
 import { deviceCamera } from './camera';
 import { deviceClock } from './clock';
 import { deviceDatabase } from './database';
+import { fetchBuffered } from './fetchBuffered';
 import { deviceFiles } from './files';
 import { deviceLocation } from './location';
 import { GoogleMapView } from './map/GoogleMapView';
@@ -22,7 +23,7 @@ export const deviceServices: Services = {
   createId: randomUUID,
   database: deviceDatabase,
   files: deviceFiles,
-  http: { baseUrl: Constants.expoConfig?.extra?.apiUrl, fetch: (request) => fetch(request) },
+  http: { baseUrl: Constants.expoConfig?.extra?.apiUrl, fetch: fetchBuffered },
   location: deviceLocation,
   MapView: GoogleMapView,
   network: deviceNetwork,
