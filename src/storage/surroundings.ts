@@ -10,13 +10,15 @@ import type { AppStorage } from './appStorage';
 /** A position this near a Norwegian road is supported even beyond the border polygon. */
 const BORDER_TOLERANCE_METERS = 2000;
 
+export type RoadStorage = Pick<AppStorage, 'roads' | 'nearbyLinks'>;
+
 export interface Surroundings {
   roadData: PositionReading['roadData'];
   /** Empty unless the data is complete: with some roads missing, a neighbouring road would match. */
   linkIndex: LinkIndex;
 }
 
-async function isSupported({ roads }: AppStorage, point: GeoPoint): Promise<boolean> {
+async function isSupported({ roads }: RoadStorage, point: GeoPoint): Promise<boolean> {
   if (isInNorway(point)) return true;
   const links = await roads.getLinksInBounds(getBoundsAround(point, BORDER_TOLERANCE_METERS));
   return links.some(
@@ -26,7 +28,7 @@ async function isSupported({ roads }: AppStorage, point: GeoPoint): Promise<bool
 
 /** The links that a fix at `point` may be matched to. */
 export async function loadSurroundings(
-  storage: AppStorage,
+  storage: RoadStorage,
   point: GeoPoint,
 ): Promise<Surroundings> {
   if (!(await isSupported(storage, point)))

@@ -122,8 +122,15 @@ export function projectOntoPolyline(polyline: Polyline, origin: GeoPoint): Polyl
     }
     lengthMeters += segmentMeters;
   }
+  const { point, segmentIndex, bearingDegrees } = getSegmentPoint(
+    polyline,
+    nearest.segmentIndex,
+    nearest.segmentFraction,
+  );
   return {
-    ...getSegmentPoint(polyline, nearest.segmentIndex, nearest.segmentFraction),
+    point,
+    segmentIndex,
+    bearingDegrees,
     distanceMeters: Math.sqrt(nearest.squaredDistance),
     fraction: getClampedRatio(nearest.alongMeters, lengthMeters),
   };

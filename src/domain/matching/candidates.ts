@@ -1,8 +1,8 @@
+import type { LinkIndex } from './linkIndex';
+import type { RoadPoint } from './roadMatch';
 import type { GeoPoint } from '../geometry/point';
 import { projectOntoPolyline } from '../geometry/polyline';
 import type { RoadLink } from '../road/roadLink';
-import type { LinkIndex } from './linkIndex';
-import type { RoadPoint } from './roadMatch';
 
 export const CANDIDATE_RADIUS_METERS = 50;
 
@@ -27,10 +27,13 @@ export function projectOntoLinks(links: RoadLink[], position: GeoPoint): Candida
     .sort((a, b) => a.distanceMeters - b.distanceMeters);
 }
 
-/** The links within `CANDIDATE_RADIUS_METERS` of `position`, nearest first. */
-export function findCandidates(position: GeoPoint, linkIndex: LinkIndex): Candidate[] {
-  const links = linkIndex.getLinksNear(position, CANDIDATE_RADIUS_METERS);
-  return projectOntoLinks(links, position).filter(
-    (candidate) => candidate.distanceMeters <= CANDIDATE_RADIUS_METERS,
+/** The links within `radiusMeters` of `position`, nearest first. */
+export function findCandidates(
+  position: GeoPoint,
+  linkIndex: LinkIndex,
+  radiusMeters: number = CANDIDATE_RADIUS_METERS,
+): Candidate[] {
+  return projectOntoLinks(linkIndex.getLinksNear(position, radiusMeters), position).filter(
+    (candidate) => candidate.distanceMeters <= radiusMeters,
   );
 }

@@ -1,7 +1,7 @@
-import { getTurnDegrees, normalizeBearing } from '../geometry/bearing';
-import type { RoadLink } from '../road/roadLink';
 import { getLinkShape, type LinkIndex } from './linkIndex';
 import type { MeterDirection } from './roadMatch';
+import { getTurnDegrees, normalizeBearing } from '../geometry/bearing';
+import type { RoadLink } from '../road/roadLink';
 
 /** A link and the direction in which it is travelled. */
 export interface DirectedLink {
@@ -18,6 +18,16 @@ export function reverseDirection(direction: MeterDirection): MeterDirection {
 /** Converts a bearing of the link's geometry to the bearing of travel in `direction`. */
 export function orientBearing(bearingDegrees: number, direction: MeterDirection): number {
   return direction === 'ascending' ? bearingDegrees : normalizeBearing(bearingDegrees + 180);
+}
+
+/** The direction in which `headingDegrees` travels a link whose geometry has `bearingDegrees`. */
+export function getHeadingDirection(
+  bearingDegrees: number,
+  headingDegrees: number,
+): MeterDirection {
+  return Math.abs(getTurnDegrees(bearingDegrees, headingDegrees)) <= 90
+    ? 'ascending'
+    : 'descending';
 }
 
 /** Converts a fraction of the link's geometry to the share travelled in `direction`, and back. */

@@ -1,10 +1,10 @@
-import { getBearingDegrees, getTurnDegrees } from '../geometry/bearing';
-import { RADIANS_PER_DEGREE } from '../geometry/point';
-import type { RoadLink } from '../road/roadLink';
 import type { Candidate } from './candidates';
 import { getTrafficDirection } from './directedLink';
 import type { Motion } from './motion';
 import type { LaneSide, MeterDirection } from './roadMatch';
+import { getBearingDegrees, getTurnDegrees } from '../geometry/bearing';
+import { RADIANS_PER_DEGREE } from '../geometry/point';
+import type { RoadLink } from '../road/roadLink';
 
 /** Traffic keeps right, so the side follows from the carriageway or else from `direction`. */
 export function getDrivingSide(link: RoadLink, direction: MeterDirection | null): LaneSide | null {
@@ -26,8 +26,9 @@ export function getLaneSide(
   direction: MeterDirection | null,
   motion: Motion,
 ): LaneSide | null {
-  const isOnTwoWayRoad = candidate.link.travelDirection === 'both';
-  return motion.travelMode === 'foot' && isOnTwoWayRoad
+  const { travelDirection, roadType } = candidate.link;
+  const isCarriageway = travelDirection !== 'both' && roadType === 'road';
+  return motion.isOnFoot && !isCarriageway
     ? getWalkingSide(candidate, motion)
     : getDrivingSide(candidate.link, direction);
 }

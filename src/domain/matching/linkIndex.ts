@@ -1,5 +1,5 @@
 import { getBearingDegrees } from '../geometry/bearing';
-import { type Bounds, type GeoPoint, getBoundsAround } from '../geometry/point';
+import { type Bounds, type GeoPoint, getBoundsAround, movePoint } from '../geometry/point';
 import { getCumulativeMeters, getPolylineBounds, toPoint } from '../geometry/polyline';
 import type { RoadLink } from '../road/roadLink';
 
@@ -40,6 +40,22 @@ export function getLinkShape(link: RoadLink): LinkShape {
   };
   shapesByLink.set(link, shape);
   return shape;
+}
+
+/** The point `meters` from the start of the link's geometry, and the bearing there. */
+export function getPointAtMeters(
+  link: RoadLink,
+  meters: number,
+): { point: GeoPoint; bearingDegrees: number } {
+  const { cumulativeMeters, bearingsDegrees } = getLinkShape(link);
+  let index = 0;
+  while (index < bearingsDegrees.length - 1 && cumulativeMeters[index + 1] <= meters) index++;
+  const bearingDegrees = bearingsDegrees[index];
+  const start = toPoint(link.geometry[index]);
+  return {
+    point: movePoint(start, bearingDegrees, meters - cumulativeMeters[index]),
+    bearingDegrees,
+  };
 }
 
 function isOverlapping(a: Bounds, b: Bounds): boolean {

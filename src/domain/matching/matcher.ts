@@ -1,17 +1,24 @@
-import type { PositionFix } from '../position/positionFix';
-import type { RoadLink } from '../road/roadLink';
-import { type Candidate, findCandidates } from './candidates';
-import { type Hypothesis, updateHypotheses } from './continuity';
+import { type Ambiguity, updateAmbiguity } from './ambiguity';
+import type { Candidate } from './candidates';
+import { getSupportedDirection, type PathSummary, summarizePaths } from './continuity';
+import {
+  EMPTY_PATH_FILTER,
+  getPlausibleDistanceMeters,
+  type PathFilter,
+  relinkPathFilter,
+  updatePathFilter,
+} from './filter/pathFilter';
 import { canFollowFix, isRedelivered, sanitizeFix } from './fixValidation';
 import { getLaneSide } from './laneSide';
 import type { LinkIndex } from './linkIndex';
 import { type Motion, updateMotion } from './motion';
 import { createOverride, type Override, updateOverride } from './override';
-import { isSameRoad } from './roadIdentity';
 import type { RoadMatch, RoadOption } from './roadMatch';
-import { getScore } from './score';
+import { type Selection, selectLink } from './switching';
+import type { PositionFix } from '../position/positionFix';
+import type { RoadLink } from '../road/roadLink';
 
-/** Everything that the matcher remembers between fixes, as plain data. */
+/** Everything that the matcher remembers between fixes. Callers read the first four fields. */
 export interface MatcherState {
   /** The last accepted fix, with speed and heading derived where the receiver gave none. */
   fix: PositionFix | null;
@@ -23,7 +30,9 @@ export interface MatcherState {
   /** An implausible fix, which is believed if the next one agrees with it. */
   unconfirmedFix: PositionFix | null;
   motion: Motion | null;
-  hypotheses: Hypothesis[];
+  filter: PathFilter;
+  selection: Selection | null;
+  ambiguity: Ambiguity | null;
   override: Override | null;
 }
 
@@ -34,48 +43,74 @@ export const INITIAL_MATCHER_STATE: MatcherState = {
   wasOverrideReleased: false,
   unconfirmedFix: null,
   motion: null,
-  hypotheses: [],
+  filter: EMPTY_PATH_FILTER,
+  selection: null,
+  ambiguity: null,
   override: null,
 };
 
-function sumProbability(hypotheses: Hypothesis[]): number {
-  return hypotheses.reduce((sum, { probability }) => sum + probability, 0);
+function createMatch(
+  candidate: Candidate,
+  { mode, confidence, direction }: Pick<RoadMatch, 'mode' | 'confidence' | 'direction'>,
+  motion: Motion,
+): RoadMatch {
+  const { link, fraction, point, distanceMeters } = candidate;
+  const side = getLaneSide(candidate, direction, motion);
+  return { link, fraction, point, distanceMeters, mode, confidence, direction, side };
 }
 
-function matchMotion(state: MatcherState, motion: Motion, linkIndex: LinkIndex): MatcherState {
-  const candidates = findCandidates(motion.point, linkIndex);
-  const hypotheses = updateHypotheses(state.hypotheses, motion, candidates, linkIndex);
-  const getLinkHypotheses = ({ link }: Candidate): Hypothesis[] =>
-    hypotheses.filter((hypothesis) => hypothesis.link.id === link.id);
-  const scoreCandidate = (candidate: Candidate): number =>
-    getScore(candidate, motion.headingDegrees, sumProbability(getLinkHypotheses(candidate)));
+function createManualMatch({ candidate, direction }: Override, motion: Motion): RoadMatch {
+  return createMatch(candidate, { mode: 'manual', confidence: 1, direction }, motion);
+}
+
+function createAutomaticMatch(
+  { candidate }: Selection,
+  paths: PathSummary,
+  motion: Motion,
+): RoadMatch {
+  const support = paths.supportByLinkId.get(candidate.link.id);
+  // The filter assumes that the user is on some road, which a distant fix makes doubtful.
+  const onRoadProbability = Math.min(
+    1,
+    getPlausibleDistanceMeters(motion) / candidate.distanceMeters,
+  );
+  const confidence = Math.min(1, support?.probability ?? 0) * onRoadProbability;
+  const direction = support ? getSupportedDirection(support) : null;
+  return createMatch(candidate, { mode: 'auto', confidence, direction }, motion);
+}
+
+/** Derives what the user sees from `state.filter`. The automatic choice goes on under a pin. */
+function updateMatch(state: MatcherState, motion: Motion, linkIndex: LinkIndex): MatcherState {
+  const { hypotheses } = state.filter;
+  const paths = summarizePaths(hypotheses, state.selection?.candidate.link.id, motion, linkIndex);
+  const selection = selectLink(state.selection, paths, motion, linkIndex);
   const override = state.override && updateOverride(state.override, motion, linkIndex);
-  const wasOverrideReleased = state.override !== null && override === null;
-  const nextState = { ...state, motion, hypotheses, override, wasOverrideReleased };
-
-  const best =
-    override?.position ?? candidates.sort((a, b) => scoreCandidate(b) - scoreCandidate(a))[0];
-  if (!best) return { ...nextState, match: null };
-
-  const { link, fraction, point, distanceMeters } = best;
-  const linkHypotheses = getLinkHypotheses(best);
-  const direction =
-    linkHypotheses.find(({ probability }) => probability > 0.9 * sumProbability(linkHypotheses))
-      ?.direction ?? null;
-  const roadHypotheses = hypotheses.filter((hypothesis) => isSameRoad(hypothesis.link, link));
-  const confidence = Math.min(1, sumProbability(roadHypotheses));
-  const side = getLaneSide(best, direction, motion);
-  const mode = override ? 'manual' : 'auto';
+  const ambiguity =
+    selection && !override
+      ? updateAmbiguity(state.ambiguity, selection.candidate.link, hypotheses, paths, motion)
+      : null;
   return {
-    ...nextState,
-    match: { link, fraction, point, distanceMeters, mode, confidence, side, direction },
+    ...state,
+    match: override
+      ? createManualMatch(override, motion)
+      : selection && createAutomaticMatch(selection, paths, motion),
+    alternative: ambiguity?.isOffered ? ambiguity.option : null,
+    wasOverrideReleased: state.override !== null && override === null,
+    selection,
+    ambiguity,
+    override,
   };
 }
 
 function acceptFix(state: MatcherState, fix: PositionFix, linkIndex: LinkIndex): MatcherState {
   const motion = updateMotion(state.motion, fix);
+  const filter = updatePathFilter(state.filter, motion, linkIndex);
   const completedFix = { ...fix, speed: motion.speed, heading: motion.headingDegrees };
-  return matchMotion({ ...state, fix: completedFix, unconfirmedFix: null }, motion, linkIndex);
+  return updateMatch(
+    { ...state, fix: completedFix, unconfirmedFix: null, motion, filter },
+    motion,
+    linkIndex,
+  );
 }
 
 /** The state after `reportedFix`. If that is rejected, the result has the `fix` of `state`. */
@@ -97,12 +132,14 @@ export function matchFix(
 
 /** Matches the last fix again, after links arrived or were replaced. */
 export function rematchLastFix(state: MatcherState, linkIndex: LinkIndex): MatcherState {
-  return state.motion ? matchMotion(state, state.motion, linkIndex) : state;
+  if (state.motion === null) return state;
+  const filter = relinkPathFilter(state.filter, state.motion, linkIndex);
+  return updateMatch({ ...state, filter }, state.motion, linkIndex);
 }
 
 /** Pins the road and carriageway of `link`. Does nothing before the first fix. */
 export function pinRoad(state: MatcherState, link: RoadLink, linkIndex: LinkIndex): MatcherState {
-  const override = state.motion && createOverride(link, state.motion, linkIndex);
+  const override = state.motion && createOverride(link, state.motion);
   return rematchLastFix({ ...state, override }, linkIndex);
 }
 

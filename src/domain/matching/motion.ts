@@ -1,22 +1,24 @@
 import { getBearingDegrees } from '../geometry/bearing';
-import { type GeoPoint, getDistanceMeters } from '../geometry/point';
+import { type GeoPoint, getDistanceMeters, movePoint } from '../geometry/point';
 import type { PositionFix } from '../position/positionFix';
 
 /** Below this speed a receiver's heading is noise, and is used nowhere. */
-export const MIN_HEADING_SPEED_METERS_PER_SECOND = 2;
+const MIN_HEADING_SPEED_METERS_PER_SECOND = 2;
 
 /** A receiver at rest reports speeds up to this. */
 const MAX_STANDING_SPEED_METERS_PER_SECOND = 0.5;
 
-const MAX_WALKING_SPEED_METERS_PER_SECOND = 2.7;
+/** Compared with the smoothed speed, because a single reading can double a walker's speed. */
+const MAX_WALKING_SPEED_METERS_PER_SECOND = 2.4;
+const SPEED_SMOOTHING_SECONDS = 3;
 
-/** A vehicle in a queue seldom creeps further than this without once exceeding walking speed. */
+/** A vehicle in a queue seldom creeps further than this without exceeding walking speed. */
 const MIN_WALKING_DISTANCE_METERS = 40;
 
 /** Assumed where the receiver reports no accuracy. */
-const DEFAULT_ACCURACY_METERS = 8;
+const DEFAULT_ACCURACY_METERS = 10;
 
-/** The centre lines are not more accurate than this, whatever the receiver is. */
+/** A fix cannot agree with a centre line better than this, however good the receiver is. */
 const MIN_ACCURACY_METERS = 3;
 
 /** Speed and heading are derived over the shortest interval in which movement exceeds noise. */
@@ -24,7 +26,10 @@ const MIN_BASELINE_METERS = 4;
 const MAX_BASELINE_SECONDS = 4;
 const MAX_TRACK_POINT_COUNT = 20;
 
-export type TravelMode = 'vehicle' | 'foot';
+/** A fix that deviates from dead reckoning by more than noise and steering explain is multipath. */
+const MAX_NOISE_METERS = 4;
+const MAX_ACCELERATION_METERS_PER_SECOND_SQUARED = 4;
+const MULTIPATH_DECAY_SECONDS = 4;
 
 interface TrackPoint extends GeoPoint {
   timeSeconds: number;
@@ -34,6 +39,8 @@ interface TrackPoint extends GeoPoint {
 export interface Motion {
   point: TrackPoint;
   accuracyMeters: number;
+  /** The likely size of a sudden error, which `accuracyMeters` may not reflect. */
+  multipathMeters: number;
   /** Metres per second; null until it is reported or a second fix arrives. */
   speed: number | null;
   isSpeedReported: boolean;
@@ -42,11 +49,11 @@ export interface Motion {
   isHeadingReported: boolean;
   /** Since the previous fix. */
   elapsedSeconds: number;
-  /** Since the previous fix. */
+  /** Since the previous fix; 0 while standing. */
   travelledMeters: number;
-  isStanding: boolean;
-  travelMode: TravelMode;
-  /** Travelled since the speed last exceeded walking speed. */
+  isOnFoot: boolean;
+  smoothedSpeed: number;
+  /** Travelled since `smoothedSpeed` last exceeded walking speed. */
   slowMeters: number;
   /** The latest positions, newest first. */
   track: TrackPoint[];
@@ -55,8 +62,7 @@ export interface Motion {
 function deriveVelocity(
   track: TrackPoint[],
   point: TrackPoint,
-): { speed: number; headingDegrees: number } | null {
-  if (track.length === 0) return null;
+): { speed: number; headingDegrees: number } {
   const origin =
     track.find(
       (earlier) =>
@@ -69,35 +75,90 @@ function deriveVelocity(
   };
 }
 
-/** `fix` must be later than the fix of `previous`. */
-export function updateMotion(previous: Motion | null, fix: PositionFix): Motion {
+/** How far `to` is from where `speed` and `headingDegrees` lead from `from`. */
+function getDeadReckoningErrorMeters(
+  from: TrackPoint,
+  to: TrackPoint,
+  { speed, headingDegrees }: Motion,
+): number {
+  if (speed === null) return Infinity;
+  const expectedMeters = speed * (to.timeSeconds - from.timeSeconds);
+  return headingDegrees === null
+    ? Math.abs(getDistanceMeters(from, to) - expectedMeters)
+    : getDistanceMeters(movePoint(from, headingDegrees, expectedMeters), to);
+}
+
+function estimateMultipathMeters(
+  previous: Motion,
+  reported: Motion,
+  elapsedSeconds: number,
+): number {
+  if (previous.speed === null) return 0;
+
+  const jumpMeters = Math.min(
+    getDeadReckoningErrorMeters(previous.point, reported.point, previous),
+    getDeadReckoningErrorMeters(previous.point, reported.point, reported),
+  );
+  const explainedMeters =
+    MAX_NOISE_METERS +
+    (MAX_ACCELERATION_METERS_PER_SECOND_SQUARED * elapsedSeconds ** 2) / 2 +
+    Math.max(0, previous.accuracyMeters - reported.accuracyMeters);
+  const remainingMeters =
+    previous.multipathMeters * Math.exp(-elapsedSeconds / MULTIPATH_DECAY_SECONDS);
+  return Math.max(remainingMeters, jumpMeters > explainedMeters ? jumpMeters : 0);
+}
+
+function getUsableHeading(headingDegrees: number | null, speed: number | null): number | null {
+  return speed !== null && speed >= MIN_HEADING_SPEED_METERS_PER_SECOND ? headingDegrees : null;
+}
+
+function createMotion(fix: PositionFix): Motion {
   const point = { lat: fix.lat, lon: fix.lon, timeSeconds: Date.parse(fix.time) / 1000 };
-  const track = previous?.track ?? [];
-  const derived = deriveVelocity(track, point);
-  const speed = fix.speed ?? derived?.speed ?? null;
-  const hasHeading = speed !== null && speed >= MIN_HEADING_SPEED_METERS_PER_SECOND;
-
-  const elapsedSeconds = previous ? point.timeSeconds - previous.point.timeSeconds : 0;
-  // A reported speed is instantaneous; a derived one is already the mean over the interval.
-  const meanSpeed = fix.speed === null ? speed : (fix.speed + (previous?.speed ?? fix.speed)) / 2;
-  const travelledMeters = (meanSpeed ?? 0) * elapsedSeconds;
-  const slowMeters =
-    speed !== null && speed > MAX_WALKING_SPEED_METERS_PER_SECOND
-      ? 0
-      : (previous?.slowMeters ?? MIN_WALKING_DISTANCE_METERS) + travelledMeters;
-
+  const isOnFoot = (fix.speed ?? 0) <= MAX_WALKING_SPEED_METERS_PER_SECOND;
   return {
     point,
     accuracyMeters: Math.max(MIN_ACCURACY_METERS, fix.accuracy ?? DEFAULT_ACCURACY_METERS),
-    speed,
+    multipathMeters: 0,
+    speed: fix.speed,
     isSpeedReported: fix.speed !== null,
-    headingDegrees: hasHeading ? (fix.heading ?? derived?.headingDegrees ?? null) : null,
+    headingDegrees: getUsableHeading(fix.heading, fix.speed),
     isHeadingReported: fix.heading !== null,
+    elapsedSeconds: 0,
+    travelledMeters: 0,
+    isOnFoot,
+    smoothedSpeed: fix.speed ?? 0,
+    slowMeters: isOnFoot ? MIN_WALKING_DISTANCE_METERS : 0,
+    track: [point],
+  };
+}
+
+/** `fix` must be later than the fix of `previous`. */
+export function updateMotion(previous: Motion | null, fix: PositionFix): Motion {
+  const motion = createMotion(fix);
+  if (previous === null) return motion;
+
+  const { point } = motion;
+  const elapsedSeconds = point.timeSeconds - previous.point.timeSeconds;
+  const derived = deriveVelocity(previous.track, point);
+  const speed = fix.speed ?? derived.speed;
+  // A reported speed is instantaneous; a derived one is already the mean over the interval.
+  const meanSpeed = fix.speed === null ? speed : (speed + (previous.speed ?? speed)) / 2;
+  const travelledMeters =
+    meanSpeed < MAX_STANDING_SPEED_METERS_PER_SECOND ? 0 : meanSpeed * elapsedSeconds;
+  const smoothedSpeed =
+    speed + (previous.smoothedSpeed - speed) * Math.exp(-elapsedSeconds / SPEED_SMOOTHING_SECONDS);
+  const slowMeters =
+    smoothedSpeed > MAX_WALKING_SPEED_METERS_PER_SECOND ? 0 : previous.slowMeters + travelledMeters;
+  return {
+    ...motion,
+    multipathMeters: estimateMultipathMeters(previous, motion, elapsedSeconds),
+    speed,
+    headingDegrees: getUsableHeading(fix.heading ?? derived.headingDegrees, speed),
     elapsedSeconds,
     travelledMeters,
-    isStanding: meanSpeed !== null && meanSpeed < MAX_STANDING_SPEED_METERS_PER_SECOND,
-    travelMode: slowMeters >= MIN_WALKING_DISTANCE_METERS ? 'foot' : 'vehicle',
+    isOnFoot: slowMeters >= MIN_WALKING_DISTANCE_METERS,
+    smoothedSpeed,
     slowMeters,
-    track: [point, ...track].slice(0, MAX_TRACK_POINT_COUNT),
+    track: [point, ...previous.track].slice(0, MAX_TRACK_POINT_COUNT),
   };
 }

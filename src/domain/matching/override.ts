@@ -1,9 +1,16 @@
-import type { LinkPosition, RoadLink } from '../road/roadLink';
-import { type Candidate, projectOntoLink, projectOntoLinks } from './candidates';
+import {
+  type Candidate,
+  CANDIDATE_RADIUS_METERS,
+  projectOntoLink,
+  projectOntoLinks,
+} from './candidates';
+import { getHeadingDirection, METER_DIRECTIONS } from './directedLink';
 import type { LinkIndex } from './linkIndex';
 import type { Motion } from './motion';
-import { isOppositeCarriageway, isSameRoad } from './roadIdentity';
+import { isSameCarriageway } from './roadIdentity';
+import type { MeterDirection } from './roadMatch';
 import { getRoadLinks } from './roadTrace';
+import type { RoadLink } from '../road/roadLink';
 
 const RELEASE_DISTANCE_METERS = 100;
 const RELEASE_DELAY_SECONDS = 10;
@@ -11,33 +18,69 @@ const RELEASE_DELAY_SECONDS = 10;
 /** A less accurate fix says nothing about having left the road. */
 const MAX_RELEASE_ACCURACY_METERS = 30;
 
-/** The road that the user pinned, as its point that is nearest to the last fix. */
+/** The road and carriageway that the user pinned. */
 export interface Override {
-  position: Candidate;
-  /** The time of the first of the latest fixes beyond `RELEASE_DISTANCE_METERS`. */
+  /** The point of that road that is nearest to the last fix. */
+  candidate: Candidate;
+  direction: MeterDirection | null;
+  /** The time since which every fix has been beyond `RELEASE_DISTANCE_METERS`. */
   distantSinceSeconds: number | null;
 }
 
-export function createOverride(link: RoadLink, motion: Motion, linkIndex: LinkIndex): Override {
-  const position = followRoad(projectOntoLink(link, motion.point), motion, linkIndex);
-  return { position, distantSinceSeconds: null };
+export function createOverride(link: RoadLink, motion: Motion): Override {
+  return {
+    candidate: projectOntoLink(link, motion.point),
+    direction: null,
+    distantSinceSeconds: null,
+  };
 }
 
-function followRoad(previous: LinkPosition, motion: Motion, linkIndex: LinkIndex): Candidate {
-  const reachMeters = motion.travelledMeters + RELEASE_DISTANCE_METERS;
-  const link = linkIndex.getLink(previous.link.id);
-  const connectedLinks = link ? getRoadLinks({ ...previous, link }, reachMeters, linkIndex) : [];
+function getConnectedLinks(
+  { candidate, direction }: Override,
+  motion: Motion,
+  linkIndex: LinkIndex,
+): RoadLink[] {
+  const link = linkIndex.getLink(candidate.link.id);
+  if (link === undefined) return [];
+
+  const center = { link, fraction: candidate.fraction };
+  const reachMeters = motion.travelledMeters + CANDIDATE_RADIUS_METERS;
+  // The direction decides which carriageway the pin takes where a two-way road divides.
+  return (direction ? [direction] : METER_DIRECTIONS).flatMap((possibleDirection) =>
+    getRoadLinks(center, possibleDirection, reachMeters, linkIndex),
+  );
+}
+
+function isAtRoadEnd({ link, fraction }: Candidate, roadLinks: RoadLink[]): boolean {
+  if (fraction > 0 && fraction < 1) return false;
+  const nodeId = fraction === 0 ? link.startNodeId : link.endNodeId;
+  return !roadLinks.some(
+    (other) => other !== link && (other.startNodeId === nodeId || other.endNodeId === nodeId),
+  );
+}
+
+function followRoad(override: Override, motion: Motion, linkIndex: LinkIndex): Candidate {
+  const connectedLinks = getConnectedLinks(override, motion, linkIndex);
   const [nearest] = projectOntoLinks(connectedLinks, motion.point);
-  if (nearest && nearest.fraction > 0 && nearest.fraction < 1) return nearest;
+  if (nearest && !isAtRoadEnd(nearest, connectedLinks)) return nearest;
 
   // The road resumes without a shared node after a roundabout, or a sync replaced its links.
+  const pinnedLink = override.candidate.link;
   const resumingLinks = linkIndex
     .getLinksNear(motion.point, RELEASE_DISTANCE_METERS)
-    .filter(
-      (other) => isSameRoad(other, previous.link) && !isOppositeCarriageway(other, previous.link),
-    );
+    .filter((link) => isSameCarriageway(link, pinnedLink));
   const links = [...connectedLinks, ...resumingLinks];
-  return projectOntoLinks(links, motion.point)[0] ?? projectOntoLink(previous.link, motion.point);
+  return projectOntoLinks(links, motion.point)[0] ?? projectOntoLink(pinnedLink, motion.point);
+}
+
+/** A vehicle keeps its direction while it stands; a walker may turn at any time. */
+function updateDirection(
+  previous: MeterDirection | null,
+  candidate: Candidate,
+  motion: Motion,
+): MeterDirection | null {
+  if (motion.headingDegrees === null) return motion.isOnFoot ? null : previous;
+  return getHeadingDirection(candidate.bearingDegrees, motion.headingDegrees);
 }
 
 /** Moves `override` along its road; null once the user has left that road for long enough. */
@@ -46,13 +89,14 @@ export function updateOverride(
   motion: Motion,
   linkIndex: LinkIndex,
 ): Override | null {
-  const position = followRoad(override.position, motion, linkIndex);
+  const candidate = followRoad(override, motion, linkIndex);
+  const direction = updateDirection(override.direction, candidate, motion);
   const isDistant =
-    position.distanceMeters > RELEASE_DISTANCE_METERS &&
+    candidate.distanceMeters > RELEASE_DISTANCE_METERS &&
     motion.accuracyMeters <= MAX_RELEASE_ACCURACY_METERS;
-  if (!isDistant) return { position, distantSinceSeconds: null };
+  if (!isDistant) return { candidate, direction, distantSinceSeconds: null };
 
   const distantSinceSeconds = override.distantSinceSeconds ?? motion.point.timeSeconds;
   const isExpired = motion.point.timeSeconds - distantSinceSeconds >= RELEASE_DELAY_SECONDS;
-  return isExpired ? null : { position, distantSinceSeconds };
+  return isExpired ? null : { candidate, direction, distantSinceSeconds };
 }

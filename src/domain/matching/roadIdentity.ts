@@ -30,3 +30,8 @@ export function isOppositeCarriageway(a: RoadLink, b: RoadLink): boolean {
     a.travelDirection !== b.travelDirection
   );
 }
+
+/** Whether two links belong to one road and not to its opposite carriageways. */
+export function isSameCarriageway(a: RoadLink, b: RoadLink): boolean {
+  return isSameRoad(a, b) && !isOppositeCarriageway(a, b);
+}

@@ -2,30 +2,47 @@ import { type Candidate, CANDIDATE_RADIUS_METERS, findCandidates } from './candi
 import { getTrafficDirection, orientBearing } from './directedLink';
 import type { LinkIndex } from './linkIndex';
 import type { MatcherState } from './matcher';
+import { isSameSubsection } from './roadIdentity';
 import type { RoadOption } from './roadMatch';
 import { getRoadLinks } from './roadTrace';
+import type { RoadLink } from '../road/roadLink';
 
 /** Long enough to follow a road that bends within the candidate radius. */
 const GROUPING_DISTANCE_METERS = 3 * CANDIDATE_RADIUS_METERS;
 
-/** The candidates of one road or carriageway. */
-interface CandidateGroup {
+/** The links of one road or carriageway. */
+interface RoadGroup {
   nearest: Candidate;
-  linkIds: Set<string>;
+  links: RoadLink[];
 }
 
-function groupCandidates(candidates: Candidate[], linkIndex: LinkIndex): CandidateGroup[] {
-  const groups: CandidateGroup[] = [];
-  const isGrouped = (linkId: string): boolean => groups.some(({ linkIds }) => linkIds.has(linkId));
+function groupCandidates(candidates: Candidate[], linkIndex: LinkIndex): RoadGroup[] {
+  const groups: RoadGroup[] = [];
+  const isUngrouped = (link: RoadLink): boolean =>
+    !groups.some(({ links }) => links.includes(link));
   for (const nearest of candidates) {
-    if (isGrouped(nearest.link.id)) continue;
-    const linkIds = getRoadLinks(nearest, GROUPING_DISTANCE_METERS, linkIndex).map(({ id }) => id);
-    groups.push({ nearest, linkIds: new Set(linkIds.filter((linkId) => !isGrouped(linkId))) });
+    if (!isUngrouped(nearest.link)) continue;
+
+    const roadLinks = getRoadLinks(nearest, 'ascending', GROUPING_DISTANCE_METERS, linkIndex);
+    // A roundabout divides a road into parts that share no node.
+    const interruptedGroup = groups.find(({ links }) =>
+      links.some(
+        (link) =>
+          isSameSubsection(link, nearest.link) &&
+          link.travelDirection === nearest.link.travelDirection,
+      ),
+    );
+    if (interruptedGroup) interruptedGroup.links.push(...roadLinks.filter(isUngrouped));
+    else groups.push({ nearest, links: roadLinks.filter(isUngrouped) });
   }
   return groups;
 }
 
-function createRoadOption(candidate: Candidate, key: string, isMatched: boolean): RoadOption {
+export function createRoadOption(
+  candidate: Candidate,
+  key: string,
+  isMatched: boolean,
+): RoadOption {
   const { bearingDegrees, ...roadPoint } = candidate;
   const trafficDirection = getTrafficDirection(candidate.link);
   const travelBearingDegrees = trafficDirection && orientBearing(bearingDegrees, trafficDirection);
@@ -43,7 +60,8 @@ export function getRoadOptions(
 ): RoadOption[] {
   if (fix === null) return [];
   return groupCandidates(findCandidates(fix, linkIndex), linkIndex)
-    .map(({ nearest, linkIds }) => {
+    .map(({ nearest, links }) => {
+      const linkIds = new Set(links.map(({ id }) => id));
       const previousIndex = previousOptions.findIndex(({ link }) => linkIds.has(link.id));
       const key = previousOptions[previousIndex]?.key ?? `${nearest.link.id}@${fix.time}`;
       return {

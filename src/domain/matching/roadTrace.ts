@@ -1,18 +1,17 @@
-import { type Polyline, slicePolyline } from '../geometry/polyline';
-import type { LinkPosition, RoadLink } from '../road/roadLink';
 import {
   type DirectedLink,
   getJunctionTurnDegrees,
   getNextLinks,
   getTrafficDirection,
   isAgainstTraffic,
-  METER_DIRECTIONS,
   orientFraction,
   reverseDirection,
 } from './directedLink';
 import { getLinkShape, type LinkIndex } from './linkIndex';
 import { isSameRoad, isSameSubsection } from './roadIdentity';
 import type { MeterDirection, RoadMatch } from './roadMatch';
+import { type Polyline, slicePolyline } from '../geometry/polyline';
+import type { LinkPosition, RoadLink } from '../road/roadLink';
 
 /** A sharper turn leads onto the opposite carriageway, where two carriageways join. */
 const MAX_CONTINUATION_TURN_DEGREES = 120;
@@ -63,10 +62,19 @@ export function getOnwardLinks(from: DirectedLink, linkIndex: LinkIndex): Direct
   );
 }
 
-/** Prefers the same carriageway, then the same subsection, then the smallest turn. */
-function findRoadContinuation(from: DirectedLink, linkIndex: LinkIndex): DirectedLink | undefined {
+/**
+ * Prefers the same carriageway, then the same subsection, then the smallest turn. Where a two-way
+ * road divides, a trace that looks behind the user takes the carriageway that they came from.
+ */
+function findRoadContinuation(
+  from: DirectedLink,
+  isBehind: boolean,
+  linkIndex: LinkIndex,
+): DirectedLink | undefined {
+  const runsAgainstTraffic =
+    from.link.travelDirection === 'both' ? isBehind : isAgainstTraffic(from);
   const keepsCarriageway = (next: DirectedLink): boolean =>
-    isAgainstTraffic(next) === isAgainstTraffic(from);
+    next.link.travelDirection === 'both' || isAgainstTraffic(next) === runsAgainstTraffic;
   const keepsSubsection = (next: DirectedLink): boolean => isSameSubsection(next.link, from.link);
   return getOnwardLinks(from, linkIndex)
     .filter((next) => isSameRoad(next.link, from.link))
@@ -85,19 +93,33 @@ export function traceRoad(
   maxMeters: number,
   linkIndex: LinkIndex,
 ): TraceStep[] {
-  return traceLinks(start, direction, maxMeters, (from) => findRoadContinuation(from, linkIndex));
+  return traceLinks(start, direction, maxMeters, (from) =>
+    findRoadContinuation(from, false, linkIndex),
+  );
 }
 
-/** The links of the road and carriageway of `center`, up to `maxMeters` in each direction. */
+/** Follows the road backwards from a user who travels in `direction`. */
+function traceRoadBehind(
+  start: LinkPosition,
+  direction: MeterDirection,
+  maxMeters: number,
+  linkIndex: LinkIndex,
+): TraceStep[] {
+  return traceLinks(start, reverseDirection(direction), maxMeters, (from) =>
+    findRoadContinuation(from, true, linkIndex),
+  );
+}
+
+/** The links within `maxMeters` before and after `center`, for a user who travels in `direction`. */
 export function getRoadLinks(
   center: LinkPosition,
+  direction: MeterDirection,
   maxMeters: number,
   linkIndex: LinkIndex,
 ): RoadLink[] {
-  const steps = METER_DIRECTIONS.flatMap((direction) =>
-    traceRoad(center, direction, maxMeters, linkIndex),
-  );
-  return [...new Set(steps.map((step) => step.link))];
+  const behind = traceRoadBehind(center, direction, maxMeters, linkIndex);
+  const ahead = traceRoad(center, direction, maxMeters, linkIndex);
+  return [...behind, ...ahead.slice(1)].map((step) => step.link);
 }
 
 function joinSteps(steps: TraceStep[]): Polyline {
@@ -114,7 +136,7 @@ export function getRoadPolyline(
   linkIndex: LinkIndex,
 ): Polyline {
   const direction = match.direction ?? getTrafficDirection(match.link) ?? 'ascending';
-  const behind = joinSteps(traceRoad(match, reverseDirection(direction), behindMeters, linkIndex));
+  const behind = joinSteps(traceRoadBehind(match, direction, behindMeters, linkIndex));
   const ahead = joinSteps(traceRoad(match, direction, aheadMeters, linkIndex));
   return [...behind.reverse(), ...ahead.slice(1)];
 }

@@ -1,9 +1,9 @@
-import { getPointAtFraction } from '../geometry/polyline';
 import { type DirectedLink, isAgainstTraffic } from './directedLink';
 import { getDrivingSide } from './laneSide';
 import type { LinkIndex } from './linkIndex';
 import type { RoadMatch } from './roadMatch';
 import { getOnwardLinks, traceLinks, traceRoad } from './roadTrace';
+import { getPointAtFraction } from '../geometry/polyline';
 
 /** The last fix precedes the portal by up to this much driving, plus the position error. */
 const PORTAL_APPROACH_SECONDS = 2;

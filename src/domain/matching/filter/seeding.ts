@@ -1,0 +1,51 @@
+import type { Hypothesis } from './hypothesis';
+import { observeMotion } from './observation';
+import { createHypothesis } from './prediction';
+import { getLinkWeight } from './routePrior';
+import type { RoadLink } from '../../road/roadLink';
+import { findCandidates } from '../candidates';
+import { getNextLinks, METER_DIRECTIONS, reverseDirection } from '../directedLink';
+import type { LinkIndex } from '../linkIndex';
+import type { Motion } from '../motion';
+import { isSameRoad } from '../roadIdentity';
+
+const MAX_SEEDED_LINK_COUNT = 8;
+
+/** The user got to a link by a connection that the network lacks, or the filter has lost them. */
+const UNCONNECTED_MOVE_WEIGHT = 1e-4;
+
+/** Walkers cross between a road and its path wherever they like. */
+const PATH_CROSSING_WEIGHT = 0.3;
+
+/** After a tunnel or another gap, the user is more likely than not on the same road. */
+const ROAD_CHANGE_WEIGHT = 0.3;
+
+/** How readily the user gets from one link to another without following the network. */
+export function getUnconnectedMoveWeight(from: RoadLink, to: RoadLink, motion: Motion): number {
+  const isPathCrossing = (from.roadType === 'footCycle') !== (to.roadType === 'footCycle');
+  if (motion.isOnFoot && isPathCrossing) return PATH_CROSSING_WEIGHT;
+  return UNCONNECTED_MOVE_WEIGHT * (isSameRoad(from, to) ? 1 : ROAD_CHANGE_WEIGHT);
+}
+
+/** New hypotheses on the links nearest to the fix, already weighed by that fix. */
+export function seedHypotheses(
+  motion: Motion,
+  linkIndex: LinkIndex,
+  getMoveWeight: (link: RoadLink) => number = () => 1,
+): Hypothesis[] {
+  const candidates = findCandidates(motion.point, linkIndex).slice(0, MAX_SEEDED_LINK_COUNT);
+  const seeds: Hypothesis[] = [];
+  for (const { link, fraction } of candidates) {
+    for (const direction of METER_DIRECTIONS) {
+      const ahead = { link, direction };
+      const behind = { link, direction: reverseDirection(direction) };
+      const weight = getMoveWeight(link) * getLinkWeight(ahead, motion);
+      const seed = observeMotion(createHypothesis(ahead, fraction, motion, weight), motion, {
+        isStartOpen: getNextLinks(behind, linkIndex).length === 0,
+        isEndOpen: getNextLinks(ahead, linkIndex).length === 0,
+      });
+      if (seed) seeds.push(seed);
+    }
+  }
+  return seeds;
+}

@@ -1,0 +1,146 @@
+import { createLinkIndex } from './linkIndex';
+import { pinRoad, releaseRoad, rematchLastFix } from './matcher';
+import { createStop } from '../../../test/fixtures/drives';
+import {
+  createRoadLinks,
+  drivePath,
+  getFinalState,
+  getMeter,
+  getRoadName,
+  getRoadSequence,
+  matchFixes,
+} from '../../../test/support/matcherScenario';
+
+const MAIN = createRoadLinks('main', '0,0 1000,0');
+const PARALLEL = createRoadLinks('parallel', '0,20 200,20', { roadNumber: 7 });
+const LINKS = [...MAIN, ...PARALLEL];
+
+/** Pins `linkId` after the first fix, and returns that state and those after the other fixes. */
+function matchWithPin(links, linkId, [firstFix, ...fixes]) {
+  const linkIndex = createLinkIndex(links);
+  const pinned = pinRoad(getFinalState(links, [firstFix]), linkIndex.getLink(linkId), linkIndex);
+  return [pinned, ...matchFixes(links, fixes, pinned)];
+}
+
+test('a pin changes the match without a new fix', () => {
+  const [state] = matchWithPin(LINKS, 'parallel-2', createStop([50, 0], 1));
+
+  expect([state.match.mode, getRoadName(state), getMeter(state)]).toEqual([
+    'manual',
+    'parallel',
+    50,
+  ]);
+});
+
+test('a release returns to the automatic match without a new fix or a notice', () => {
+  const [pinned] = matchWithPin(LINKS, 'parallel-2', createStop([50, 0], 1));
+
+  const state = releaseRoad(pinned, createLinkIndex(LINKS));
+
+  expect(state).toMatchObject({
+    match: { mode: 'auto', link: { id: 'main-2' } },
+    wasOverrideReleased: false,
+  });
+});
+
+test('a pin follows its road across links and sections', () => {
+  const nextSection = createRoadLinks('next', '200,20 400,20', { roadNumber: 7, section: 79 });
+
+  const states = matchWithPin([...LINKS, ...nextSection], 'parallel-7', drivePath('150,0 240,0'));
+
+  expect(states.map(getMeter)).toEqual([150, 165, 180, 195, 10, 25, 40]);
+});
+
+test('a pin follows its road beyond a roundabout that interrupts it', () => {
+  const resumed = createRoadLinks('resumed', '240,20 600,20', { roadNumber: 7 });
+
+  const states = matchWithPin([...LINKS, ...resumed], 'parallel-0', drivePath('0,0 600,0'));
+
+  expect(getRoadSequence(states)).toEqual(['parallel', 'resumed']);
+});
+
+test('a pin does not move onto a nearer arm of the same road', () => {
+  const links = [
+    ...createRoadLinks('main', '0,0 100,0 400,0'),
+    ...createRoadLinks('arm', '100,0 130,15 400,15', { subsection: 2 }),
+  ];
+
+  expect(
+    getRoadSequence(matchWithPin(links, 'main-0', drivePath('0,12 380,12', { speed: 10 }))),
+  ).toEqual(['main']);
+});
+
+test('a pin moves to the links that a sync put in place of its road', () => {
+  const [pinned] = matchWithPin(LINKS, 'parallel-2', createStop([50, 0], 1));
+  const resurveyed = createRoadLinks('resurveyed', '0,21 200,21', { roadNumber: 7 });
+
+  const state = rematchLastFix(pinned, createLinkIndex([...MAIN, ...resurveyed]));
+
+  expect(getRoadName(state)).toBe('resurveyed');
+});
+
+describe('on a road that divides', () => {
+  const links = [
+    ...createRoadLinks('two-way', '0,0 200,0'),
+    ...createRoadLinks('eastbound', '200,0 240,-6 600,-6', { travelDirection: 'forward' }),
+    ...createRoadLinks('westbound', '200,0 240,6 600,6', { travelDirection: 'backward' }),
+  ];
+
+  test('a pin takes the carriageway of the travel direction, not the nearer one', () => {
+    const states = matchWithPin(links, 'two-way-0', drivePath('0,6 600,6'));
+
+    expect(getRoadSequence(states)).toEqual(['two-way', 'eastbound']);
+  });
+
+  test('a pin keeps a carriageway that the vehicle is not on', () => {
+    const states = matchWithPin(links, 'westbound-3', drivePath('250,-6 600,-6'));
+
+    expect(getRoadSequence(states)).toEqual(['westbound']);
+  });
+});
+
+describe('automatic release', () => {
+  /** Fixes `distanceMeters` from the pinned road, of which the last is `seconds` after the first. */
+  function createDistantStop(distanceMeters, seconds, options) {
+    return createStop([50, 20 + distanceMeters], seconds + 1, { startSeconds: 1, ...options });
+  }
+
+  function matchAfterPin(...stops) {
+    return matchWithPin(LINKS, 'parallel-2', [...createStop([50, 0], 1), ...stops.flat()]);
+  }
+
+  test.each([
+    [101, 10, undefined],
+    [101, 9, 'manual'],
+    [99, 60, 'manual'],
+  ])('%d m away for %d s leaves the mode %s', (distanceMeters, seconds, expectedMode) => {
+    const states = matchAfterPin(createDistantStop(distanceMeters, seconds));
+
+    expect(states.at(-1).match?.mode).toBe(expectedMode);
+  });
+
+  test('is reported by exactly one state', () => {
+    const states = matchAfterPin(createDistantStop(101, 20));
+
+    expect(states.filter((state) => state.wasOverrideReleased)).toEqual([states[11]]);
+  });
+
+  test('starts counting again after a fix near the road', () => {
+    const states = matchAfterPin(
+      createDistantStop(101, 8),
+      createDistantStop(99, 0, { startSeconds: 10 }),
+      createDistantStop(101, 8, { startSeconds: 11 }),
+    );
+
+    expect(states.at(-1).match.mode).toBe('manual');
+  });
+
+  test.each([
+    [30, true],
+    [31, false],
+  ])('with an accuracy of %d m is %s', (accuracy, isReleased) => {
+    const states = matchAfterPin(createDistantStop(150, 20, { fields: { accuracy } }));
+
+    expect(states.some((state) => state.wasOverrideReleased)).toBe(isReleased);
+  });
+});

@@ -1,0 +1,38 @@
+import { createLinkIndex } from './linkIndex';
+import { getRoadPolyline } from './roadTrace';
+import { GRID_ORIGIN } from '../../../test/fixtures/links';
+import { createRoadLinks, drivePath, getFinalState } from '../../../test/support/matcherScenario';
+import { getPlaneOffset } from '../geometry/point';
+import { toPoint } from '../geometry/polyline';
+
+/** The first and last point of the polyline around the end of a drive along `path`. */
+function getPolylineEnds(links, path, behindMeters, aheadMeters) {
+  const { match } = getFinalState(links, drivePath(path, { speed: 10 }));
+  const polyline = getRoadPolyline(match, behindMeters, aheadMeters, createLinkIndex(links));
+  return [polyline[0], polyline.at(-1)]
+    .map((vertex) => Object.values(getPlaneOffset(GRID_ORIGIN, toPoint(vertex))).map(Math.round))
+    .join(' ');
+}
+
+const BEND = [
+  ...createRoadLinks('main', '0,0 200,0 200,300'),
+  ...createRoadLinks('straight', '200,0 500,0', { roadNumber: 7 }),
+];
+
+test('the polyline follows the road round a bend where another road goes straight on', () => {
+  expect(getPolylineEnds(BEND, '100,0 150,0', 100, 200)).toBe('50,0 200,150');
+});
+
+test('the polyline is in the order of travel and stops where the road ends', () => {
+  expect(getPolylineEnds(BEND, '150,0 100,0', 50, 500)).toBe('150,0 0,0');
+});
+
+test('behind a two-way road, the polyline takes the carriageway that leads into it', () => {
+  const links = [
+    ...createRoadLinks('eastbound', '0,-6 160,-6 200,0', { travelDirection: 'forward' }),
+    ...createRoadLinks('westbound', '0,6 160,6 200,0', { travelDirection: 'backward' }),
+    ...createRoadLinks('two-way', '200,0 400,0'),
+  ];
+
+  expect(getPolylineEnds(links, '250,0 300,0', 500, 50)).toBe('0,-6 350,0');
+});
