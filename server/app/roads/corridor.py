@@ -84,11 +84,15 @@ def _build_changes_query() -> Executable:
         .fetch(link_count, with_ties=True)
         .cte()
     )
+    last_position = select(func.max(links.c.position)).having(func.count() >= link_count)
+    served_tile_ids = select(func.array_agg(tiles.c.id)).where(
+        tiles.c.position <= func.coalesce(last_position.scalar_subquery(), MAX_TILE_COUNT)
+    )
     departed_links = SELECT_DEPARTED_LINKS.where(
-        Tombstone.revision > since_revision, Tombstone.tile_ids.overlap(tile_ids)
+        Tombstone.revision > since_revision,
+        Tombstone.tile_ids.overlap(served_tile_ids.scalar_subquery()),
     )
     link_id, document = union(select(links.c.id, links.c.document), departed_links).subquery().c
-    last_position = select(func.max(links.c.position)).having(func.count() >= link_count)
     return select(
         # Adjacent links of a sequence are similar, so this order compresses best.
         func.string_agg(document, ",").aggregate_order_by(link_id).label("documents"),

@@ -110,6 +110,19 @@ def test_a_refresh_has_only_the_changes_in_its_tiles(mirror, upstream, phone):
     assert corridor["isDelta"] is True
 
 
+def test_a_refresh_omits_the_deletions_of_a_tile_that_did_not_fit(
+    mirror, upstream, phone, monkeypatch
+):
+    monkeypatch.setattr("app.roads.corridor.TARGET_LINK_COUNT", 1)
+    mirror.import_segments(create_segment(), create_segment("2-1-1", tile=EAST_TILE))
+    token = phone.fetch_corridor()["changeToken"]
+    upstream.put_segment(create_segment(name="Nyveien"))
+    upstream.delete_segment("2-1-1")
+    mirror.sync_changes()
+
+    assert phone.fetch_corridor([HOME_TILE, EAST_TILE], since=token)["deletedIds"] == []
+
+
 def test_a_link_that_left_the_tile_arrives_with_its_new_geometry(mirror, upstream, phone):
     mirror.import_segments(create_segment())
     token = phone.fetch_corridor()["changeToken"]
