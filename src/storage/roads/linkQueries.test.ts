@@ -89,11 +89,8 @@ test('a subsection excludes other categories, sections and subsections', async (
   expect(getIds(links)).toEqual(['expected']);
 });
 
-test('a sequence excludes other sequences', async () => {
-  const roadStore = await openStoreWith([
-    createLink('expected', EASTWARD, { sequenceId: 7 }),
-    createLink('other', EASTWARD, { sequenceId: 8 }),
-  ]);
+test('a look-up by ids omits an id that is not stored', async () => {
+  const roadStore = await openStoreWith([createLink('a', EASTWARD), createLink('b', EASTWARD)]);
 
-  expect(getIds(await roadStore.getSequenceLinks(7))).toEqual(['expected']);
+  expect(getIds(await roadStore.getLinksByIds(['b', 'unknown']))).toEqual(['b']);
 });

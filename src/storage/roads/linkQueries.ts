@@ -70,13 +70,6 @@ export async function getSubsectionLinks(
   );
 }
 
-export function getSequenceLinks(
-  connection: SqlConnection,
-  sequenceId: number,
-): Promise<RoadLink[]> {
-  return queryLinks(connection, { sql: 'links WHERE sequence_id = ?', parameters: [sequenceId] });
-}
-
 export function getLinksByIds(connection: SqlConnection, linkIds: string[]): Promise<RoadLink[]> {
   return queryLinks(connection, {
     sql: 'links WHERE id IN (SELECT value FROM json_each(?))',

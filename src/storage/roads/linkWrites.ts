@@ -8,7 +8,7 @@ import { selectInBounds } from './linkQueries';
 import { toLinkRecord } from './linkRecord';
 import { getLinkCell, getTileGridBounds, toGridBounds } from './spatialGrid';
 
-/** Encoding one batch takes about 10 ms without a JIT. The thread is free between batches. */
+/** The JavaScript thread is free while SQLite writes a batch. */
 const UPSERT_BATCH_SIZE = 500;
 
 /** True for a row of `links` that neither a county package nor a cached tile contains. */
@@ -23,7 +23,6 @@ function toRow(link: RoadLink): unknown[] {
   const bounds = toGridBounds(getPolylineBounds(link.geometry));
   return [
     link.id,
-    link.sequenceId,
     link.county,
     link.roadNumber,
     link.section,
@@ -43,12 +42,11 @@ function toRow(link: RoadLink): unknown[] {
  */
 const UPSERT_LINKS = `
   INSERT OR REPLACE INTO links (
-    id, sequence_id, county, road_number, section, cell,
-    south, west, north, east, length_meters, record
+    id, county, road_number, section, cell, south, west, north, east, length_meters, record
   )
   WITH new_links (fields) AS MATERIALIZED (SELECT jsonb(value) FROM json_each(?))
   SELECT fields ->> 0, fields ->> 1, fields ->> 2, fields ->> 3, fields ->> 4, fields ->> 5,
-    fields ->> 6, fields ->> 7, fields ->> 8, fields ->> 9, fields ->> 10, fields -> 11
+    fields ->> 6, fields ->> 7, fields ->> 8, fields ->> 9, fields -> 10
   FROM new_links`;
 
 export async function upsertLinks(transaction: SqlConnection, links: RoadLink[]): Promise<void> {

@@ -14,7 +14,6 @@ import {
   getLinksByIds,
   getLinksInBounds,
   getRoadLinksInBounds,
-  getSequenceLinks,
   getSubsectionLinks,
   type Subsection,
 } from './linkQueries';
@@ -29,7 +28,6 @@ export interface RoadStore extends RoadSync {
   getRoadLinksInBounds(roadNumber: number | null, bounds: Bounds): Promise<RoadLink[]>;
   /** The links of every phase and municipality, junction and side facility parts included. */
   getSubsectionLinks(subsection: Subsection): Promise<RoadLink[]>;
-  getSequenceLinks(sequenceId: number): Promise<RoadLink[]>;
   /** In no particular order, without the ids that are not stored. */
   getLinksByIds(linkIds: string[]): Promise<RoadLink[]>;
   /** As `getLinksInBounds`, with only what a route search needs of each link. */
@@ -76,7 +74,6 @@ export function openRoadStore(service: DatabaseService): RoadStore {
     getRoadLinksInBounds: (roadNumber, bounds) =>
       getRoadLinksInBounds(database, roadNumber, bounds),
     getSubsectionLinks: (subsection) => getSubsectionLinks(database, subsection),
-    getSequenceLinks: (sequenceId) => getSequenceLinks(database, sequenceId),
     getLinksByIds: (linkIds) => getLinksByIds(database, linkIds),
     getEdgesInBounds: (bounds) => getEdgesInBounds(database, bounds),
     isComplete,

@@ -6,7 +6,6 @@ export const ROAD_MIGRATIONS = [
     -- Every write takes a higher value, so a full load can delete the rows that it did not write.
     write_order INTEGER PRIMARY KEY AUTOINCREMENT,
     id TEXT NOT NULL UNIQUE,
-    sequence_id INTEGER NOT NULL,
     county INTEGER NOT NULL,
     road_number INTEGER,
     section INTEGER,
@@ -20,7 +19,6 @@ export const ROAD_MIGRATIONS = [
   );
   CREATE INDEX links_by_cell ON links (cell, south, west, north, east);
   CREATE INDEX links_by_section ON links (road_number, section);
-  CREATE INDEX links_by_sequence ON links (sequence_id);
   CREATE INDEX links_by_county ON links (county);
 
   CREATE TABLE tiles (
