@@ -8,11 +8,15 @@ const LINK_METERS = 100;
 const COVERAGE_SECONDS = 60;
 const GAP_SECONDS = 180;
 
-/** 24 km that swing up to 160° from their main direction, in long curves and short bends. */
+/**
+ * 24 km that swing up to 160° from north, in long curves and short bends. They are straight until
+ * the first gap, so the heading alone does not predict them.
+ */
 function createWindingPath() {
   const path = [[0, 0]];
   for (let meters = 0; meters < 24_000; meters += LINK_METERS) {
-    const angle = 2 * Math.sin(meters / 1700) + 0.8 * Math.sin(meters / 290);
+    const windingMeters = Math.max(0, meters - 1500);
+    const angle = 2 * Math.sin(windingMeters / 1700) + 0.8 * Math.sin(windingMeters / 290);
     const [east, north] = path.at(-1);
     path.push([east + LINK_METERS * Math.sin(angle), north + LINK_METERS * Math.cos(angle)]);
   }

@@ -10,6 +10,17 @@ import { usePalette } from '@/theme/usePalette';
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
 
+const ICON_BUTTONS = {
+  none: { icon: 'cloud-download-outline', color: 'primary', labelKey: 'county.downloadLabel' },
+  downloading: {
+    icon: 'close-circle-outline',
+    color: 'textSecondary',
+    labelKey: 'county.cancelLabel',
+  },
+  ready: { icon: 'ellipsis-horizontal', color: 'textSecondary', labelKey: 'county.optionsLabel' },
+  error: { icon: 'refresh', color: 'primary', labelKey: 'county.retryLabel' },
+} as const;
+
 interface CountyControlProps {
   status: CountyStatus;
   onOpenMenu(): void;
@@ -22,52 +33,37 @@ export function CountyControl({ status, onOpenMenu }: CountyControlProps): React
   const { downloadCounty, syncCounty, cancelSync } = useCountyActions(status.county);
   const county = status.county.name;
 
-  switch (status.state) {
-    case 'none':
-      return (
-        <IconButton
-          icon='cloud-download-outline'
-          color='primary'
-          label={t('county.downloadLabel', { county })}
-          isDisabled={status.county.changeToken === null}
-          onPress={downloadCounty}
-        />
-      );
-    case 'downloading':
-      return (
-        <IconButton
-          icon='close-circle-outline'
-          color='textSecondary'
-          label={t('county.cancelLabel', { county })}
-          onPress={cancelSync}
-        />
-      );
-    case 'ready':
-      return (
-        <IconButton
-          icon='ellipsis-horizontal'
-          color='textSecondary'
-          label={t('county.optionsLabel', { county })}
-          onPress={onOpenMenu}
-        />
-      );
-    case 'stale':
-    case 'error': {
-      const action = status.state === 'stale' ? 'update' : 'retry';
-      return (
-        <Button
-          variant='tonal'
-          isCompact
-          label={t(`county.${action}`)}
-          accessibilityLabel={t(`county.${action}Label`, { county })}
-          onPress={syncCounty}
-          style={styles.button}
-        />
-      );
-    }
-    case 'deleting':
-      return <ActivityIndicator color={palette.textSecondary} style={styles.spinner} />;
+  if (status.state === 'deleting') {
+    return <ActivityIndicator color={palette.textSecondary} style={styles.spinner} />;
   }
+  if (status.state === 'stale') {
+    return (
+      <Button
+        variant='tonal'
+        isCompact
+        label={t('county.update')}
+        accessibilityLabel={t('county.updateLabel', { county })}
+        onPress={syncCounty}
+        style={styles.button}
+      />
+    );
+  }
+  const { icon, color, labelKey } = ICON_BUTTONS[status.state];
+  const handlers = {
+    none: downloadCounty,
+    downloading: cancelSync,
+    ready: onOpenMenu,
+    error: syncCounty,
+  };
+  return (
+    <IconButton
+      icon={icon}
+      color={color}
+      label={t(labelKey, { county })}
+      isDisabled={status.state === 'none' && status.county.changeToken === null}
+      onPress={handlers[status.state]}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -91,3 +91,13 @@ test('the counties and the storage are listed after an offline launch', async ()
   expect(screen.getByText(/^Ready/)).toBeVisible();
   expect(screen.getByText(/^\d+\skB used · 21\sGB free$/)).toBeVisible();
 });
+
+test('a county that the server has not imported cannot be downloaded', async () => {
+  const app = await renderApp();
+  app.services.roadServer.options.unimportedCounties = [56];
+
+  await app.pressControl('Offline', 'tab');
+
+  expect(screen.getByText('Not available yet')).toBeVisible();
+  expect(screen.getByRole('button', { name: 'Download Finnmark' })).toBeDisabled();
+});

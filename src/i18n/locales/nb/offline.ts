@@ -77,7 +77,7 @@ export const offline: Translation<typeof english> = {
     deniedMessage:
       'For å hente veger med skjermen av må posisjonstilgangen for Rodestein settes til «Alltid» eller «Tillat hele tiden».',
     notificationTitle: 'Laster ned vegene foran deg',
-    notificationBody: 'Slå dette av under Innstillinger i Rodestein.',
+    notificationBody: 'Slå dette av under Oppsett i Rodestein.',
     notStored: 'Kunne ikke lagre vegene foran deg',
   },
 };
