@@ -34,6 +34,15 @@ test('a file from a newer version is refused', async () => {
   await expect(olderVersion.query('SELECT 1')).rejects.toThrow('schema version 2');
 });
 
+test('opening a migrated file writes nothing, so it can be read on a full disk', async () => {
+  const service = createMemoryDatabaseService();
+  await openDatabase(service, 'notes.db', [CREATE_NOTES]).executeScript('PRAGMA query_only = ON');
+
+  const database = openDatabase(service, 'notes.db', [CREATE_NOTES]);
+
+  expect(await database.query('SELECT * FROM notes')).toEqual([]);
+});
+
 test('a failed transaction does not roll back a concurrent write', async () => {
   const database = openNotes();
 

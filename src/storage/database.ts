@@ -2,6 +2,12 @@ import { Mutex } from 'async-mutex';
 
 import type { DatabaseService, SqlConnection } from '@/services/database';
 
+/** Stored in the file. Setting them again is a write, which would fail on a full disk. */
+const FILE_PRAGMAS = 'PRAGMA auto_vacuum = INCREMENTAL; PRAGMA journal_mode = WAL';
+
+/** The connection is never closed, so without a limit the WAL file would keep its largest size. */
+const CONNECTION_PRAGMAS = 'PRAGMA foreign_keys = ON; PRAGMA journal_size_limit = 4194304';
+
 type ConnectionTask<Result> = (connection: SqlConnection) => Promise<Result>;
 
 export interface Database extends SqlConnection {
@@ -47,9 +53,7 @@ async function applyMigrations(
   name: string,
   migrations: string[],
 ): Promise<void> {
-  await connection.executeScript(
-    'PRAGMA auto_vacuum = INCREMENTAL; PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON',
-  );
+  await connection.executeScript(CONNECTION_PRAGMAS);
   const [{ user_version: version }] = await connection.query<{ user_version: number }>(
     'PRAGMA user_version',
   );
@@ -58,6 +62,7 @@ async function applyMigrations(
       `${name} has schema version ${version}; the newest known is ${migrations.length}`,
     );
   }
+  if (version === 0) await connection.executeScript(FILE_PRAGMAS);
   for (let index = version; index < migrations.length; index++) {
     await runInTransaction(connection, (transaction) =>
       transaction.executeScript(`${migrations[index]}; PRAGMA user_version = ${index + 1}`),
