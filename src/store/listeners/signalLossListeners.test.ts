@@ -58,6 +58,15 @@ async function launchWithSignalGap(fixes, gapMs) {
   return app;
 }
 
+async function suspendAtPortal(durationMs) {
+  const app = await launchWithSignalGap(DRIVE_TO_THE_PORTAL, 0);
+  app.services.system.setForeground(false);
+  await app.advanceClock(durationMs);
+  app.services.system.setForeground(true);
+  await app.advanceClock(0);
+  return app;
+}
+
 function getEstimatedMeter({ store }) {
   const position = selectPosition(store.getState());
   return position.status === 'estimated' ? getLinkMeter(position.match) : null;
@@ -94,14 +103,18 @@ test('the estimate stops at the exit', async () => {
 });
 
 test('the estimate catches up after the app was suspended', async () => {
-  const app = await launchWithSignalGap(DRIVE_TO_THE_PORTAL, 0);
-
-  app.services.system.setForeground(false);
-  await app.advanceClock(75_000);
-  app.services.system.setForeground(true);
-  await app.advanceClock(0);
+  const app = await suspendAtPortal(75_000);
 
   expect(getEstimatedMeter(app)).toBe(2490);
+});
+
+test.each([
+  [3_600_000, 'estimated'],
+  [3_600_001, 'lost'],
+])('%d ms after the portal the position is %s', async (durationMs, expected) => {
+  const { store } = await suspendAtPortal(durationMs);
+
+  expect(selectPositionStatus(store.getState())).toBe(expected);
 });
 
 test('the first fix after the tunnel ends the estimate', async () => {

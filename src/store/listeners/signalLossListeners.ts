@@ -16,6 +16,9 @@ const UPDATE_INTERVAL_MS = 1000;
 /** At motorway speed, a longer step would leave the links that are loaded around its start. */
 const MAX_STEP_SECONDS = 6;
 
+/** The longest tunnel, 24.5 km, takes less at 25 km/h. After that, the fix's age says more. */
+const MAX_ESTIMATE_AGE_MS = 3_600_000;
+
 async function advanceThroughTunnel(
   nearbyLinks: NearbyLinks,
   start: RoadMatch,
@@ -59,7 +62,9 @@ async function monitorSignal(
   await waitForDelay(clock, measuredAtMs + SIGNAL_TIMEOUT_MS - clock.getTimeMs(), signal);
   while (!signal.aborted) {
     const ageMs = clock.getTimeMs() - measuredAtMs;
-    if (match !== null) {
+    if (ageMs > MAX_ESTIMATE_AGE_MS) {
+      estimate = null;
+    } else if (match !== null) {
       const start: RoadMatch = estimate?.match ?? match;
       const elapsedSeconds = (ageMs - estimateAgeMs) / 1000;
       estimate = await pause(
