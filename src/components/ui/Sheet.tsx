@@ -25,6 +25,16 @@ interface SheetProps {
   children: ReactNode;
 }
 
+/** Keeps VoiceOver inside the sheet. */
+function SheetContainer({ children }: { children?: ReactNode }): ReactElement {
+  const styles = useStyles();
+  return (
+    <View aria-modal style={styles.container}>
+      {children}
+    </View>
+  );
+}
+
 function SheetBackdrop(props: BottomSheetBackdropProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -46,7 +56,7 @@ export function SheetHandle(): ReactElement {
   return <View style={styles.handle} />;
 }
 
-/** Slides in when it mounts. The library slides it out after it unmounts. */
+/** Slides in when it mounts, and out after it unmounts. */
 function OpenSheet({ title, caption, onDismiss, children }: SheetProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -55,13 +65,23 @@ function OpenSheet({ title, caption, onDismiss, children }: SheetProps): ReactEl
   const sheetRef = useRef<BottomSheetModal>(null);
 
   useEffect(() => {
-    sheetRef.current?.present();
-    const backSubscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      sheetRef.current?.dismiss();
+    const sheet = sheetRef.current;
+    sheet?.present();
+    return () => sheet?.dismiss();
+  }, []);
+
+  useEffect(() => {
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      onDismiss();
       return true;
     });
-    return () => backSubscription.remove();
-  }, []);
+    return () => subscription.remove();
+  }, [onDismiss]);
+
+  function handleDismiss(): void {
+    // An unmounted sheet reports this after its animation, when the next one can already be open.
+    if (sheetRef.current !== null) onDismiss();
+  }
 
   return (
     <BottomSheetModal
@@ -70,9 +90,10 @@ function OpenSheet({ title, caption, onDismiss, children }: SheetProps): ReactEl
       maxDynamicContentSize={height * MAX_WINDOW_FRACTION}
       backdropComponent={SheetBackdrop}
       backgroundComponent={null}
+      containerComponent={SheetContainer}
       handleComponent={SheetHandle}
       style={styles.sheet}
-      onDismiss={onDismiss}
+      onDismiss={handleDismiss}
     >
       <BottomSheetScrollView>
         <View style={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}>
@@ -107,6 +128,7 @@ export function Sheet(props: SheetProps): ReactElement | null {
 }
 
 const useStyles = createStylesHook((palette) => ({
+  container: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
   backdrop: { backgroundColor: palette.scrim },
   sheet: {
     borderTopLeftRadius: RADIUS.lg,
