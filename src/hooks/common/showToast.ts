@@ -16,5 +16,7 @@ export function showToast(content: ToastContent): void {
     props: content,
     visibilityTime: content.actions ? DURATION_WITH_ACTIONS_MS : DURATION_MS,
   });
-  AccessibilityInfo.announceForAccessibility(content.title);
+  AccessibilityInfo.announceForAccessibility(
+    [content.title, content.message].filter(Boolean).join('. '),
+  );
 }

@@ -55,7 +55,7 @@ export function ReferenceCard(): ReactElement {
         prefix={prefix}
         meter={meter}
         spokenText={spokenText}
-        isMuted={qualifier !== null}
+        qualifier={qualifier}
       />
       <View style={styles.footer}>
         <View style={styles.details}>

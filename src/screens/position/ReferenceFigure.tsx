@@ -19,16 +19,17 @@ const HORIZONTAL_INSET = 4 * SPACING.lg;
 /** The mean advance of a reference's characters in bold Inter, rounded up. */
 const CHARACTER_WIDTH_EM = 0.62;
 
-type ReferenceFigureProps = Pick<ReferenceCardContent, 'prefix' | 'meter' | 'spokenText'> & {
-  isMuted: boolean;
-};
+type ReferenceFigureProps = Pick<
+  ReferenceCardContent,
+  'prefix' | 'meter' | 'spokenText' | 'qualifier'
+>;
 
 /** The large reference. It is sized by the window, and its height is the same for every road. */
 export function ReferenceFigure({
   prefix,
   meter,
   spokenText,
-  isMuted,
+  qualifier,
 }: ReferenceFigureProps): ReactElement {
   const { t } = useTranslation();
   const { width } = useWindowDimensions();
@@ -39,10 +40,16 @@ export function ReferenceFigure({
     lineHeight: sizes.prefix * 1.2,
   };
   const meterStyle = { fontSize: sizes.meter, lineHeight: sizes.meter * 1.15 };
-  const color = isMuted ? 'textSecondary' : 'text';
+  const color = qualifier === null ? 'text' : 'textSecondary';
 
   return (
-    <View accessible role='heading' aria-label={spokenText} testID='live-reference'>
+    <View
+      accessible
+      role='heading'
+      aria-label={spokenText}
+      aria-valuetext={qualifier ?? ''}
+      testID='live-reference'
+    >
       <AppText variant='pageTitle' color={color} allowFontScaling={false} style={prefixStyle}>
         {prefix}
       </AppText>
