@@ -1,3 +1,4 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
 import { useFonts } from 'expo-font';
 import { useEffect } from 'react';
 import { useColorScheme } from 'react-native';
@@ -24,7 +25,7 @@ interface AppShell {
 export function useAppShell(): AppShell {
   const dispatch = useAppDispatch();
   const { system } = useServices();
-  const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
+  const [areFontsLoaded, fontError] = useFonts({ ...FONT_ASSETS, ...Ionicons.font });
   const startupStatus = useAppSelector(selectStartupStatus);
   const language = useAppSelector(selectLanguage);
   const { themeMode } = useAppSelector(selectSettings);
