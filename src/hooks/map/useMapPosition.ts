@@ -4,7 +4,7 @@ import { isMoving } from '@/domain/position/fixTiming';
 import type { Position } from '@/domain/position/position';
 import { selectPosition } from '@/store/slices/positionSlice';
 
-import { useAppSelector } from '../common/useAppStore';
+import { useVisibleSelector } from '../common/useVisibleSelector';
 
 export interface MapPosition {
   point: GeoPoint;
@@ -46,5 +46,5 @@ function getMapPosition(position: Position): MapPosition | null {
 
 /** Where a map draws the user. */
 export function useMapPosition(): MapPosition | null {
-  return getMapPosition(useAppSelector(selectPosition));
+  return getMapPosition(useVisibleSelector(selectPosition));
 }

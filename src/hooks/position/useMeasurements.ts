@@ -7,6 +7,7 @@ import { selectPositionStatus, selectReading } from '@/store/slices/positionSlic
 import { selectSettings } from '@/store/slices/settingsSlice';
 
 import { useAppSelector } from '../common/useAppStore';
+import { useVisibleSelector } from '../common/useVisibleSelector';
 
 interface Measurements {
   speed: number | null;
@@ -21,7 +22,7 @@ export function useMeasurements(): Measurements {
   const { t } = useTranslation();
   const { coordinateFormat, unitSystem } = useAppSelector(selectSettings);
   const status = useAppSelector(selectPositionStatus);
-  const fix = useAppSelector((state) => selectReading(state)?.fix ?? null);
+  const fix = useVisibleSelector((state) => selectReading(state)?.fix ?? null);
   const isCurrent = fix !== null && status !== 'lost' && status !== 'estimated';
   return {
     speed:

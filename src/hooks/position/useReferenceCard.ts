@@ -17,7 +17,7 @@ import type { RootState } from '@/store/storeTypes';
 
 import { formatAge } from './formatAge';
 import { joinDetails } from '../common/joinDetails';
-import { useAppSelector } from '../common/useAppStore';
+import { useVisibleSelector } from '../common/useVisibleSelector';
 import { getRoadName } from '../reference/roadLabels';
 
 export interface ReferenceCardContent {
@@ -69,5 +69,5 @@ function getContent(state: RootState, t: TFunction): ReferenceCardContent | null
 /** Null without a reference to show. A fix that changes none of the values causes no render. */
 export function useReferenceCard(): ReferenceCardContent | null {
   const { t } = useTranslation();
-  return useAppSelector((state) => getContent(state, t), shallowEqual);
+  return useVisibleSelector((state) => getContent(state, t), shallowEqual);
 }

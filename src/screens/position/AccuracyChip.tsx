@@ -5,7 +5,7 @@ import { shallowEqual } from 'react-redux';
 
 import { Chip } from '@/components/ui/Chip';
 import { isInaccurate, type Position } from '@/domain/position/position';
-import { useAppSelector } from '@/hooks/common/useAppStore';
+import { useVisibleSelector } from '@/hooks/common/useVisibleSelector';
 import { selectPosition } from '@/store/slices/positionSlice';
 import type { Tone } from '@/theme/palettes';
 
@@ -24,7 +24,7 @@ function describeAccuracy(position: Position, t: TFunction): { label: string; to
 
 export function AccuracyChip(): ReactElement {
   const { t } = useTranslation();
-  const { label, tone } = useAppSelector(
+  const { label, tone } = useVisibleSelector(
     (state) => describeAccuracy(selectPosition(state), t),
     shallowEqual,
   );

@@ -6,7 +6,8 @@ import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import type { RoadOption } from '@/domain/matching/roadMatch';
-import { useAppDispatch, useAppSelector } from '@/hooks/common/useAppStore';
+import { useAppDispatch } from '@/hooks/common/useAppStore';
+import { useVisibleSelector } from '@/hooks/common/useVisibleSelector';
 import { describeRoadOption } from '@/hooks/position/useChooseRoad';
 import { roadPinned, selectPosition } from '@/store/slices/positionSlice';
 import type { RootState } from '@/store/storeTypes';
@@ -23,7 +24,7 @@ export function AlternativeRoadOffer(): ReactElement | null {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const styles = useStyles();
-  const alternative = useAppSelector(selectAlternative);
+  const alternative = useVisibleSelector(selectAlternative);
   if (alternative === null) return null;
 
   const { reference, details } = describeRoadOption(alternative, t);

@@ -8,7 +8,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import type { IconName } from '@/components/ui/Icon';
 import { IconCircle } from '@/components/ui/IconCircle';
-import { useAppSelector } from '@/hooks/common/useAppStore';
+import { useVisibleSelector } from '@/hooks/common/useVisibleSelector';
 import { formatAge } from '@/hooks/position/formatAge';
 import { selectIsLoadingRoads } from '@/store/roadDataSelectors';
 import { selectPosition } from '@/store/slices/positionSlice';
@@ -66,7 +66,7 @@ export function NoReferenceCard(): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
   const styles = useStyles();
-  const { icon, title, message } = useAppSelector(
+  const { icon, title, message } = useVisibleSelector(
     (state) => getExplanation(state, t),
     shallowEqual,
   );

@@ -2,7 +2,7 @@ import type { ComponentProps, ReactElement } from 'react';
 
 import type { StyledLine } from '@/components/map/mapLines';
 import { RoadMap } from '@/components/map/RoadMap';
-import { useAppSelector } from '@/hooks/common/useAppStore';
+import { useVisibleSelector } from '@/hooks/common/useVisibleSelector';
 import { useMapPosition } from '@/hooks/map/useMapPosition';
 import { selectPosition, selectRoadPolyline } from '@/store/slices/positionSlice';
 import type { RootState } from '@/store/storeTypes';
@@ -24,8 +24,8 @@ type PositionMapProps = Pick<
 /** A map that follows the user and highlights the matched road. Empty before the first fix. */
 export function PositionMap(mapProps: PositionMapProps): ReactElement | null {
   const position = useMapPosition();
-  const polyline = useAppSelector(selectRoadPolyline);
-  const style = useAppSelector(selectLineStyle);
+  const polyline = useVisibleSelector(selectRoadPolyline);
+  const style = useVisibleSelector(selectLineStyle);
   if (position === null) return null;
   return (
     <RoadMap

@@ -71,6 +71,12 @@ test.each([
   expect(screen.queryAllByText('uncertain')).toHaveLength(expectedCount);
 });
 
+test('a screen reader hears that the reference is uncertain', async () => {
+  await renderAfterFixes([createFix([1500, 0], { accuracy: 45 })]);
+
+  expect(screen.getByTestId('live-reference')).toHaveAccessibilityValue({ text: 'uncertain' });
+});
+
 test('a partial reference has no invented metre', async () => {
   const fields = {
     roadCategory: 'F',
@@ -129,6 +135,44 @@ test('one tap pins the other of two equally probable roads', async () => {
   await app.pressControl(`Switch to ${otherReference}`);
 
   expect(getLiveReference()).toBe(otherReference);
+});
+
+describe('rendering', () => {
+  const [FIRST_FIX, ...LATER_FIXES] = EASTBOUND_DRIVE;
+
+  /** Each render creates a new props object. */
+  function getMapProps() {
+    return screen.getByTestId('map', { includeHiddenElements: true }).props;
+  }
+
+  test('a fix does not render the buttons', async () => {
+    const app = await renderAfterFixes([FIRST_FIX]);
+    const previousProps = screen.getByText('Choose road').props;
+
+    await app.playFixes(LATER_FIXES);
+
+    expect(screen.getByText('Choose road').props).toBe(previousProps);
+  });
+
+  test('a fix does not render the map of a hidden tab', async () => {
+    const app = await renderAfterFixes([FIRST_FIX]);
+    await app.pressControl('Saved', 'tab');
+    const previousProps = getMapProps();
+
+    await app.playFixes(LATER_FIXES);
+
+    expect(getMapProps()).toBe(previousProps);
+  });
+
+  test('a tab that comes back into view shows the latest fix', async () => {
+    const app = await renderAfterFixes([FIRST_FIX]);
+    await app.pressControl('Saved', 'tab');
+    await app.playFixes(LATER_FIXES);
+
+    await app.pressControl('Position', 'tab');
+
+    expect(getLiveReference()).toBe('EV6 S78D1 m1100');
+  });
 });
 
 describe('location access', () => {

@@ -12,12 +12,19 @@ export function watchLinksInBounds(
 ): AppThunk<Unsubscribe> {
   return (dispatch, _getState, { storage }) => {
     let isWatching = true;
+    let reportedJson: string | null = null;
+
+    // Most writes concern other areas, and new arrays would make a map redraw each of its lines.
+    function reportIfChanged(links: RoadLink[]): void {
+      const json = JSON.stringify(links);
+      if (isWatching && json !== reportedJson) onLinks(links);
+      reportedJson = json;
+    }
 
     function loadLinks(): void {
-      storage.roads.getLinksInBounds(bounds).then(
-        (links) => isWatching && onLinks(links),
-        (error) => dispatch(reportUnexpectedError(error)),
-      );
+      storage.roads
+        .getLinksInBounds(bounds)
+        .then(reportIfChanged, (error) => dispatch(reportUnexpectedError(error)));
     }
 
     loadLinks();
