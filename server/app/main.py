@@ -6,12 +6,12 @@ from contextlib import asynccontextmanager
 import anyio
 from fastapi import FastAPI
 from pydantic.alias_generators import to_camel
-from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 from starlette.middleware.gzip import GZipMiddleware
 
 from app.accounts.jobs import LINK_MAIL_JOB
 from app.accounts.password_page import router as password_page_router
 from app.accounts.router import router as accounts_router
+from app.body_limit import BodyLimitMiddleware
 from app.context import Context, create_context
 from app.database import MAX_REQUEST_CONNECTIONS
 from app.error_handlers import add_error_handlers
@@ -63,7 +63,7 @@ def create_api() -> FastAPI:
         api.include_router(router)
     add_error_handlers(api)
     api.add_middleware(GZipMiddleware, compresslevel=GZIP_LEVEL)
-    api.add_middleware(RequestBodyLimitMiddleware, max_body_size=MAX_REQUEST_BODY_BYTES)
+    api.add_middleware(BodyLimitMiddleware, max_body_bytes=MAX_REQUEST_BODY_BYTES)
     return api
 
 

@@ -2,7 +2,7 @@
 
 from typing import Annotated, Literal
 
-from pydantic import EmailStr, Field, HttpUrl, SecretStr, ValidationError
+from pydantic import EmailStr, Field, HttpUrl, Secret, SecretStr, ValidationError
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 from app.nvdb.settings import NvdbSettings
@@ -10,7 +10,7 @@ from app.nvdb.settings import NvdbSettings
 DATABASE_URL_PATTERN = r"^postgres(ql)?(\+psycopg)?://"
 
 # RFC 7518 requires an HMAC-SHA256 key of at least 256 bits.
-HmacSecret = Annotated[SecretStr, Field(min_length=32)]
+HmacSecret = Secret[Annotated[str, Field(min_length=32)]]
 
 
 class DatabaseSettings(BaseSettings):

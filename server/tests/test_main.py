@@ -45,6 +45,14 @@ def test_body_is_limited_to_32_kibibytes(client, byte_count, expected_status):
     assert response.status_code == expected_status
 
 
+@pytest.mark.parametrize("path", ["/auth/login", "/auth/set-password"])
+def test_oversized_body_error_names_the_limit(client, path):
+    assert client.post(path, data={"password": "x" * 40_000}).json() == {
+        "code": "invalid_request",
+        "message": "The request body exceeds 32768 bytes",
+    }
+
+
 def test_body_without_content_length_is_limited_too(client):
     response = client.post("/auth/login", content=iter([b" " * 32_769]), headers=JSON_HEADERS)
 

@@ -36,7 +36,7 @@ def test_missing_variable_stops_the_server(monkeypatch, name):
 def test_short_token_secret_stops_the_server_without_being_printed(monkeypatch):
     monkeypatch.setenv("TOKEN_SECRET", "t" * 31)
 
-    with pytest.raises(SystemExit, match=r"TOKEN_SECRET: .* at least 32") as error:
+    with pytest.raises(SystemExit, match=r"TOKEN_SECRET: .* at least 32 characters") as error:
         load_settings()
 
     assert "t" * 31 not in str(error.value)

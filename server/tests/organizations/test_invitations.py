@@ -1,6 +1,8 @@
 import pytest
+from sqlalchemy import update
 
 from app.accounts.queries import find_user
+from app.rate_limits import RateLimitCounter
 from tests.api import add_seat, get_error, remove_seat, sign_in, submit_password
 
 
@@ -83,3 +85,23 @@ def test_eleventh_invitation_of_a_mailbox_is_rate_limited(admin_client):
         remove_seat(admin_client, "new@example.com")
 
     assert get_error(add_seat(admin_client, "new@example.com")) == (429, "rate_limited")
+
+
+def set_request_counts(session, request_count):
+    session.execute(update(RateLimitCounter).values(request_count=request_count))
+    session.commit()
+
+
+def test_organization_is_limited_to_300_additions(admin_client, session):
+    add_seat(admin_client, "first@example.com")
+    set_request_counts(session, 299)
+
+    assert add_seat(admin_client, "second@example.com").status_code == 201
+    assert get_error(add_seat(admin_client, "third@example.com")) == (429, "rate_limited")
+
+
+def test_limit_on_additions_applies_per_organization(admin_client, other_admin_client, session):
+    add_seat(admin_client, "first@example.com")
+    set_request_counts(session, 300)
+
+    assert add_seat(other_admin_client, "second@example.com").status_code == 201
