@@ -124,7 +124,8 @@ export function createAccountServer(
   function authenticateToken(request: Request): FakeUser {
     const token = request.headers.get('Authorization')?.replace('Bearer ', '');
     const user = usersByToken.get(token ?? '');
-    if (!user || !server.users.includes(user)) throw new RouteError(401, 'invalid_token');
+    if (user === undefined) throw new RouteError(401, 'invalid_token');
+    if (!server.users.includes(user)) throw new RouteError(401, 'account_deleted');
     return user;
   }
 

@@ -15,6 +15,7 @@ ErrorCode = Literal[
     "invalid_email",
     "invalid_credentials",
     "invalid_token",
+    "account_deleted",
     "wrong_password",
     "license_expired",
     # Organizations

@@ -1,4 +1,6 @@
-from app.errors import ApiError
+from typing import ClassVar
+
+from app.errors import ApiError, ErrorCode
 
 
 class InvalidCredentialsError(ApiError):
@@ -8,10 +10,16 @@ class InvalidCredentialsError(ApiError):
 
 class InvalidTokenError(ApiError):
     status_code = 401
-    code = "invalid_token"
+    code: ClassVar[ErrorCode] = "invalid_token"
 
     def __init__(self, message: str) -> None:
         super().__init__(message, headers={"WWW-Authenticate": "Bearer"})
+
+
+class AccountDeletedError(InvalidTokenError):
+    """The app responds by deleting the user's references and photos."""
+
+    code = "account_deleted"
 
 
 class WrongPasswordError(ApiError):
@@ -19,3 +27,6 @@ class WrongPasswordError(ApiError):
 
     status_code = 403
     code = "wrong_password"
+
+
+TOKEN_ERRORS = (InvalidTokenError, AccountDeletedError)

@@ -31,6 +31,14 @@ class User(Base):
     organization: Mapped[Organization | None] = relationship()
 
 
+class UserTombstone(Base):
+    """Distinguishes a deleted account from one that is absent from a restored backup."""
+
+    __tablename__ = "user_tombstones"
+
+    user_id: Mapped[UUID] = mapped_column(primary_key=True)
+
+
 class PasswordLink(OutboxRow):
     """A single-use link that sets the password of `email`, creating the account if necessary."""
 

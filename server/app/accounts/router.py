@@ -2,7 +2,7 @@ from fastapi import APIRouter, status
 
 from app.accounts import service
 from app.accounts.dependencies import ClientHost, CurrentUser
-from app.accounts.errors import InvalidCredentialsError, InvalidTokenError, WrongPasswordError
+from app.accounts.errors import TOKEN_ERRORS, InvalidCredentialsError, WrongPasswordError
 from app.accounts.schemas import AccountDeletionRequest, LoginRequest, PasswordLinkRequest
 from app.dependencies import AppContext, DatabaseSession
 from app.errors import InvalidRequestError, RateLimitedError, describe_errors
@@ -37,7 +37,7 @@ def request_password_link(
     "/delete-account",
     status_code=status.HTTP_204_NO_CONTENT,
     responses=describe_errors(
-        InvalidTokenError, WrongPasswordError, InvalidRequestError, LastAdministratorError
+        *TOKEN_ERRORS, WrongPasswordError, InvalidRequestError, LastAdministratorError
     ),
 )
 def delete_account(

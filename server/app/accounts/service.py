@@ -1,11 +1,12 @@
 from datetime import timedelta
 
 from sqlalchemy import delete
+from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from app.accounts.addresses import remove_subaddress
 from app.accounts.errors import InvalidCredentialsError, WrongPasswordError
-from app.accounts.models import PasswordLink, User
+from app.accounts.models import PasswordLink, User, UserTombstone
 from app.accounts.password_links import queue_password_link
 from app.accounts.passwords import hash_password, verify_password
 from app.accounts.queries import find_user, lock_or_create_user
@@ -57,6 +58,7 @@ def delete_account(session: Session, context: Context, user: User, password: str
     if user.organization is not None:
         release_seat(session, user.organization, user.id)
     session.execute(delete(PasswordLink).where(PasswordLink.email == user.email))
+    session.execute(insert(UserTombstone).values(user_id=user.id).on_conflict_do_nothing())
     session.delete(user)
 
 

@@ -6,8 +6,8 @@ from uuid import UUID
 import jwt
 from sqlalchemy.orm import Session, joinedload
 
-from app.accounts.errors import InvalidTokenError
-from app.accounts.models import User
+from app.accounts.errors import AccountDeletedError, InvalidTokenError
+from app.accounts.models import User, UserTombstone
 from app.context import Context
 
 TOKEN_LIFETIME = timedelta(days=90)
@@ -30,12 +30,15 @@ def authenticate_token(session: Session, context: Context, token: str) -> User:
         claims = jwt.decode(token, secret, [_ALGORITHM], options={"verify_exp": False})
     except jwt.InvalidTokenError as error:
         raise InvalidTokenError("The bearer token is malformed or has a wrong signature") from error
-    if claims["exp"] <= context.get_current_time().timestamp():
-        raise InvalidTokenError("The bearer token has expired")
 
+    user_id = UUID(claims["sub"])
     user = session.get(
-        User, UUID(claims["sub"]), options=[joinedload(User.trial), joinedload(User.organization)]
+        User, user_id, options=[joinedload(User.trial), joinedload(User.organization)]
     )
+    if user is None and session.get(UserTombstone, user_id) is not None:
+        raise AccountDeletedError("The bearer token belongs to a deleted account")
     if user is None or user.session_version != claims["ver"]:
         raise InvalidTokenError("The bearer token was revoked")
+    if claims["exp"] <= context.get_current_time().timestamp():
+        raise InvalidTokenError("The bearer token has expired")
     return user

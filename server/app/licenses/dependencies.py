@@ -1,10 +1,10 @@
 from app.accounts.dependencies import CurrentUser
-from app.accounts.errors import InvalidTokenError
+from app.accounts.errors import TOKEN_ERRORS
 from app.dependencies import AppContext
 from app.licenses.errors import LicenseExpiredError
 from app.licenses.rules import evaluate_license
 
-LICENSE_ERRORS = (InvalidTokenError, LicenseExpiredError)
+LICENSE_ERRORS = (*TOKEN_ERRORS, LicenseExpiredError)
 
 
 async def require_license(context: AppContext, user: CurrentUser) -> None:

@@ -7,7 +7,7 @@ from fastapi import APIRouter, Depends, status
 
 from app.accounts.addresses import EmailDomain
 from app.accounts.dependencies import CurrentUser
-from app.accounts.errors import InvalidTokenError
+from app.accounts.errors import TOKEN_ERRORS
 from app.dependencies import AppContext, DatabaseSession
 from app.errors import InvalidRequestError, NotFoundError, RateLimitedError, describe_errors
 from app.organizations import domains, errors, seats
@@ -18,7 +18,7 @@ from app.organizations.service import describe_seats, invite_member
 router = APIRouter(
     prefix="/org",
     tags=["organization"],
-    responses=describe_errors(InvalidTokenError, errors.NotAdministratorError),
+    responses=describe_errors(*TOKEN_ERRORS, errors.NotAdministratorError),
 )
 
 _MEMBER_ERRORS = describe_errors(NotFoundError, InvalidRequestError, errors.LastAdministratorError)

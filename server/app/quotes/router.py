@@ -1,7 +1,7 @@
 from fastapi import APIRouter, status
 
 from app.accounts.dependencies import CurrentUser
-from app.accounts.errors import InvalidTokenError
+from app.accounts.errors import TOKEN_ERRORS
 from app.dependencies import AppContext, DatabaseSession
 from app.errors import RateLimitedError, describe_errors
 from app.quotes.schemas import QuoteReceipt, QuoteRequest
@@ -13,7 +13,7 @@ router = APIRouter(tags=["quotes"])
 @router.post(
     "/quotes",
     status_code=status.HTTP_201_CREATED,
-    responses=describe_errors(InvalidTokenError, RateLimitedError),
+    responses=describe_errors(*TOKEN_ERRORS, RateLimitedError),
 )
 def request_quote(
     session: DatabaseSession, context: AppContext, user: CurrentUser, body: QuoteRequest

@@ -119,9 +119,15 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_quotes_send_at"), "quotes", ["send_at"], unique=False)
     op.create_index(op.f("ix_quotes_user_id"), "quotes", ["user_id"], unique=False)
+    op.create_table(
+        "user_tombstones",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_user_tombstones")),
+    )
 
 
 def downgrade() -> None:
+    op.drop_table("user_tombstones")
     op.drop_index(op.f("ix_quotes_user_id"), table_name="quotes")
     op.drop_index(op.f("ix_quotes_send_at"), table_name="quotes")
     op.drop_table("quotes")

@@ -1,5 +1,7 @@
 import pytest
+from sqlalchemy import delete
 
+from app.accounts.models import User
 from app.database import Base
 from tests.api import (
     delete_account,
@@ -42,6 +44,19 @@ def test_token_stays_revoked_after_registering_again(client, trial_client, reque
     delete_account(trial_client)
 
     submit_password(client, request_link("worker@example.com").link)
+
+    assert get_error(trial_client.get("/license")) == (401, "account_deleted")
+
+
+def test_repeated_deletion_reports_the_deleted_account(trial_client):
+    delete_account(trial_client)
+
+    assert get_error(delete_account(trial_client)) == (401, "account_deleted")
+
+
+def test_account_absent_from_a_restored_backup_is_not_reported_as_deleted(trial_client, session):
+    session.execute(delete(User))
+    session.commit()
 
     assert get_error(trial_client.get("/license")) == (401, "invalid_token")
 

@@ -33,11 +33,15 @@ export function advanceLicenseTime(license: License, deviceTimeMs: number): Lice
   return { ...license, currentTimeMs: license.currentTimeMs + elapsedMs, deviceTimeMs };
 }
 
-/** When both the expiry and the end of the grace period have passed, the earlier is the cause. */
+/** The expiry or the end of the grace period, whichever is earlier. */
+export function getLockTimeMs({ checkedAtMs, expiresAtMs }: License): number {
+  return Math.min(expiresAtMs, checkedAtMs + GRACE_DAYS * millisecondsInDay);
+}
+
 export function getLicenseValidity(license: License): LicenseValidity {
-  const graceEndMs = license.checkedAtMs + GRACE_DAYS * millisecondsInDay;
-  if (license.currentTimeMs < Math.min(license.expiresAtMs, graceEndMs)) return 'valid';
-  return license.expiresAtMs <= graceEndMs ? 'expired' : 'checkOverdue';
+  const lockTimeMs = getLockTimeMs(license);
+  if (license.currentTimeMs < lockTimeMs) return 'valid';
+  return lockTimeMs === license.expiresAtMs ? 'expired' : 'checkOverdue';
 }
 
 export function isCheckDue({ checkedAtMs, currentTimeMs, expiresAtMs }: License): boolean {

@@ -47,6 +47,38 @@ test('the password deletes the account and its references, and signs out', async
   expect(screen.getByRole('button', { name: 'Sign in' })).toBeVisible();
 });
 
+test('the references are deleted although the response is lost', async () => {
+  const app = await renderWithSavedReference();
+  jest.spyOn(app.services.http, 'fetch').mockImplementationOnce(async (request) => {
+    await app.services.accountServer.fetch(request);
+    throw new TypeError('Network request failed');
+  });
+
+  await submitPassword(app, WORKER_LOGIN.password);
+
+  expect(await countStoredReferences(app)).toBe(0);
+  expect(screen.getByText('Account deleted')).toBeOnTheScreen();
+});
+
+test('a request that does not reach the server deletes nothing', async () => {
+  const app = await renderWithSavedReference();
+  jest.spyOn(app.services.http, 'fetch').mockRejectedValueOnce(new TypeError('Network failed'));
+
+  await submitPassword(app, WORKER_LOGIN.password);
+
+  expect(screen.getByText(/Cannot reach the server/)).toBeVisible();
+  expect(await countStoredReferences(app)).toBe(1);
+});
+
+test('a revoked token deletes nothing', async () => {
+  const app = await renderWithSavedReference();
+  app.services.accountServer.revokeTokens();
+
+  await submitPassword(app, WORKER_LOGIN.password);
+
+  expect(await countStoredReferences(app)).toBe(1);
+});
+
 test('a wrong password deletes nothing', async () => {
   const app = await renderWithSavedReference();
 

@@ -10,6 +10,7 @@ import type { Services } from '@/services/services';
 
 import { type ApiError, convertFetchError } from './apiError';
 import {
+  accountDeleted,
   licenseInvalidated,
   selectSession,
   signedOut,
@@ -63,7 +64,9 @@ const baseQuery: BaseQueryFn<ApiRequest, unknown, ApiError> = async (request, ap
   const session = selectSession(api.getState() as State);
   // A late response to a previous token says nothing about the current session.
   if (session?.token !== token) return { error: apiError };
-  if (error.status === 401) {
+  if (apiError.apiErrorCode === 'account_deleted') {
+    api.dispatch(accountDeleted(session.account.id));
+  } else if (error.status === 401) {
     api.dispatch(signedOut());
     api.dispatch(tokenRejected(session.account.email));
   } else if (['license_expired', 'not_administrator'].includes(apiError.apiErrorCode)) {

@@ -211,6 +211,7 @@ export type ErrorBody = {
     | 'invalid_email'
     | 'invalid_credentials'
     | 'invalid_token'
+    | 'account_deleted'
     | 'wrong_password'
     | 'license_expired'
     | 'not_administrator'

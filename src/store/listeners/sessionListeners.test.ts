@@ -107,6 +107,16 @@ describe('the license check', () => {
 
     expect([...accessLevels]).toEqual(['active']);
   });
+
+  test('finds a renewal from the last 5 minutes at the expiry', async () => {
+    const app = await launchApp({ services: createTrialServices(29.5) });
+    await suspendApp(app.services, DAY_MS / 2 - 2 * MINUTE_MS);
+    addSiteLicense(app.services);
+
+    await app.advanceClock(2 * MINUTE_MS);
+
+    expect(getAccessLevel(app)).toBe('active');
+  });
 });
 
 describe('offline', () => {

@@ -7,14 +7,17 @@ import { saveSession } from '@/storage/sessionStorage';
 
 import { createChangePredicate } from './createChangePredicate';
 import {
+  accountDeleted,
   deviceTimeRead,
   licenseInvalidated,
+  selectIsLockUnchecked,
   selectSession,
   selectUserId,
   sessionRestored,
 } from '../slices/sessionSlice';
 import { selectIsConnected, selectIsForeground } from '../slices/systemSlice';
 import type { ListenerApi, StartListening } from '../storeTypes';
+import { removeDeletedAccount } from '../thunks/deleteAccount';
 import { checkLicense } from '../thunks/sessionThunks';
 
 /** Also the interval at which a due license check is retried. */
@@ -53,11 +56,23 @@ export function addSessionListeners(startListening: StartListening): void {
     predicate(action, state) {
       const session = selectSession(state);
       if (session === null) return false;
-      if (deviceTimeRead.match(action)) return isCheckDue(session.license);
+      if (deviceTimeRead.match(action)) {
+        return isCheckDue(session.license) || selectIsLockUnchecked(state);
+      }
       return isAnyOf(sessionRestored, licenseInvalidated)(action);
     },
     async effect(_action, { dispatch }) {
       if (!checkMutex.isLocked()) await checkMutex.runExclusive(() => dispatch(checkLicense()));
+    },
+  });
+
+  startListening({
+    actionCreator: accountDeleted,
+    async effect({ payload: userId }, { dispatch, subscribe, unsubscribe }) {
+      // Each pending request reports the same deletion.
+      unsubscribe();
+      await dispatch(removeDeletedAccount(userId));
+      subscribe();
     },
   });
 }

@@ -3,7 +3,7 @@ import type { UnknownAction } from '@reduxjs/toolkit';
 import { type ApiErrorCode, getApiErrorCode } from '../api/apiError';
 import { generatedApi, type LicenseStatus, type LoginRequest } from '../api/generatedApi';
 import { requestApi } from '../api/requestApi';
-import { licenseChecked, selectUserId } from '../slices/sessionSlice';
+import { licenseChecked, licenseCheckFailed, selectUserId } from '../slices/sessionSlice';
 import type { AppThunk } from '../storeTypes';
 
 /**
@@ -45,6 +45,7 @@ export function checkLicense(): AppThunk<Promise<ApiErrorCode | null>> {
   return async (dispatch, getState, { services }) => {
     const deviceTimeMs = services.clock.getTimeMs();
     const { data, errorCode } = await dispatch(requestApi<LicenseStatus>({ url: '/license' }));
+    if (errorCode !== undefined) dispatch(licenseCheckFailed());
     // The user can sign out while the request is pending.
     if (data?.user.id === selectUserId(getState())) {
       dispatch(createLicenseCheckedAction(data, deviceTimeMs));
