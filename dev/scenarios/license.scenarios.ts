@@ -2,7 +2,6 @@ import type { LicenseStatus, OrganizationSeats } from '@/store/api/generatedApi'
 import type { Page } from '@playwright/test';
 import { millisecondsInDay } from 'date-fns/constants';
 
-
 import { DEV_EMAILS } from '../logins';
 import { scrollToText } from './scrollToText';
 import { defineScenario, type ScenarioDriver } from '../screenshots/defineScenario';
@@ -73,13 +72,15 @@ defineScenario('license-check-overdue', { email: DEV_EMAILS.member }, async (app
   await openLicense(app);
   await app.capture('license-member');
   await app.pressButton(app.t('common.back'));
-  await app.setNetwork('offline');
+  await app.openTab('Position');
+  await app.setNetwork('hanging');
   await app.control(({ clock, system }, durationMs) => {
     system.setForeground(false);
     clock.setTime(clock.getTimeMs() + durationMs);
     system.setForeground(true);
   }, 8 * millisecondsInDay);
-  await app.openTab('LockedLicense');
+  await app.capture('license-checking');
+  await app.advanceSeconds(15);
 });
 
 defineScenario('license-member-removal', { email: DEV_EMAILS.administrator }, async (app) => {

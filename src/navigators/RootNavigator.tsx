@@ -19,7 +19,7 @@ import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
-/** Registers only the screens that the session allows. A change of access returns to the tabs. */
+/** Registers only the screens that the session allows. Those that stay allowed stay open. */
 export function RootNavigator(): ReactElement {
   const accessLevel = useAppSelector(selectAccessLevel);
   return (
@@ -30,14 +30,14 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen name='PasswordLink' component={PasswordLinkScreen} />
         </>
       ) : (
-        <Stack.Group navigationKey={accessLevel}>
+        <>
           <Stack.Screen name='Tabs' component={TabNavigator} />
           <Stack.Screen name='SavedDetail' component={SavedDetailScreen} />
           <Stack.Screen name='SavedPhoto' component={SavedPhotoScreen} />
           <Stack.Screen name='License' component={LicenseScreen} />
           <Stack.Screen name='About' component={AboutScreen} />
           <Stack.Screen name='DeleteAccount' component={DeleteAccountScreen} />
-        </Stack.Group>
+        </>
       )}
       {accessLevel === 'active' && (
         <>

@@ -6,12 +6,14 @@ import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
+import { useAppSelector } from '@/hooks/common/useAppStore';
+import { selectHasAccess } from '@/store/slices/sessionSlice';
 import { createStylesHook } from '@/theme/createStylesHook';
 import { RADIUS, SPACING, TAB_BAR_OVERHANG } from '@/theme/metrics';
 
 import type { TabParamList } from './routes';
 
-type TabName = keyof TabParamList;
+type TabName = keyof TabParamList | 'LockedLicense';
 
 const TABS: Record<TabName, { icon: IconName; activeIcon: IconName; isRaised?: boolean }> = {
   Navigate: { icon: 'navigate-outline', activeIcon: 'navigate' },
@@ -48,12 +50,13 @@ function TabButton({ name, isActive, onPress }: TabButtonProps): ReactElement {
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
+  const hasAccess = useAppSelector(selectHasAccess);
   return (
     <View role='tablist' style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {state.routes.map((route, index) => (
         <TabButton
           key={route.key}
-          name={route.name as TabName}
+          name={route.name === 'Position' && !hasAccess ? 'LockedLicense' : (route.name as TabName)}
           isActive={index === state.index}
           onPress={() => navigation.navigate(route.name)}
         />

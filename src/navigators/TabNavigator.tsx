@@ -15,25 +15,24 @@ import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
+/** One route for both screens, because the router reads `initialRouteName` only when it mounts. */
+function CenterTab(): ReactElement {
+  return useAppSelector(selectHasAccess) ? <PositionScreen /> : <LockedLicenseScreen />;
+}
+
 export function TabNavigator(): ReactElement {
   const hasAccess = useAppSelector(selectHasAccess);
   return (
     <Tab.Navigator
-      initialRouteName={hasAccess ? 'Position' : 'LockedLicense'}
+      initialRouteName='Position'
       backBehavior='initialRoute'
       screenOptions={{ headerShown: false }}
       tabBar={(props) => <TabBar {...props} />}
     >
       {hasAccess && <Tab.Screen name='Navigate' component={NavigateTabs} />}
       <Tab.Screen name='Saved' component={SavedScreen} />
-      {hasAccess ? (
-        <>
-          <Tab.Screen name='Position' component={PositionScreen} />
-          <Tab.Screen name='Offline' component={OfflineScreen} />
-        </>
-      ) : (
-        <Tab.Screen name='LockedLicense' component={LockedLicenseScreen} />
-      )}
+      <Tab.Screen name='Position' component={CenterTab} />
+      {hasAccess && <Tab.Screen name='Offline' component={OfflineScreen} />}
       <Tab.Screen name='Settings' component={SettingsScreen} />
     </Tab.Navigator>
   );

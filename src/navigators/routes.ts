@@ -4,7 +4,6 @@ export type TabParamList = {
   Navigate: undefined;
   Saved: undefined;
   Position: undefined;
-  LockedLicense: undefined;
   Offline: undefined;
   Settings: undefined;
 };

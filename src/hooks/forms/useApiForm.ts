@@ -26,9 +26,8 @@ interface ApiFormOptions<Values extends FieldValues, Body> {
 
 export interface ApiForm<Values extends FieldValues, Body = Values> extends Pick<
   UseFormReturn<Values, unknown, Body>,
-  'control' | 'getValues' | 'reset' | 'setFocus'
+  'control' | 'getValues' | 'reset' | 'setFocus' | 'subscribe'
 > {
-  isDirty: boolean;
   isSubmitting: boolean;
   /** True from a successful request until `reset`. */
   isSent: boolean;
@@ -44,11 +43,11 @@ export function useApiForm<Values extends FieldValues, Body extends FieldValues>
   sendRequest,
 }: ApiFormOptions<Values, Body>): ApiForm<Values, Body> {
   const { t } = useTranslation();
-  const { control, getValues, handleSubmit, reset, setError, setFocus } = useForm({
+  const { control, getValues, handleSubmit, reset, setError, setFocus, subscribe } = useForm({
     resolver: zodResolver(schema),
     defaultValues,
   });
-  const { errors, isDirty, isSubmitting, isSubmitSuccessful } = useFormState({ control });
+  const { errors, isSubmitting, isSubmitSuccessful } = useFormState({ control });
 
   async function submitBody(body: Body): Promise<void> {
     Keyboard.dismiss();
@@ -62,7 +61,7 @@ export function useApiForm<Values extends FieldValues, Body extends FieldValues>
     getValues,
     reset,
     setFocus,
-    isDirty,
+    subscribe,
     isSubmitting,
     isSent: isSubmitSuccessful,
     requestError: errors.root?.message,

@@ -53,6 +53,30 @@ describe('the status', () => {
   });
 });
 
+describe('after 8 days without use', () => {
+  async function renderDuringCheck() {
+    const app = await renderApp();
+    app.services.network.setCondition('hanging');
+    await act(() => suspendApp(app.services, 8 * millisecondsInDay));
+    return app;
+  }
+
+  test('the pending check is shown in place of the lock', async () => {
+    await renderDuringCheck();
+
+    expect(screen.getByRole('heading', { name: 'Checking the license' })).toBeVisible();
+    expect(screen.queryByText('License check needed')).toBeNull();
+  });
+
+  test('the lock is explained once the check times out', async () => {
+    const app = await renderDuringCheck();
+
+    await app.advanceClock(15_000);
+
+    expect(screen.getByRole('heading', { name: 'License check needed' })).toBeVisible();
+  });
+});
+
 describe('Check again', () => {
   test('opens Live Position once the user has a seat', async () => {
     const app = await renderApp({ services: createTrialServices(31) });
@@ -103,21 +127,43 @@ describe('the quote form', () => {
     expect(screen.getByLabelText('Message')).toHaveDisplayValue('From March');
   });
 
-  test('asks before unsent text is discarded', async () => {
+  test('keeps unsent text when the screen is closed', async () => {
     const app = await renderFilledQuote();
 
     await app.pressControl('Back');
-    await app.pressControl('Keep editing');
+    await app.pressControl(/^License/);
 
     expect(screen.getByLabelText('Message')).toHaveDisplayValue('From March');
   });
 
-  test('closes without a question after it was sent', async () => {
+  test('is empty when it is reopened after sending', async () => {
     const app = await renderFilledQuote();
     await app.pressControl('Request quote');
 
     await app.pressControl('Back');
+    await app.pressControl(/^License/);
 
-    expect(screen.getByRole('heading', { name: 'Settings' })).toBeVisible();
+    expect(screen.getByLabelText('Message')).toHaveDisplayValue('');
+  });
+
+  test('is empty for another request', async () => {
+    const app = await renderFilledQuote();
+    await app.pressControl('Request quote');
+
+    await app.pressControl('Send another request');
+
+    expect(screen.getByLabelText('Message')).toHaveDisplayValue('');
+  });
+
+  test('keeps unsent text when the app unlocks', async () => {
+    const app = await renderApp({ services: createTrialServices(31) });
+    await app.typeText('Message', 'From March');
+    addSiteLicense(app.services);
+
+    await app.pressControl('Check again');
+    await app.pressControl('Settings', 'tab');
+    await app.pressControl(/^License/);
+
+    expect(screen.getByLabelText('Message')).toHaveDisplayValue('From March');
   });
 });

@@ -5,10 +5,11 @@ import { FormScrollContent } from '@/components/forms/FormScrollContent';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { PushedScreen } from '@/components/ui/PushedScreen';
+import { ScreenState } from '@/components/ui/ScreenState';
 import { TabScreen } from '@/components/ui/TabScreen';
 import { useAppSelector } from '@/hooks/common/useAppStore';
 import { useAutomaticLicenseCheck, useManualLicenseCheck } from '@/hooks/license/useLicenseCheck';
-import { selectSession } from '@/store/slices/sessionSlice';
+import { selectIsLockUnchecked, selectSession } from '@/store/slices/sessionSlice';
 
 import { LicenseCard } from './LicenseCard';
 import { OrganizationSections } from './OrganizationSections';
@@ -50,6 +51,15 @@ export function LicenseScreen(): ReactElement {
 export function LockedLicenseScreen(): ReactElement {
   const { t } = useTranslation();
   const { isChecking, handleCheck } = useManualLicenseCheck();
+  const isLockUnchecked = useAppSelector(selectIsLockUnchecked);
+  if (isLockUnchecked) {
+    return (
+      <TabScreen title={t('license.title')}>
+        <ScreenState title={t('license.checking')} />
+      </TabScreen>
+    );
+  }
+
   const checkButton = (
     <Button
       variant='tonal'

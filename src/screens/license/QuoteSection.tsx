@@ -13,7 +13,7 @@ import type { Account } from '@/storage/sessionStorage';
 export function QuoteSection({ account }: { account: Account }): ReactElement {
   const { t } = useTranslation();
   const { email, organizationName } = account;
-  const form = useQuoteForm(organizationName);
+  const { form, handleSendAnother } = useQuoteForm(organizationName);
 
   const quoteForm = (
     <FormCard>
@@ -56,7 +56,12 @@ export function QuoteSection({ account }: { account: Account }): ReactElement {
         title={t('quote.sentTitle')}
         message={t('quote.sentMessage', { email })}
       />
-      <Button variant='plain' isCompact label={t('quote.sendAnother')} onPress={form.reset} />
+      <Button
+        variant='plain'
+        isCompact
+        label={t('quote.sendAnother')}
+        onPress={handleSendAnother}
+      />
     </FormCard>
   );
 

@@ -46,7 +46,7 @@ export const account = {
     already_member: 'This address already has a seat',
     member_of_other_organization: 'This address has a seat in another company',
     last_administrator:
-      'The license needs an administrator. First make another member who has signed in an administrator.',
+      'The license needs an administrator. First give the role to another member who has signed in.',
     public_domain: 'Anyone can get an address on this domain. Add each member by e-mail instead.',
     domain_taken: 'This domain belongs to another company’s license.',
   },
@@ -68,6 +68,7 @@ export const account = {
     checkOverdue: 'License check needed',
     checkOverdueMessage:
       'The app works for {{days}} days without reaching the server, and last reached it {{date}}. Connect to the internet to continue.',
+    checking: 'Checking the license',
     checkAgain: 'Check again',
     checkFailed: 'Could not check the license',
     checked: 'License checked',
@@ -90,10 +91,6 @@ export const account = {
     sentTitle: 'Request sent',
     sentMessage: 'Thank you. We will reply to {{email}}.',
     sendAnother: 'Send another request',
-    discardTitle: 'Discard the request?',
-    discardMessage: 'It has not been sent, and what you typed will be lost.',
-    discard: 'Discard',
-    keepEditing: 'Keep editing',
   },
   seats: {
     section: 'Members',
@@ -185,7 +182,8 @@ export const account = {
   deleteAccount: {
     title: 'Delete account',
     warningTitle: 'This cannot be undone',
-    accountCaption: 'The account will be deleted. A new one with this address gets no new trial.',
+    accountCaption:
+      'Will be deleted, with its references and photos on all phones. Registering again gives no new trial.',
     references_one: '{{count}} saved reference',
     references_other: '{{count}} saved references',
     referencesCaption: 'Will be removed from this phone, with all photos.',

@@ -71,6 +71,7 @@ export const account: Translation<typeof english> = {
     checkOverdue: 'Lisensen må sjekkes',
     checkOverdueMessage:
       'Appen virker i {{days}} dager uten kontakt med serveren, og hadde sist kontakt {{date}}. Koble til internett for å fortsette.',
+    checking: 'Sjekker lisensen',
     checkAgain: 'Sjekk på nytt',
     checkFailed: 'Kunne ikke sjekke lisensen',
     checked: 'Lisensen er sjekket',
@@ -93,10 +94,6 @@ export const account: Translation<typeof english> = {
     sentTitle: 'Forespørselen er sendt',
     sentMessage: 'Takk. Vi svarer til {{email}}.',
     sendAnother: 'Send en ny forespørsel',
-    discardTitle: 'Forkaste forespørselen?',
-    discardMessage: 'Den er ikke sendt, og det du har skrevet, går tapt.',
-    discard: 'Forkast',
-    keepEditing: 'Fortsett å skrive',
   },
   seats: {
     section: 'Medlemmer',
@@ -187,7 +184,8 @@ export const account: Translation<typeof english> = {
   deleteAccount: {
     title: 'Slett konto',
     warningTitle: 'Dette kan ikke angres',
-    accountCaption: 'Kontoen slettes. En ny konto med samme adresse får ikke ny prøveperiode.',
+    accountCaption:
+      'Slettes, med referanser og bilder på alle telefoner. Ny registrering gir ikke ny prøveperiode.',
     references_one: '{{count}} lagret referanse',
     references_other: '{{count}} lagrede referanser',
     referencesCaption: 'Fjernes fra telefonen, sammen med alle bilder.',
