@@ -11,6 +11,9 @@ export type CoordinatePair = [Coordinate, Coordinate];
 const MAX_DEGREES = 180;
 const MAX_POINT_NUMBER = 9999;
 
+/** A point number, two labels and three numbers for each axis, and an altitude. */
+const MAX_TOKEN_COUNT = 12;
+
 function getNumbers(tokens: CoordinateToken[]): NumberToken[] {
   return tokens.filter((token) => token.kind === 'number');
 }
@@ -77,6 +80,7 @@ function removePointNumber(tokens: CoordinateToken[]): CoordinateToken[] {
 
 /** Reads two coordinates in written order. A third value is an altitude and is ignored. */
 export function readCoordinatePair(tokens: CoordinateToken[]): CoordinatePair | null {
+  if (tokens.length > MAX_TOKEN_COUNT) return null;
   const groups = groupByCoordinate(removePointNumber(tokens));
   if (groups.length > 3) return null;
   const [first, second] = groups.map(readCoordinate);

@@ -22,7 +22,7 @@ const DATUM = /(wgs|euref|etrs)[ -]?(19)?8[49]|(epsg|srid)\W*(4326|4258)/g;
 /** Each captures the zone: `EPSG:25832`, `UTM sone 32N`, and `32V` or `32` before the metres. */
 const ZONE_PATTERNS = [
   /(?:epsg|srid)\W*(?:258|326)(\d\d)(?!\d)/,
-  /(?:utm\W*(?:[sz]one)?|[sz]one)\W*(\d\d)(?!\d)(?:n\b| ?[vw]\b)?/,
+  /(?:utm(?:\W*[sz]one)?|[sz]one)\W*(\d\d)(?!\d)(?:n\b| ?[vw]\b)?/,
   /(?<![\w.,-])(3[1-6])(?: ?[vw]|n)(?=\W*(?:[neøxy]\W*)?(?:\d{5}|\d{1,3} \d{3}))/,
   /^\W*(3[1-6])(?=(?:[\s;]|, )\W*(?:[neøxy]\W*)?(?:\d{6}|\d{1,3} \d{3}))/,
   /(?<=\d{5}\W{1,3})(3[1-6]) ?[vwn]\W*$/,

@@ -2,9 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { FormScrollContent } from '@/components/forms/FormScrollContent';
 import { Button } from '@/components/ui/Button';
-import { ScrollContent } from '@/components/ui/ScrollContent';
-import { useScrollToFocusedField } from '@/hooks/navigate/useScrollToFocusedField';
 import { SPACING, TAB_BAR_OVERHANG } from '@/theme/metrics';
 
 import { ActiveTargetCard } from './ActiveTargetCard';
@@ -20,13 +19,12 @@ interface TargetFormProps {
 /** Scrolling fields above a button that stays in reach, since a number pad has no return key. */
 export function TargetForm({ result, isBusy, onSubmit, children }: TargetFormProps): ReactElement {
   const { t } = useTranslation();
-  const scrollProps = useScrollToFocusedField();
   return (
     <>
-      <ScrollContent {...scrollProps} contentContainerStyle={styles.content}>
+      <FormScrollContent contentContainerStyle={styles.content}>
         <ActiveTargetCard />
         {children}
-      </ScrollContent>
+      </FormScrollContent>
       <View style={styles.footer}>
         {result}
         <Button icon='navigate' label={t('navigate.start')} isBusy={isBusy} onPress={onSubmit} />
