@@ -54,8 +54,9 @@ describe('the route', () => {
     expect(app.getRoadMeters()).toBe(900);
   });
 
-  test('is kept while the user follows it', async () => {
+  test('is kept while the user follows it and no road data arrives', async () => {
     const app = await launchGuidance();
+    app.services.network.setCondition('offline');
     await app.drivePath('800,0 900,0');
     const { route } = app.getNavigation();
 
