@@ -70,6 +70,23 @@ test('a pin does not move onto a nearer arm of the same road', () => {
   ).toEqual(['main']);
 });
 
+test.each([
+  [10, 10],
+  [-2, 0],
+])(
+  'a pin on an arm holds %d m north of the main line, which is nearer',
+  (northMeters, expectedMeter) => {
+    const links = [
+      ...createRoadLinks('main', '0,0 100,0 400,0'),
+      ...createRoadLinks('arm', '100,0 100,100', { subsection: 2 }),
+    ];
+
+    const [state] = matchWithPin(links, 'arm-0', createStop([85, northMeters], 1));
+
+    expect([getRoadName(state), getMeter(state)]).toEqual(['arm', expectedMeter]);
+  },
+);
+
 test('a pin moves to the links that a sync put in place of its road', () => {
   const [pinned] = matchWithPin(LINKS, 'parallel-2', createStop([50, 0], 1));
   const resurveyed = createRoadLinks('resurveyed', '0,21 200,21', { roadNumber: 7 });

@@ -62,7 +62,8 @@ function isAtRoadEnd({ link, fraction }: Candidate, roadLinks: RoadLink[]): bool
 function followRoad(override: Override, motion: Motion, linkIndex: LinkIndex): Candidate {
   const connectedLinks = getConnectedLinks(override, motion, linkIndex);
   const [nearest] = projectOntoLinks(connectedLinks, motion.point);
-  if (nearest && !isAtRoadEnd(nearest, connectedLinks)) return nearest;
+  const isStanding = motion.travelledMeters === 0;
+  if (nearest && (isStanding || !isAtRoadEnd(nearest, connectedLinks))) return nearest;
 
   // The road resumes without a shared node after a roundabout, or a sync replaced its links.
   const pinnedLink = override.candidate.link;

@@ -62,6 +62,13 @@ export function getOnwardLinks(from: DirectedLink, linkIndex: LinkIndex): Direct
   );
 }
 
+/** Whether the subsection of `next` runs on both sides of its node, so that an arm ends there. */
+function isThroughLine(next: DirectedLink, nodeLinks: DirectedLink[]): boolean {
+  return nodeLinks.some(
+    ({ link, direction }) => direction !== next.direction && isSameSubsection(link, next.link),
+  );
+}
+
 /**
  * Prefers the same carriageway, then the same subsection, then the smallest turn. Where a two-way
  * road divides, a trace that looks behind the user takes the carriageway that they came from.
@@ -78,6 +85,7 @@ function findRoadContinuation(
   const keepsSubsection = (next: DirectedLink): boolean => isSameSubsection(next.link, from.link);
   return getOnwardLinks(from, linkIndex)
     .filter((next) => isSameRoad(next.link, from.link))
+    .filter((next) => keepsSubsection(next) || !isThroughLine(next, getNextLinks(from, linkIndex)))
     .sort(
       (a, b) =>
         Number(keepsCarriageway(b)) - Number(keepsCarriageway(a)) ||
