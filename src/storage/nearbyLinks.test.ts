@@ -1,3 +1,5 @@
+import { getBoundsAround } from '@/domain/geometry/point';
+
 import { createNearbyLinks } from './nearbyLinks';
 import { openRoadStore } from './roads/roadStore';
 import { createMemoryDatabaseService } from '../../dev/fakes/memoryDatabase';
@@ -26,13 +28,28 @@ test('a point in the same cells gets the same index', async () => {
   expect(await nearbyLinks.getLinkIndex(getGridPoint(1001, 0))).toBe(linkIndex);
 });
 
-test('links that the drive has left behind are dropped', async () => {
+test('links that the drive has left behind are not in the index', async () => {
   const { nearbyLinks } = await createStoredRoad();
   await nearbyLinks.getLinkIndex(getGridPoint(0, 0));
 
   const linkIndex = await nearbyLinks.getLinkIndex(getGridPoint(1500, 0));
 
   expect(linkIndex.getLink('main-0')).toBeUndefined();
+});
+
+test.each([
+  [2, true],
+  [30, false],
+])('after %d km elsewhere, reusing the links in memory is %s', async (kilometerCount, isReused) => {
+  const { nearbyLinks } = await createStoredRoad();
+  const getFirstLink = async () => (await nearbyLinks.getLinkIndex(getGridPoint(0, 0))).links[0];
+  const firstLink = await getFirstLink();
+
+  for (let kilometer = 1; kilometer <= kilometerCount; kilometer++) {
+    await nearbyLinks.getLinkIndex(getGridPoint(0, 1000 * kilometer));
+  }
+
+  expect((await getFirstLink()) === firstLink).toBe(isReused);
 });
 
 test('a sync replaces the cached links', async () => {
@@ -49,4 +66,22 @@ test.each([NaN, 90])('a latitude of %d gets an empty index', async (lat) => {
   const { nearbyLinks } = await createStoredRoad();
 
   expect((await nearbyLinks.getLinkIndex({ lat, lon: 11 })).links).toEqual([]);
+});
+
+test('completeness is checked again after a sync', async () => {
+  const roadStore = openRoadStore(createMemoryDatabaseService());
+  const nearbyLinks = createNearbyLinks(roadStore);
+  const bounds = getBoundsAround(getGridPoint(0, 0), 50);
+  const wasComplete = await nearbyLinks.isComplete(bounds);
+
+  await storeCompleteLinks(roadStore, createRoadLinks('main', '0,0 20,0'));
+
+  expect([wasComplete, await nearbyLinks.isComplete(bounds)]).toEqual([false, true]);
+});
+
+test('completeness is checked again in another tile', async () => {
+  const { nearbyLinks } = await createStoredRoad();
+  await nearbyLinks.isComplete(getBoundsAround(getGridPoint(0, 0), 50));
+
+  expect(await nearbyLinks.isComplete(getBoundsAround(getGridPoint(0, 20_000), 50))).toBe(false);
 });

@@ -1,3 +1,4 @@
+import { getTileKeysInBounds } from '@/domain/coverage/tile';
 import { type Bounds, type GeoPoint, getBoundsAround } from '@/domain/geometry/point';
 import { createLinkIndex, type LinkIndex } from '@/domain/matching/linkIndex';
 import type { RoadLink } from '@/domain/road/roadLink';
@@ -11,12 +12,17 @@ const NEARBY_RADIUS_METERS = 250;
 const CELL_HEIGHT_DEGREES = 0.003;
 const CELL_WIDTH_DEGREES = 0.006;
 
+/** About 7 km², so a crew that works up and down one stretch reads it once. */
+const MAX_CACHED_CELL_COUNT = 64;
+
 /** There are no roads nearer to the poles, where the number of cells around a point is unbounded. */
 const MAX_LATITUDE_DEGREES = 80;
 
 export interface NearbyLinks {
   /** At least the links within `NEARBY_RADIUS_METERS`; the same object until they change. */
   getLinkIndex(point: GeoPoint): Promise<LinkIndex>;
+  /** As `RoadStore.isComplete`, but without a query while the tiles and the store stay the same. */
+  isComplete(bounds: Bounds): Promise<boolean>;
 }
 
 interface Cell {
@@ -24,11 +30,16 @@ interface Cell {
   bounds: Bounds;
 }
 
-interface LoadedArea {
+/** What was read since the store last changed. */
+interface Cache {
+  /** Least recently used first. */
   linksByCellKey: Map<string, RoadLink[]>;
-  linkIndex: LinkIndex;
-  /** The store's change count when loading began. */
-  revision: number;
+  area: { cellKeys: string[]; linkIndex: LinkIndex } | null;
+  coverage: { tileKeys: string; isComplete: boolean } | null;
+}
+
+function createCache(): Cache {
+  return { linksByCellKey: new Map(), area: null, coverage: null };
 }
 
 function isOnCellGrid({ lat, lon }: GeoPoint): boolean {
@@ -54,35 +65,42 @@ function getCellsAround(point: GeoPoint): Cell[] {
   return cells;
 }
 
-/** Keeps the grid cells around the latest point in memory, so that most fixes need no query. */
-export function createNearbyLinks(
-  roadStore: Pick<RoadStore, 'getLinksInBounds' | 'subscribe'>,
-): NearbyLinks {
-  let revision = 0;
-  let latestArea: LoadedArea | null = null;
-  roadStore.subscribe(() => revision++);
+/** Keeps the latest grid cells in memory, so that most fixes need no query. */
+export function createNearbyLinks(roadStore: RoadStore): NearbyLinks {
+  // A query that overlaps a change writes to the cache that it started with, which is discarded.
+  let currentCache = createCache();
+  roadStore.subscribe(() => (currentCache = createCache()));
 
-  async function loadArea(cells: Cell[], reusableArea: LoadedArea | null): Promise<LoadedArea> {
-    const startRevision = revision;
-    const linksByCellKey = new Map<string, RoadLink[]>();
-    for (const { key, bounds } of cells) {
-      const cachedLinks = reusableArea?.linksByCellKey.get(key);
-      linksByCellKey.set(key, cachedLinks ?? (await roadStore.getLinksInBounds(bounds)));
-    }
-    const linkIndex = createLinkIndex([...linksByCellKey.values()].flat());
-    return { linksByCellKey, linkIndex, revision: startRevision };
+  async function loadCell({ key, bounds }: Cell, { linksByCellKey }: Cache): Promise<RoadLink[]> {
+    const links = linksByCellKey.get(key) ?? (await roadStore.getLinksInBounds(bounds));
+    linksByCellKey.delete(key);
+    linksByCellKey.set(key, links);
+    const [oldestKey] = linksByCellKey.keys();
+    if (linksByCellKey.size > MAX_CACHED_CELL_COUNT) linksByCellKey.delete(oldestKey);
+    return links;
   }
 
   return {
     async getLinkIndex(point) {
       if (!isOnCellGrid(point)) return createLinkIndex([]);
 
+      const cache = currentCache;
+      const { area } = cache;
       const cells = getCellsAround(point);
-      const area = latestArea?.revision === revision ? latestArea : null;
-      if (area && cells.every(({ key }) => area.linksByCellKey.has(key))) return area.linkIndex;
+      if (area && cells.every(({ key }) => area.cellKeys.includes(key))) return area.linkIndex;
 
-      latestArea = await loadArea(cells, area);
-      return latestArea.linkIndex;
+      const linksByCell = await Promise.all(cells.map((cell) => loadCell(cell, cache)));
+      const linkIndex = createLinkIndex(linksByCell.flat());
+      cache.area = { cellKeys: cells.map(({ key }) => key), linkIndex };
+      return linkIndex;
+    },
+    async isComplete(bounds) {
+      const cache = currentCache;
+      const tileKeys = getTileKeysInBounds(bounds).join(' ');
+      if (cache.coverage?.tileKeys !== tileKeys) {
+        cache.coverage = { tileKeys, isComplete: await roadStore.isComplete(bounds) };
+      }
+      return cache.coverage.isComplete;
     },
   };
 }

@@ -31,10 +31,12 @@ export async function loadSurroundings(
   storage: RoadStorage,
   point: GeoPoint,
 ): Promise<Surroundings> {
-  if (!(await isSupported(storage, point)))
-    return { roadData: 'outsideNorway', linkIndex: createLinkIndex([]) };
-  if (!(await storage.roads.isComplete(getBoundsAround(point, CANDIDATE_RADIUS_METERS)))) {
-    return { roadData: 'missing', linkIndex: createLinkIndex([]) };
+  const { nearbyLinks } = storage;
+  const isComplete = await nearbyLinks.isComplete(getBoundsAround(point, CANDIDATE_RADIUS_METERS));
+  const linkIndex = isComplete ? await nearbyLinks.getLinkIndex(point) : createLinkIndex([]);
+  // A nearby link already proves support, so most fixes skip the border polygon.
+  if (linkIndex.links.length === 0 && !(await isSupported(storage, point))) {
+    return { roadData: 'outsideNorway', linkIndex };
   }
-  return { roadData: 'complete', linkIndex: await storage.nearbyLinks.getLinkIndex(point) };
+  return { roadData: isComplete ? 'complete' : 'missing', linkIndex };
 }

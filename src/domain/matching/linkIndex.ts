@@ -14,7 +14,6 @@ export interface LinkIndex {
 
 /** Measurements of a link's geometry, in the direction of ascending metres. */
 export interface LinkShape {
-  bounds: Bounds;
   lengthMeters: number;
   /** One value per vertex. */
   cumulativeMeters: number[];
@@ -31,7 +30,6 @@ export function getLinkShape(link: RoadLink): LinkShape {
   const { geometry } = link;
   const cumulativeMeters = getCumulativeMeters(geometry);
   const shape = {
-    bounds: getPolylineBounds(geometry),
     lengthMeters: cumulativeMeters[geometry.length - 1],
     cumulativeMeters,
     bearingsDegrees: geometry
@@ -66,7 +64,7 @@ function isOverlapping(a: Bounds, b: Bounds): boolean {
 export function createLinkIndex(sourceLinks: RoadLink[]): LinkIndex {
   const linksById = new Map(sourceLinks.map((link) => [link.id, link]));
   const links = [...linksById.values()];
-  const linkBounds = links.map((link) => getLinkShape(link).bounds);
+  const linkBounds = links.map((link) => getPolylineBounds(link.geometry));
   const linksByNodeId = new Map<string, RoadLink[]>();
 
   function addLinkToNode(link: RoadLink, nodeId: string): void {

@@ -3,12 +3,14 @@ import { observeMotion } from './observation';
 import { createHypothesis } from './prediction';
 import { getLinkWeight } from './routePrior';
 import type { RoadLink } from '../../road/roadLink';
-import { findCandidates } from '../candidates';
+import { type Candidate, findCandidates } from '../candidates';
 import { getNextLinks, METER_DIRECTIONS, reverseDirection } from '../directedLink';
 import type { LinkIndex } from '../linkIndex';
 import type { Motion } from '../motion';
 import { isSameRoad } from '../roadIdentity';
 
+/** A link that is this much further away than the nearest would be dropped at once. */
+const SEED_MARGIN_PER_ACCURACY = 3;
 const MAX_SEEDED_LINK_COUNT = 8;
 
 /** The user got to a link by a connection that the network lacks, or the filter has lost them. */
@@ -27,15 +29,22 @@ export function getUnconnectedMoveWeight(from: RoadLink, to: RoadLink, motion: M
   return UNCONNECTED_MOVE_WEIGHT * (isSameRoad(from, to) ? 1 : ROAD_CHANGE_WEIGHT);
 }
 
+function findSeedCandidates(motion: Motion, linkIndex: LinkIndex): Candidate[] {
+  const candidates = findCandidates(motion.point, linkIndex);
+  const marginMeters = SEED_MARGIN_PER_ACCURACY * motion.accuracyMeters;
+  return candidates
+    .filter(({ distanceMeters }) => distanceMeters <= candidates[0].distanceMeters + marginMeters)
+    .slice(0, MAX_SEEDED_LINK_COUNT);
+}
+
 /** New hypotheses on the links nearest to the fix, already weighed by that fix. */
 export function seedHypotheses(
   motion: Motion,
   linkIndex: LinkIndex,
   getMoveWeight: (link: RoadLink) => number = () => 1,
 ): Hypothesis[] {
-  const candidates = findCandidates(motion.point, linkIndex).slice(0, MAX_SEEDED_LINK_COUNT);
   const seeds: Hypothesis[] = [];
-  for (const { link, fraction } of candidates) {
+  for (const { link, fraction } of findSeedCandidates(motion, linkIndex)) {
     for (const direction of METER_DIRECTIONS) {
       const ahead = { link, direction };
       const behind = { link, direction: reverseDirection(direction) };
