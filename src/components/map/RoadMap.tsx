@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 
 import type { GeoPoint } from '@/domain/geometry/point';
 import type { MapPosition } from '@/hooks/map/useMapPosition';
-import { useVisibleLinks } from '@/hooks/map/useVisibleLinks';
+import { useNetworkLines } from '@/hooks/map/useNetworkLines';
 import type { MapCircle, MapMarker, MapViewProps } from '@/services/map';
 import { useServices } from '@/services/ServicesContext';
 import type { Palette } from '@/theme/palettes';
 import { usePalette } from '@/theme/usePalette';
 
-import { getMapLines, getNetworkLines, type StyledLine } from './mapLines';
+import { getMapLines, type StyledLine } from './mapLines';
 import { PinMarker } from './PinMarker';
 import { PositionMarker } from './PositionMarker';
 
@@ -44,8 +44,7 @@ function getPositionMarker(
 export function RoadMap({ lines = [], position, pin, ...viewProps }: RoadMapProps): ReactElement {
   const { MapView } = useServices();
   const palette = usePalette();
-  const { links, handleBoundsChange } = useVisibleLinks();
-  const networkLines = getMapLines(getNetworkLines(links), palette);
+  const { networkLines, handleBoundsChange } = useNetworkLines();
 
   const markers: MapMarker[] = [];
   if (pin)
@@ -70,7 +69,7 @@ export function RoadMap({ lines = [], position, pin, ...viewProps }: RoadMapProp
 
   return (
     <MapView
-      lines={[...networkLines, ...getMapLines(lines, palette)]}
+      lines={getMapLines([...networkLines, ...lines], palette)}
       circles={circles}
       markers={markers}
       onBoundsChange={handleBoundsChange}

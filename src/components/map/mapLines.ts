@@ -1,7 +1,4 @@
 import type { Polyline } from '@/domain/geometry/polyline';
-import { isNumberedPerMunicipality } from '@/domain/reference/roadReference';
-import { joinLinks } from '@/domain/road/joinLinks';
-import type { RoadLink } from '@/domain/road/roadLink';
 import type { MapLine } from '@/services/map';
 import type { ColorName, Palette } from '@/theme/palettes';
 
@@ -36,24 +33,6 @@ export interface StyledLine {
   id: string;
   polyline: Polyline;
   style: keyof typeof LINE_STYLES;
-}
-
-const NETWORK_STYLES = ['path', 'road', 'mainRoad'] as const;
-
-function getNetworkStyle(link: RoadLink): (typeof NETWORK_STYLES)[number] {
-  if (link.roadType === 'footCycle' || link.roadType === 'ferry') return 'path';
-  return link.roadCategory === null || isNumberedPerMunicipality(link.roadCategory)
-    ? 'road'
-    : 'mainRoad';
-}
-
-export function getNetworkLines(links: RoadLink[]): StyledLine[] {
-  return NETWORK_STYLES.flatMap((style) =>
-    joinLinks(links.filter((link) => getNetworkStyle(link) === style)).map((line) => ({
-      ...line,
-      style,
-    })),
-  );
 }
 
 export function getMapLines(lines: StyledLine[], palette: Palette): MapLine[] {

@@ -1,4 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+
+import { getBoundsAround } from '@/domain/geometry/point';
 
 import { createDrive, createFix } from '../../../test/fixtures/drives';
 import { JUNCTION_LINKS } from '../../../test/fixtures/junction';
@@ -152,6 +154,17 @@ describe('rendering', () => {
     await app.playFixes(LATER_FIXES);
 
     expect(screen.getByText('Choose road').props).toBe(previousProps);
+  });
+
+  test('a fix does not rebuild the lines of the road network', async () => {
+    const app = await renderAfterFixes([FIRST_FIX]);
+    act(() => getMapProps().onBoundsChange(getBoundsAround(FIRST_FIX, 200)));
+    await app.waitForIdle();
+    const [networkLine] = getMapProps().lines;
+
+    await app.playFixes(LATER_FIXES);
+
+    expect(getMapProps().lines[0].polyline).toBe(networkLine.polyline);
   });
 
   test('a fix does not render the map of a hidden tab', async () => {
