@@ -2,7 +2,7 @@
 
 import logging
 import time
-from collections.abc import Callable, Iterator
+from collections.abc import Callable, Iterable, Iterator
 from contextlib import contextmanager
 from datetime import UTC, datetime
 from typing import Any, TypeVar
@@ -41,10 +41,6 @@ class TransientNvdbError(NvdbError):
     pass
 
 
-class NvdbNotFoundError(NvdbError):
-    pass
-
-
 class NvdbClient:
     def __init__(
         self, http_client: httpx.Client, sleep: Callable[[float], None] = time.sleep
@@ -61,28 +57,26 @@ class NvdbClient:
         )
 
     def fetch_county_page(self, county_number: int, cursor: str | None) -> SegmentPage:
-        """`total_count` is set on the first page, and `next_cursor` is None on the last."""
-        parameters: Parameters = {
+        filters: Parameters = {
             "fylke": county_number,
             "detaljniva": ",".join(DETAIL_LEVELS.values()),
             "typeveg": ",".join(ROAD_TYPES),
-            "srid": UTM33_SRID,
-            "antall": PAGE_SIZE,
         }
-        parameters |= {"inkluderAntall": True} if cursor is None else {"start": cursor}
-        page = self._fetch_body(SegmentPage, SEGMENTS_PATH, parameters)
-        # NVDB sends a cursor on the last page too, and may repeat it on the empty page after it.
-        if not page.segments or page.next_cursor == cursor:
-            page.next_cursor = None
-        return page
+        return self._fetch_segment_page(filters, cursor)
 
-    def fetch_sequence_segments(self, sequence_id: int) -> list[Any]:
-        """Returns the current segments, unfiltered; none for a removed sequence."""
-        path = f"{SEGMENTS_PATH}/{sequence_id}"
-        try:
-            return self._fetch_body(RootModel[list[Any]], path, {"srid": UTM33_SRID}).root
-        except NvdbNotFoundError:
-            return []
+    def fetch_sequence_segments(self, sequence_ids: Iterable[int]) -> list[Any]:
+        """Returns all current segments of `sequence_ids`. A removed sequence has none."""
+        filters: Parameters = {"ider": ",".join(map(str, sequence_ids))}
+        page = self._fetch_segment_page(filters, None)
+        segments, total_count = list(page.segments), page.total_count
+        while page.next_cursor is not None:
+            page = self._fetch_segment_page(filters, page.next_cursor)
+            segments += page.segments
+        if page.is_premature_end(len(segments), total_count):
+            raise NvdbError(
+                f"Sequences {filters['ider']}: {len(segments)} of {total_count} segments received"
+            )
+        return segments
 
     def fetch_changed_sequence_ids(self, since: datetime) -> set[int]:
         """One feed reports new segmentation; the other, created and edited sequences."""
@@ -93,6 +87,16 @@ class NvdbClient:
 
     def fetch_municipalities(self) -> list[Municipality]:
         return self._fetch_body(RootModel[list[Municipality]], MUNICIPALITIES_PATH, {}).root
+
+    def _fetch_segment_page(self, filters: Parameters, cursor: str | None) -> SegmentPage:
+        """`total_count` is set on the first page, and `next_cursor` is None on the last."""
+        parameters = filters | {"srid": UTM33_SRID, "antall": PAGE_SIZE}
+        parameters |= {"inkluderAntall": True} if cursor is None else {"start": cursor}
+        page = self._fetch_body(SegmentPage, SEGMENTS_PATH, parameters)
+        # NVDB sends a cursor on the last page too, and may repeat it on the empty page after it.
+        if not page.segments or page.next_cursor == cursor:
+            page.next_cursor = None
+        return page
 
     def _fetch_feed(
         self, page_type: type[ChangePage | EventPage], path: str, parameters: Parameters
@@ -107,7 +111,7 @@ class NvdbClient:
             # A short page is not the end, because NVDB merges the changes of one sequence.
             if not page.changes or cursor is None or cursor == parameters.get("start"):
                 return sequence_ids
-            parameters = parameters | {"start": cursor}
+            parameters = {"start": cursor}
 
     def _fetch_body(self, body_type: type[Body], path: str, parameters: Parameters) -> Body:
         response = self._retrying(self._send_request, path, parameters)
@@ -127,10 +131,6 @@ class NvdbClient:
         message = f"GET {path} returned {response.status_code}: {response.text:.300}"
         if response.is_server_error or response.status_code == httpx.codes.TOO_MANY_REQUESTS:
             raise TransientNvdbError(message)
-        # A 404 deletes links, so it must be NVDB's own and not a gateway's error page.
-        is_json = "json" in response.headers.get("Content-Type", "")
-        if response.status_code == httpx.codes.NOT_FOUND and is_json:
-            raise NvdbNotFoundError(message)
         raise NvdbError(message)
 
 

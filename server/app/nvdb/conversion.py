@@ -9,9 +9,10 @@ from math import floor
 from typing import Any
 
 import shapely
+from pydantic import ValidationError
 from pyproj import Transformer
 
-from app.nvdb.schemas import MeteredPart, Reference, Segment
+from app.nvdb.schemas import MeteredPart, Reference, Segment, SegmentIdentity
 from app.roads.counties import COUNTIES, NATIONAL_BOUNDS
 from app.roads.schemas import ReferencePart, RoadLink, RoadType, StructureType, TravelDirection
 
@@ -35,10 +36,11 @@ ROAD_TYPES: dict[str, RoadType] = {
     "gågate": "footCycle",
 }
 _STRUCTURE_TYPES: dict[str | None, StructureType] = {
-    "L": "bridge",
-    "U": "tunnel",
-    "B": "tunnel",
-    "W": "tunnel",
+    "L": "bridge",  # In the air
+    "U": "tunnel",  # Underground
+    "B": "tunnel",  # In a building
+    "W": "tunnel",  # Under the seabed
+    "J": "tunnel",  # Under a glacier
 }
 _OPPOSITE_DIRECTIONS: dict[TravelDirection, TravelDirection] = {
     "both": "both",
@@ -53,22 +55,30 @@ _TO_WGS84 = Transformer.from_crs("EPSG:25833", "EPSG:4326")
 @dataclass(frozen=True)
 class Conversion:
     links: list[RoadLink]
-    malformed_count: int
+    # None for a segment whose id is unreadable too.
+    malformed_ids: list[str | None]
 
 
 def convert_segments(raw_segments: Iterable[Any]) -> Conversion:
-    """Converts the segments that the mirror holds. A malformed one is logged and counted."""
+    """Converts the segments that the mirror holds. A malformed one is logged and skipped."""
     links = []
-    malformed_count = 0
+    malformed_ids = []
     for raw_segment in raw_segments:
         try:
             segment = Segment.model_validate(raw_segment)
             if _is_mirrored(segment):
                 links.append(_convert_segment(segment))
         except (ValueError, shapely.errors.ShapelyError) as error:
-            malformed_count += 1
+            malformed_ids.append(_read_segment_id(raw_segment))
             logger.warning("Skipped malformed NVDB segment %.200r: %s", raw_segment, error)
-    return Conversion(links, malformed_count)
+    return Conversion(links, malformed_ids)
+
+
+def _read_segment_id(raw_segment: Any) -> str | None:
+    try:
+        return SegmentIdentity.model_validate(raw_segment).id
+    except ValidationError:
+        return None
 
 
 def _is_mirrored(segment: Segment) -> bool:

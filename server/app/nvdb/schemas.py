@@ -40,8 +40,11 @@ class Reference(BaseModel):
     facility_part: JunctionOrFacilityPart | None = Field(None, alias="sideanlegg")
 
 
-class Segment(BaseModel):
+class SegmentIdentity(BaseModel):
     id: str = Field(alias="referanse", pattern=r"^\d+-\d+-\d+$")
+
+
+class Segment(SegmentIdentity):
     sequence_id: SequenceId = Field(alias="veglenkesekvensid")
     start_position: FiniteFloat = Field(alias="startposisjon")
     end_position: FiniteFloat = Field(alias="sluttposisjon")
@@ -70,6 +73,16 @@ class SegmentPage(Page):
     # Validated one by one later, so that a malformed segment does not fail its page.
     segments: list[Any] = Field(alias="objekter")
     total_count: int | None = Field(None, validation_alias=AliasPath("metadata", "antall"))
+    page_size: int | None = Field(None, validation_alias=AliasPath("metadata", "sidestørrelse"))
+
+    def is_premature_end(self, received_count: int, total_count: int | None) -> bool:
+        """Whether this last page ends a listing below `total_count` and at a page boundary.
+
+        A listing that ends in a short page has reached its end, and `total_count` is then
+        outdated or inexact.
+        """
+        is_at_page_boundary = not self.page_size or received_count % self.page_size == 0
+        return is_at_page_boundary and received_count < (total_count or 0)
 
 
 class SequenceChange(BaseModel):

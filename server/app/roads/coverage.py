@@ -6,7 +6,7 @@ from collections.abc import Sequence
 from sqlalchemy import bindparam, delete, func, select
 from sqlalchemy.orm import Session
 
-from app.roads.bulk_insert import copy_rows
+from app.roads.bulk_sql import copy_rows
 from app.roads.counties import COUNTIES
 from app.roads.coverage_grid import Run, TileLinkCount, compute_runs
 from app.roads.mirror import get_county_states, lock_mirror

@@ -10,6 +10,7 @@ from sqlalchemy.orm import Session
 from app.nvdb.client import NvdbClient, NvdbError
 from app.nvdb.conversion import convert_segments
 from app.nvdb.schemas import SegmentPage
+from app.roads.bulk_sql import match_ids
 from app.roads.coverage import update_coverage
 from app.roads.mirror import get_county_states, write_links
 from app.roads.models import (
@@ -28,14 +29,18 @@ REIMPORT_INTERVAL = timedelta(days=14)
 IMPORT_RETRY_DELAY = timedelta(minutes=15)
 # An older import starts over, so that a cursor that NVDB rejects is not retried forever.
 MAX_IMPORT_DURATION = timedelta(days=1)
-# Edits during an import make the number of segments differ a little from the announced total.
-MIN_RECEIVED_SHARE = 0.999
+# Edits during an import make the number of segments differ from the announced total.
+MIN_RECEIVED_SHARE = 0.9
+# A larger share means that NVDB has changed its format.
+MAX_MALFORMED_SHARE = 0.5
 
 
 def list_due_counties(session: Session, now: datetime) -> list[int]:
-    """Returns the counties to import, the missing ones first."""
+    """Returns the counties to import: missing ones first, and those that have failed last."""
     counties = [county for county in get_county_states(session).values() if _is_due(county, now)]
-    counties.sort(key=lambda county: (county.imported_at is not None, county.number))
+    counties.sort(
+        key=lambda county: (bool(county.import_failed_at), bool(county.imported_at), county.number)
+    )
     return [county.number for county in counties]
 
 
@@ -53,7 +58,7 @@ def import_county(
                 break
             session.commit()
             yield county_import
-        _finish_import(session, county, county_import, get_current_time())
+        _finish_import(session, county, county_import, page, get_current_time())
     except NvdbError:
         county.import_failed_at = get_current_time()
         session.commit()
@@ -106,18 +111,22 @@ def _store_page(
     session.execute(
         delete(UnconfirmedLink).where(
             UnconfirmedLink.county == county_import.county,
-            UnconfirmedLink.link_id.in_([link.id for link in conversion.links]),
+            match_ids(UnconfirmedLink.link_id, [link.id for link in conversion.links]),
         )
     )
     if county_import.cursor is None:
         county_import.total_count = page.total_count
     county_import.cursor = page.next_cursor
     county_import.received_count += len(page.segments)
-    county_import.malformed_count += conversion.malformed_count
+    county_import.malformed_count += len(conversion.malformed_ids)
 
 
 def _finish_import(
-    session: Session, county: CountyState, county_import: CountyImport, now: datetime
+    session: Session,
+    county: CountyState,
+    county_import: CountyImport,
+    last_page: SegmentPage,
+    now: datetime,
 ) -> None:
     query = select(UnconfirmedLink.sequence_id).filter_by(county=county.number).distinct()
     unconfirmed_sequence_ids = session.scalars(query).all()
@@ -126,17 +135,22 @@ def _finish_import(
         f"{county_import.received_count} of {county_import.total_count} segments received, "
         f"{county_import.malformed_count} malformed"
     )
-    if _is_truncated(county_import):
+    if not _is_complete(county_import, last_page):
         raise NvdbError(f"The import of county {county.number} is incomplete: {summary}")
 
     # A link that the pages lacked is deleted only if its own sequence lacks it too.
     queue_sequences(session, unconfirmed_sequence_ids, now)
     county.imported_at = county.synced_at = county_import.started_at
+    county.import_failed_at = None
     update_coverage(session)
     logger.info("Imported county %d: %s", county.number, summary)
 
 
-def _is_truncated(county_import: CountyImport) -> bool:
-    min_received_count = (county_import.total_count or 0) * MIN_RECEIVED_SHARE
-    has_valid_segment = county_import.received_count > county_import.malformed_count
-    return county_import.received_count < min_received_count or not has_valid_segment
+def _is_complete(county_import: CountyImport, last_page: SegmentPage) -> bool:
+    received_count, total_count = county_import.received_count, county_import.total_count
+    return (
+        received_count > 0
+        and not last_page.is_premature_end(received_count, total_count)
+        and received_count >= (total_count or 0) * MIN_RECEIVED_SHARE
+        and county_import.malformed_count <= received_count * MAX_MALFORMED_SHARE
+    )

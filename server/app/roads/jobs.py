@@ -13,7 +13,7 @@ from app.nvdb.client import NvdbClient, NvdbError, open_nvdb_client
 from app.roads.coverage import update_coverage_if_stale
 from app.roads.importer import import_county, list_due_counties
 from app.roads.mirror import create_mirror_if_missing, expire_tombstones
-from app.roads.sync import get_next_sequence, is_poll_due, poll_change_feeds, replace_sequence
+from app.roads.sync import get_next_batch, is_poll_due, poll_change_feeds, replace_sequences
 
 logger = logging.getLogger(__name__)
 
@@ -44,19 +44,20 @@ def update_mirror(context: Context, nvdb: NvdbClient) -> None:
         import_steps = _import_counties(context, session, nvdb)
         for _ in chain(sync_steps, import_steps):
             if context.get_current_time() >= deadline:
-                break
+                return
+        # This reads every link's tiles, so it does not follow each run of a long import.
         update_coverage_if_stale(session)
         session.commit()
 
 
 def _sync_changes(context: Context, session: Session, nvdb: NvdbClient) -> Iterator[None]:
-    """Yields after each sequence."""
+    """Yields after each batch of sequences."""
     if is_poll_due(session, context.get_current_time()):
         with _log_nvdb_error("Polling the change feeds"):
             poll_change_feeds(session, nvdb, context.get_current_time())
-    with _log_nvdb_error("Replacing a sequence"):
-        while sequence := get_next_sequence(session):
-            replace_sequence(session, nvdb, sequence, context.get_current_time())
+    with _log_nvdb_error("Replacing sequences"):
+        while sequence_ids := get_next_batch(session):
+            replace_sequences(session, nvdb, sequence_ids, context.get_current_time())
             yield
 
 

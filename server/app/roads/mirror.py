@@ -9,13 +9,15 @@ from typing import Any, NamedTuple
 from sqlalchemy import delete, func, select
 from sqlalchemy.orm import Session
 
-from app.roads.bulk_insert import copy_rows
+from app.roads.bulk_sql import copy_rows, match_ids
 from app.roads.counties import COUNTIES
 from app.roads.models import CountyState, LinkTile, Mirror, StoredLink, Tombstone
 from app.roads.schemas import RoadLink
 from app.roads.tiles import Bounds
 
 TOMBSTONE_RETENTION = timedelta(days=90)
+
+_SELECT_MIRROR = select(Mirror)
 
 
 class _PreviousLink(NamedTuple):
@@ -27,12 +29,12 @@ class _PreviousLink(NamedTuple):
 
 def get_mirror(session: Session) -> Mirror:
     """Readers call this first: every revision up to the returned one is visible afterwards."""
-    return session.scalar(select(Mirror)) or Mirror(id="empty", revision=0, expired_revision=0)
+    return session.scalar(_SELECT_MIRROR) or Mirror(id="empty", revision=0, expired_revision=0)
 
 
 def create_mirror_if_missing(session: Session) -> None:
     """The caller holds the advisory lock of the mirror's job."""
-    if session.scalar(select(Mirror)) is None:
+    if session.scalar(_SELECT_MIRROR) is None:
         session.add(Mirror(id=token_hex(6)))
     missing_numbers = COUNTIES.keys() - get_county_states(session).keys()
     session.add_all(CountyState(number=number) for number in missing_numbers)
@@ -41,7 +43,7 @@ def create_mirror_if_missing(session: Session) -> None:
 
 def lock_mirror(session: Session) -> Mirror:
     """Blocks other writers until the transaction ends."""
-    query = select(Mirror).with_for_update().execution_options(populate_existing=True)
+    query = _SELECT_MIRROR.with_for_update().execution_options(populate_existing=True)
     return session.scalars(query).one()
 
 
@@ -80,7 +82,7 @@ def write_links(
                 tile_rows.append({"link_id": link_id, "tile_id": tile_id, "county": link.county})
             _count_change(counties[link.county], mirror.revision, 1, len(row["document"].encode()))
 
-    session.execute(delete(StoredLink).where(StoredLink.id.in_(replaced_ids)))
+    session.execute(delete(StoredLink).where(match_ids(StoredLink.id, replaced_ids)))
     copy_rows(session, StoredLink, link_rows)
     copy_rows(session, LinkTile, tile_rows)
 
@@ -100,18 +102,14 @@ def expire_tombstones(session: Session, now: datetime) -> None:
 
 
 def _get_previous_links(session: Session, link_ids: Collection[str]) -> dict[str, _PreviousLink]:
-    query = (
-        select(
-            StoredLink.id,
-            StoredLink.county,
-            StoredLink.content_hash,
-            func.octet_length(StoredLink.document),
-            func.array_agg(LinkTile.tile_id),
-        )
-        .join(LinkTile)
-        .where(StoredLink.id.in_(link_ids))
-        .group_by(StoredLink.id)
-    )
+    tile_ids = select(func.array_agg(LinkTile.tile_id)).where(LinkTile.link_id == StoredLink.id)
+    query = select(
+        StoredLink.id,
+        StoredLink.county,
+        StoredLink.content_hash,
+        func.octet_length(StoredLink.document),
+        tile_ids.scalar_subquery(),
+    ).where(match_ids(StoredLink.id, link_ids))
     return {link_id: _PreviousLink._make(values) for link_id, *values in session.execute(query)}
 
 

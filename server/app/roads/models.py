@@ -77,7 +77,7 @@ class LinkTile(Base):
 
 
 class Tombstone(Base):
-    """The former place of a link that was deleted or left its county or one of its tiles."""
+    """The former county and tiles of a link that was deleted or has left one of them."""
 
     __tablename__ = "road_link_tombstones"
     __table_args__ = (

@@ -3,7 +3,7 @@
 The routes are coroutines, so the store is only accessed from the event loop.
 """
 
-from datetime import datetime
+from datetime import UTC, datetime
 from typing import Annotated, Any
 
 from fastapi import APIRouter, Depends, FastAPI, Header, Query, Request
@@ -11,13 +11,14 @@ from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
 from pydantic import AwareDatetime, BaseModel, ConfigDict, Field
 
+from dev.nvdb.segments import RawSegment
 from dev.nvdb.store import MUNICIPALITY_NAMES, FeedEntry, NvdbStore
 
-_DETAIL_LEVEL_NAMES = {
-    "VT": "Vegtrase",
-    "KB": "Kjørebane",
-    "KF": "Kjørefelt",
-    "VTKB": "Vegtrase og kjørebane",
+_DETAIL_LEVEL_CODES = {
+    "Vegtrase": "VT",
+    "Kjørebane": "KB",
+    "Kjørefelt": "KF",
+    "Vegtrase og kjørebane": "VTKB",
 }
 
 
@@ -28,12 +29,22 @@ class PageQuery(BaseModel):
 
 
 class SegmentQuery(PageQuery):
-    county: int = Field(alias="fylke")
-    detail_levels: str = Field(alias="detaljniva")
-    road_types: str = Field(alias="typeveg")
+    sequence_ids: str | None = Field(None, alias="ider")
+    counties: str | None = Field(None, alias="fylke")
+    detail_levels: str | None = Field(None, alias="detaljniva")
+    road_types: str | None = Field(None, alias="typeveg")
     srid: int = 5973
     includes_total: bool = Field(False, alias="inkluderAntall")
     start: str = ""
+
+    def matches_segment(self, segment: RawSegment) -> bool:
+        filters = [
+            (self.sequence_ids, segment["veglenkesekvensid"]),
+            (self.counties, segment["fylke"]),
+            (self.detail_levels, _DETAIL_LEVEL_CODES[segment["detaljnivå"]]),
+            (self.road_types, segment["typeVeg_sosi"]),
+        ]
+        return all(values is None or str(value) in values.split(",") for values, value in filters)
 
 
 class ChangeQuery(PageQuery):
@@ -41,7 +52,7 @@ class ChangeQuery(PageQuery):
 
 
 class EventQuery(PageQuery):
-    start_time: AwareDatetime = Field(alias="startDato")
+    start_time: AwareDatetime = Field(datetime.fromtimestamp(0, UTC), alias="startDato")
     start: int = 0
 
 
@@ -63,14 +74,7 @@ router = APIRouter(dependencies=[Depends(require_client_header)])
 async def list_segments(
     request: Request, store: Store, query: Annotated[SegmentQuery, Query()]
 ) -> JSONResponse:
-    detail_levels = [_DETAIL_LEVEL_NAMES[code] for code in query.detail_levels.split(",")]
-    segments = [
-        segment
-        for _, segment in sorted(store.segments.items())
-        if segment["fylke"] == query.county
-        and segment["detaljnivå"] in detail_levels
-        and segment["typeVeg_sosi"] in query.road_types.split(",")
-    ]
+    segments = [item for _, item in sorted(store.segments.items()) if query.matches_segment(item)]
     page_size = min(query.page_size, store.max_page_size)
     page = [segment for segment in segments if segment["referanse"] > query.start][:page_size]
     # NVDB sends a cursor on the last page too, and repeats it on the empty page after it.
@@ -79,14 +83,6 @@ async def list_segments(
     if query.includes_total:
         metadata["antall"] = len(segments)
     return JSONResponse({"objekter": page, "metadata": metadata})
-
-
-@router.get("/vegnett/api/v4/veglenkesekvenser/segmentert/{sequence_id}")
-async def list_sequence_segments(store: Store, sequence_id: int) -> JSONResponse:
-    segments = store.list_sequence_segments(sequence_id)
-    if not segments:
-        return _create_problem(404, f"Sequence {sequence_id} does not exist")
-    return JSONResponse(segments)
 
 
 @router.get("/vegnett/api/v4/veglenkesekvenser/endringer")
@@ -150,7 +146,8 @@ def create_nvdb_app(store: NvdbStore) -> FastAPI:
 
     @app.exception_handler(RequestValidationError)
     async def handle_validation_error(_: Request, error: RequestValidationError) -> JSONResponse:
-        return _create_problem(400, str(error.errors()))
+        body = {"status": 400, "detail": str(error.errors())}
+        return JSONResponse(body, 400, media_type="application/problem+json")
 
     return app
 
@@ -160,8 +157,3 @@ def _create_metadata(request: Request, item_count: int, cursor: str | None) -> d
         return {"returnert": item_count}
     next_url = request.url.include_query_params(start=cursor)
     return {"returnert": item_count, "neste": {"start": cursor, "href": str(next_url)}}
-
-
-def _create_problem(status: int, detail: str) -> JSONResponse:
-    body = {"status": status, "detail": detail}
-    return JSONResponse(body, status, media_type="application/problem+json")

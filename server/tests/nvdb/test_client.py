@@ -74,6 +74,21 @@ def test_unites_all_pages_of_both_feeds():
     assert nvdb.client.fetch_changed_sequence_ids(SINCE) == {1, 2, 3}
 
 
+def test_the_event_cursor_replaces_the_start_date():
+    nvdb = ScriptedNvdb(
+        create_change_page(),
+        create_page("7", hendelser=[{"hendelseId": 7, "nettelementId": 1}]),
+        create_page(hendelser=[]),
+    )
+
+    nvdb.client.fetch_changed_sequence_ids(SINCE)
+
+    assert [dict(request.url.params) for request in nvdb.requests[1:]] == [
+        {"startDato": "2030-01-01T12:00:00Z", "antall": "1000"},
+        {"start": "7", "antall": "1000"},
+    ]
+
+
 def test_limits_the_request_rate():
     nvdb = ScriptedNvdb(create_change_page(), create_page(hendelser=[]))
 
@@ -86,16 +101,16 @@ def test_limits_the_request_rate():
     "failure", [httpx.Response(429), httpx.Response(504), httpx.ReadTimeout("timeout")]
 )
 def test_retries_a_transient_failure(failure):
-    nvdb = ScriptedNvdb(failure, httpx.Response(200, json=[{}]))
+    nvdb = ScriptedNvdb(failure, create_page(objekter=[{}]))
 
-    assert nvdb.client.fetch_sequence_segments(1) == [{}]
+    assert nvdb.client.fetch_sequence_segments([1]) == [{}]
 
 
 def test_fails_after_four_attempts_with_growing_delays():
     nvdb = ScriptedNvdb(*[httpx.Response(503)] * 4)
 
     with pytest.raises(NvdbError, match="returned 503"):
-        nvdb.client.fetch_sequence_segments(1)
+        nvdb.client.fetch_sequence_segments([1])
 
     assert [delay for delay in nvdb.delays if delay >= 1] == [1, 2, 4]
 
@@ -113,14 +128,8 @@ def test_rejects_a_body_that_is_not_a_page(body):
         ScriptedNvdb(httpx.Response(200, text=body)).client.fetch_county_page(32, None)
 
 
-def test_treats_a_sequence_that_nvdb_does_not_find_as_empty():
+def test_a_404_is_a_failure_and_not_a_removed_sequence():
     nvdb = ScriptedNvdb(httpx.Response(404, json={"status": 404}))
 
-    assert nvdb.client.fetch_sequence_segments(1) == []
-
-
-def test_treats_a_404_from_a_gateway_as_a_failure():
-    nvdb = ScriptedNvdb(httpx.Response(404, html="<h1>Not Found</h1>"))
-
     with pytest.raises(NvdbError, match="returned 404"):
-        nvdb.client.fetch_sequence_segments(1)
+        nvdb.client.fetch_sequence_segments([1])

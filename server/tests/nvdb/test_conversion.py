@@ -132,7 +132,14 @@ def test_treats_a_road_referenced_for_pedestrians_as_a_path():
 
 @pytest.mark.parametrize(
     ("medium", "expected"),
-    [("L", "bridge"), ("U", "tunnel"), ("W", "tunnel"), ("B", "tunnel"), ("T", None)],
+    [
+        ("L", "bridge"),
+        ("U", "tunnel"),
+        ("W", "tunnel"),
+        ("B", "tunnel"),
+        ("J", "tunnel"),
+        ("T", None),
+    ],
 )
 def test_maps_the_medium(medium, expected):
     geometry = {"wkt": create_wkt(HOME_TILE, HOME_TILE), "medium": medium}
@@ -160,7 +167,7 @@ def test_removes_vertices_within_the_tolerance(offset_meters, expected_count):
 def test_omits_a_segment_that_the_app_does_not_use(fields):
     conversion = convert_segments([create_segment(**fields)])
 
-    assert (conversion.links, conversion.malformed_count) == ([], 0)
+    assert (conversion.links, conversion.malformed_ids) == ([], [])
 
 
 def test_keeps_a_road_under_construction():
@@ -184,5 +191,5 @@ def test_counts_and_logs_a_malformed_segment_and_continues(segment, caplog):
     conversion = convert_segments([segment, create_segment("2-1-1")])
 
     assert [link.id for link in conversion.links] == ["2-1-1"]
-    assert conversion.malformed_count == 1
+    assert len(conversion.malformed_ids) == 1
     assert "Skipped malformed NVDB segment" in caplog.text

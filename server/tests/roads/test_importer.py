@@ -9,6 +9,12 @@ def end_after_first_page(url):
     return httpx.Response(200, json={"objekter": []}) if "start" in url.params else None
 
 
+def serve_single_page(mirror, received_count, total_count, page_size=1000):
+    metadata = {"antall": total_count, "sidestørrelse": page_size}
+    page = {"objekter": create_segments(received_count), "metadata": metadata}
+    mirror.intercept_request = lambda url: "fylke" in url.params and httpx.Response(200, json=page)
+
+
 @pytest.fixture
 def five_segments(mirror, upstream):
     upstream.max_page_size = 2
@@ -59,8 +65,32 @@ def test_a_truncated_first_import_leaves_the_county_unavailable(mirror, five_seg
     assert phone.fetch_token() is None
 
 
-@pytest.mark.parametrize("segments", [[], [create_segment(geometri={})]])
-def test_an_import_without_a_valid_segment_fails(mirror, segments):
+def test_accepts_90_percent_of_the_total_if_the_last_page_is_short(mirror, phone):
+    serve_single_page(mirror, received_count=18, total_count=20)
+
+    mirror.import_county()
+
+    assert phone.fetch_county()["linkCount"] == 18
+
+
+def test_rejects_less_than_90_percent_of_the_total(mirror):
+    serve_single_page(mirror, received_count=17, total_count=20)
+
+    with pytest.raises(NvdbError, match="17 of 20 segments received"):
+        mirror.import_county()
+
+
+def test_rejects_less_than_the_total_if_the_last_page_is_full(mirror):
+    serve_single_page(mirror, received_count=19, total_count=20, page_size=19)
+
+    with pytest.raises(NvdbError, match="19 of 20 segments received"):
+        mirror.import_county()
+
+
+@pytest.mark.parametrize(
+    "segments", [[], [*create_segments(2, geometri={}), create_segment("3-1-1")]]
+)
+def test_an_empty_or_mostly_malformed_import_fails(mirror, segments):
     mirror.add_unreported_segments(segments)
 
     with pytest.raises(NvdbError, match="incomplete"):
@@ -86,8 +116,7 @@ def test_an_unsuccessful_reimport_deletes_nothing(mirror, five_segments, interce
 
 def test_keeps_a_link_that_only_the_county_pages_lack(mirror, five_segments):
     mirror.import_county()
-    page = {"objekter": create_segments(1), "metadata": {"antall": 1}}
-    mirror.intercept_request = lambda url: "fylke" in url.params and httpx.Response(200, json=page)
+    serve_single_page(mirror, received_count=1, total_count=1)
 
     mirror.import_county()
     mirror.sync_changes()

@@ -3,6 +3,7 @@ from dataclasses import replace
 import pytest
 
 from app.jobs import run_job
+from app.nvdb.client import NvdbError
 from app.roads.jobs import UPDATE_MIRROR_JOB, open_exclusive_session
 from tests.roads.phone import get_link_ids
 from tests.segments import create_segment, create_segments
@@ -30,6 +31,16 @@ def test_retries_a_failed_import_after_15_minutes(mirror, clock, minutes, expect
     mirror.run_update_job()
 
     assert mirror.get_link_ids() == expected_ids
+
+
+def test_imports_a_county_that_has_failed_after_the_others(mirror, clock):
+    with pytest.raises(NvdbError):
+        mirror.import_county(3)
+    clock.advance(minutes=15)
+
+    mirror.run_update_job()
+
+    assert mirror.request_urls[-1].params["fylke"] == "3"
 
 
 def test_a_run_stops_after_20_seconds_and_the_next_continues(mirror, upstream, clock):

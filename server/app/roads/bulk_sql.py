@@ -1,11 +1,19 @@
-from collections.abc import Sequence
+"""SQL for thousands of rows at a time."""
+
+from collections.abc import Iterable, Sequence
 from typing import Any
 
 import psycopg
 from psycopg import sql
-from sqlalchemy.orm import Session
+from sqlalchemy import ARRAY, ColumnElement, Text, any_, literal
+from sqlalchemy.orm import InstrumentedAttribute, Session
 
 from app.database import Base
+
+
+def match_ids(column: InstrumentedAttribute[str], ids: Iterable[str]) -> ColumnElement[bool]:
+    """Like `column.in_(ids)`, but with one array parameter instead of a parameter per id."""
+    return column == any_(literal(list(ids), ARRAY(Text)))
 
 
 def copy_rows(session: Session, model: type[Base], rows: Sequence[dict[str, Any]]) -> None:
