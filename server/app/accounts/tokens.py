@@ -4,6 +4,7 @@ from datetime import timedelta
 from uuid import UUID
 
 import jwt
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session, joinedload
 
 from app.accounts.errors import AccountDeletedError, InvalidTokenError
@@ -12,6 +13,12 @@ from app.context import Context
 
 TOKEN_LIFETIME = timedelta(days=90)
 _ALGORITHM = "HS256"
+# Built once, because nearly every request runs it.
+_SELECT_USER = (
+    select(User)
+    .where(User.id == bindparam("user_id"))
+    .options(joinedload(User.trial), joinedload(User.organization))
+)
 
 
 def issue_token(context: Context, user: User) -> str:
@@ -32,9 +39,7 @@ def authenticate_token(session: Session, context: Context, token: str) -> User:
         raise InvalidTokenError("The bearer token is malformed or has a wrong signature") from error
 
     user_id = UUID(claims["sub"])
-    user = session.get(
-        User, user_id, options=[joinedload(User.trial), joinedload(User.organization)]
-    )
+    user = session.scalar(_SELECT_USER, {"user_id": user_id})
     if user is None and session.get(UserTombstone, user_id) is not None:
         raise AccountDeletedError("The bearer token belongs to a deleted account")
     if user is None or user.session_version != claims["ver"]:

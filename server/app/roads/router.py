@@ -1,6 +1,8 @@
 from typing import Annotated
 
 from fastapi import APIRouter, Depends, Path, Query, Response
+from starlette.middleware.gzip import GZipMiddleware
+from starlette.types import Receive, Scope, Send
 
 from app.dependencies import DatabaseSession
 from app.errors import describe_errors
@@ -27,6 +29,9 @@ router = APIRouter(
     responses=describe_errors(*LICENSE_ERRORS),
 )
 
+# Compression is the largest cost of the most frequent request, and this level halves it.
+CORRIDOR_GZIP_LEVEL = 2
+
 _TILE_KEY = "-?[0-9]{1,4}:-?[0-9]{1,4}"
 
 Since = Annotated[str | None, Query(description="The `changeToken` of an earlier response")]
@@ -34,6 +39,14 @@ Since = Annotated[str | None, Query(description="The `changeToken` of an earlier
 
 class EncodedJsonResponse(Response):
     media_type = "application/json"
+
+
+class CorridorResponse(EncodedJsonResponse):
+    """Compresses at CORRIDOR_GZIP_LEVEL. The application's middleware skips a compressed body."""
+
+    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        middleware = GZipMiddleware(super().__call__, compresslevel=CORRIDOR_GZIP_LEVEL)
+        await middleware(scope, receive, send)
 
 
 @router.get("/corridor", response_model=Corridor)
@@ -49,7 +62,7 @@ def get_corridor(
     ] = None,
     since: Since = None,
 ) -> Response:
-    return EncodedJsonResponse(encode_corridor(session, select_tiles(bbox, tiles), since))
+    return CorridorResponse(encode_corridor(session, select_tiles(bbox, tiles), since))
 
 
 @router.get(

@@ -166,3 +166,16 @@ def test_rejects_an_invalid_or_oversized_request(trial_client, parameters, expec
 
     assert response.status_code == 422
     assert expected_message in response.json()["message"]
+
+
+@pytest.mark.parametrize(("accepted_encoding", "expected"), [("gzip", "gzip"), ("identity", None)])
+def test_a_corridor_is_compressed_on_request(mirror, trial_client, accepted_encoding, expected):
+    mirror.import_segments(create_segment())
+
+    response = trial_client.get(
+        "/roads/corridor?bbox=27.01,70.005,27.01,70.005",
+        headers={"Accept-Encoding": accepted_encoding},
+    )
+
+    assert response.headers.get("Content-Encoding") == expected
+    assert get_link_ids(response.json()) == ["1-1-1"]
