@@ -3,7 +3,7 @@ import { XMLParser } from 'fast-xml-parser';
 interface Placemark {
   name: string;
   description: string;
-  ExtendedData: { Data: { '@_name': string; value: string }[] };
+  ExtendedData: { SchemaData: { SimpleData: { '@_name': string; '#text': string }[] } };
   Point: { coordinates: string };
 }
 

@@ -8,13 +8,13 @@ import {
 } from '../../../test/fixtures/savedReferences';
 import { readPlacemarks } from '../../../test/support/readPlacemarks';
 
-function exportPlacemarks(references, hasPhotos = false) {
+function exportText(references, hasPhotos = false) {
   const chunks = [...generateKml('references', references, { wording: WORDING, hasPhotos })];
-  return readPlacemarks(chunks.map(({ text }) => text).join(''));
+  return chunks.map(({ text }) => text).join('');
 }
 
 function exportPlacemark(fields, hasPhotos) {
-  return exportPlacemarks([createSavedReference(fields)], hasPhotos)[0];
+  return readPlacemarks(exportText([createSavedReference(fields)], hasPhotos))[0];
 }
 
 test('coordinates are longitude, then latitude', () => {
@@ -39,9 +39,9 @@ test('ExtendedData has the fields of the reference', () => {
     { fromMeter: 0, referencePart: { kind: 'KD', number: 3, anchorMeter: 7191 } },
   );
 
-  const { Data } = exportPlacemark({ position }).ExtendedData;
+  const { SimpleData } = exportPlacemark({ position }).ExtendedData.SchemaData;
 
-  expect(Object.fromEntries(Data.map((data) => [data['@_name'], data.value]))).toEqual({
+  expect(Object.fromEntries(SimpleData.map((data) => [data['@_name'], data['#text']]))).toEqual({
     reference: 'EV6 S78D1 m7191 KD3 m50',
     roadCategory: 'E',
     phase: 'V',
@@ -52,16 +52,21 @@ test('ExtendedData has the fields of the reference', () => {
     partKind: 'KD',
     partNumber: '3',
     partMeter: '50',
-    isPinned: 'false',
+    isPinned: '0',
     sequenceId: '1',
     sequencePosition: '0.50000000',
     quality: 'measured',
     accuracyMeters: '5.0',
+    fixTime: position.fix.time,
     utm33Easting: '262409.73',
     utm33Northing: '6649017.75',
     createdAt: SAVED_TIME,
     photoCount: '0',
   });
+});
+
+test('the schema declares the metre as an integer', () => {
+  expect(exportText([createSavedReference()])).toContain('<SimpleField name="meter" type="int">');
 });
 
 test.each(['Sign & post', '<b>1 < 2</b>', ']]><!--', '&amp;', 'Kárášjohka 🚧'])(
@@ -75,6 +80,10 @@ test('HTML in a note stays text when the description is rendered as HTML', () =>
   expect(exportPlacemark({ note: '<img src=x> & ]]>' }).description).toContain(
     '<p>&lt;img src=x&gt; &amp; ]]&gt;</p>',
   );
+});
+
+test('a KML entity in a note stays text', () => {
+  expect(exportPlacemark({ note: '$[name]' }).description).toContain('<p>&#36;[name]</p>');
 });
 
 test('characters that XML forbids become replacement characters', () => {
@@ -96,7 +105,9 @@ test('a description for a KML links no photo', () => {
 test('a document of several chunks has every reference in order', () => {
   const names = Array.from({ length: 60 }, (_, index) => `Point ${index}`);
 
-  const placemarks = exportPlacemarks(names.map((name) => createSavedReference({ name })));
+  const placemarks = readPlacemarks(
+    exportText(names.map((name) => createSavedReference({ name }))),
+  );
 
   expect(placemarks.map(({ name }) => name)).toEqual(names);
 });

@@ -1,10 +1,11 @@
 import XmlBuilder from 'fast-xml-builder';
 
+import { FIELD_SCHEMA } from './extendedData';
 import { createPlacemark, type KmlOptions, PLACEMARK_STYLE_ID } from './placemark';
 import type { SavedReference } from '../saved/savedReference';
 
 /** Bounds both the memory of an export and the time between its yields. */
-const PLACEMARKS_PER_CHUNK = 25;
+const PLACEMARKS_PER_CHUNK = 50;
 
 /** XML 1.0 cannot hold these, not even escaped: most control characters, and lone surrogates. */
 const INVALID_XML_CHARACTERS = /[^\t\n\r\u0020-\uD7FF\uE000-\uFFFD\u{10000}-\u{10FFFF}]/gu;
@@ -25,6 +26,7 @@ function buildEmptyDocument(name: string): string {
         name,
         // A viewer's default balloon would also put the name and the ExtendedData into its HTML.
         Style: { '@_id': PLACEMARK_STYLE_ID, BalloonStyle: { text: '$[description]' } },
+        Schema: FIELD_SCHEMA,
       },
     },
   });

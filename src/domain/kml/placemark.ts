@@ -1,8 +1,7 @@
 import XmlBuilder from 'fast-xml-builder';
 
-import { convertToUtm33 } from '../geometry/utm';
-import { formatSequencePosition, type PositionWording } from '../saved/describePosition';
-import type { RecordedRoad } from '../saved/recordedPosition';
+import { createExtendedData } from './extendedData';
+import type { PositionWording } from '../saved/describePosition';
 import type { SavedReference } from '../saved/savedReference';
 import { summarizeReference } from '../saved/summarizeReference';
 
@@ -19,8 +18,6 @@ export interface KmlOptions {
   hasPhotos: boolean;
 }
 
-type DataFields = Record<string, string | number | boolean | null | undefined>;
-
 const htmlBuilder = new XmlBuilder({ ignoreAttributes: false, suppressEmptyNode: true });
 
 /** HTML, since viewers render a description as that. The user's text is escaped within it. */
@@ -28,37 +25,9 @@ function buildDescription(reference: SavedReference, { wording, hasPhotos }: Kml
   const images = (hasPhotos ? reference.photos : []).map((photo) => ({
     img: { '@_src': photo.filePath, '@_width': BALLOON_IMAGE_WIDTH },
   }));
-  return htmlBuilder.build({ p: [...summarizeReference(reference, wording), ...images] });
-}
-
-function getRoadFields(road: RecordedRoad): DataFields {
-  const { referencePart, ...mainLine } = road.reference;
-  return {
-    reference: road.referenceText,
-    ...mainLine,
-    partKind: referencePart?.kind,
-    partNumber: referencePart?.number,
-    partMeter: referencePart?.meter,
-    streetName: road.streetName,
-    side: road.side,
-    isPinned: road.isPinned,
-    sequenceId: road.sequenceId,
-    sequencePosition: formatSequencePosition(road),
-  };
-}
-
-function getDataFields({ position, note, createdAt, photos }: SavedReference): DataFields {
-  const { easting, northing } = convertToUtm33(position.point);
-  return {
-    ...(position.road && getRoadFields(position.road)),
-    quality: position.quality,
-    accuracyMeters: position.fix?.accuracy?.toFixed(1),
-    utm33Easting: easting.toFixed(2),
-    utm33Northing: northing.toFixed(2),
-    note,
-    createdAt,
-    photoCount: photos.length,
-  };
+  const html = htmlBuilder.build({ p: [...summarizeReference(reference, wording), ...images] });
+  // A viewer would replace a KML entity such as `$[name]` with that element's unescaped text.
+  return html.replaceAll('$[', '&#36;[');
 }
 
 /** The content of a Placemark element, in the order of the KML 2.2 schema. */
@@ -69,11 +38,7 @@ export function createPlacemark(reference: SavedReference, options: KmlOptions):
     description: buildDescription(reference, options),
     TimeStamp: { when: reference.createdAt },
     styleUrl: `#${PLACEMARK_STYLE_ID}`,
-    ExtendedData: {
-      Data: Object.entries(getDataFields(reference))
-        .filter(([, value]) => (value ?? '') !== '')
-        .map(([name, value]) => ({ '@_name': name, value })),
-    },
+    ExtendedData: createExtendedData(reference),
     Point: {
       coordinates: `${lon.toFixed(COORDINATE_DECIMALS)},${lat.toFixed(COORDINATE_DECIMALS)}`,
     },
