@@ -1,6 +1,9 @@
 import type { SavedReference } from './savedReference';
 
-function getSearchText({ name, note, position: { road }, photos }: SavedReference): string {
+/** An edit replaces the reference object, so an entry is never out of date. */
+const searchTextCache = new WeakMap<SavedReference, string>();
+
+function buildSearchText({ name, note, position: { road }, photos }: SavedReference): string {
   const parts = [name, note, ...photos.map((photo) => photo.comment)];
   if (road !== null) {
     const { roadCategory, roadNumber } = road.reference;
@@ -9,6 +12,15 @@ function getSearchText({ name, note, position: { road }, photos }: SavedReferenc
     parts.push(road.referenceText.replaceAll(' ', ''), signpostedName, road.streetName ?? '');
   }
   return parts.join(' ').toLowerCase();
+}
+
+function getSearchText(reference: SavedReference): string {
+  let text = searchTextCache.get(reference);
+  if (text === undefined) {
+    text = buildSearchText(reference);
+    searchTextCache.set(reference, text);
+  }
+  return text;
 }
 
 /** The references that have every word of `query` in their name, note, road or photo comments. */
