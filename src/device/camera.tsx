@@ -1,7 +1,7 @@
 import { Camera, CameraView } from 'expo-camera';
 import { File } from 'expo-file-system';
 import { type ReactElement, useImperativeHandle, useRef } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
 import type { CameraPreviewProps, CameraService } from '@/services/camera';
 
@@ -9,6 +9,12 @@ import { prepareFile } from './files';
 
 /** Higher than the stamped photo's quality, since the capture is encoded a second time. */
 const CAPTURE_QUALITY = 0.95;
+
+/**
+ * Android takes the nearest size within this one. Its default is the largest, which it decodes
+ * whole: 200 MB at 50 megapixels. iOS accepts only its presets, and defaults to `Photo`.
+ */
+const PICTURE_SIZE = Platform.select({ android: '4096x3072' });
 
 function CameraPreview({ ref, flashMode, onReady, onError }: CameraPreviewProps): ReactElement {
   const viewRef = useRef<CameraView>(null);
@@ -26,6 +32,7 @@ function CameraPreview({ ref, flashMode, onReady, onError }: CameraPreviewProps)
       ref={viewRef}
       facing='back'
       flash={flashMode}
+      pictureSize={PICTURE_SIZE}
       ratio='4:3'
       responsiveOrientationWhenOrientationLocked
       onCameraReady={onReady}
