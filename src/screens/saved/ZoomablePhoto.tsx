@@ -30,6 +30,18 @@ function clampOffset(offset: number, length: number, scale: number): number {
   return clamp(offset, -limit, limit);
 }
 
+/**
+ * iOS decodes an image at the size of its layout, so this one is laid out larger and scaled back.
+ * Android downsamples a large file unless `resizeMethod` is `none`.
+ */
+function FullResolutionImage({ path }: { path: string }): ReactElement {
+  return (
+    <View style={styles.tripleSize}>
+      <StoredImage path={path} resizeMode='contain' resizeMethod='none' />
+    </View>
+  );
+}
+
 /** A photo that zooms on a pinch or a double tap, and then pans. */
 export function ZoomablePhoto({
   photo,
@@ -84,8 +96,8 @@ export function ZoomablePhoto({
         style={[styles.frame, { width, height }]}
       >
         <Animated.View style={[StyleSheet.absoluteFill, transformStyle]}>
-          {/* Android would otherwise decode the photo at the size of the view, too small to zoom. */}
-          <StoredImage path={photo.filePath} resizeMode='contain' resizeMethod='scale' />
+          <StoredImage path={photo.filePath} resizeMode='contain' />
+          {isZoomed && <FullResolutionImage path={photo.filePath} />}
         </Animated.View>
       </View>
     </GestureDetector>
@@ -94,4 +106,12 @@ export function ZoomablePhoto({
 
 const styles = StyleSheet.create({
   frame: { overflow: 'hidden' },
+  tripleSize: {
+    position: 'absolute',
+    top: '-100%',
+    left: '-100%',
+    width: '300%',
+    height: '300%',
+    transform: [{ scale: 1 / 3 }],
+  },
 });
