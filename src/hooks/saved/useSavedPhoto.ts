@@ -16,6 +16,7 @@ interface SavedPhoto {
   photos: Photo[];
   index: number;
   canDelete: boolean;
+  isSharing: boolean;
   handleIndexChange(index: number): void;
   handleShare(): void;
   handleDelete(): void;
@@ -31,8 +32,15 @@ export function useSavedPhoto(referenceId: string, initialPhotoId: string): Save
   const [requestedIndex, setRequestedIndex] = useState(() =>
     photos.findIndex(({ id }) => id === initialPhotoId),
   );
+  const [isSharing, setIsSharing] = useState(false);
   const index = Math.max(0, Math.min(requestedIndex, photos.length - 1));
   useCloseWhen(photos.length === 0);
+
+  async function handleShare(): Promise<void> {
+    setIsSharing(true);
+    await awaitOperation(dispatch(sharePhoto(photos[index])), t('export.shareFailed'));
+    setIsSharing(false);
+  }
 
   async function handleDelete(): Promise<void> {
     const isConfirmed = await requestConfirmation({
@@ -50,8 +58,9 @@ export function useSavedPhoto(referenceId: string, initialPhotoId: string): Save
     photos,
     index,
     canDelete,
+    isSharing,
     handleIndexChange: setRequestedIndex,
-    handleShare: () => awaitOperation(dispatch(sharePhoto(photos[index])), t('export.shareFailed')),
+    handleShare,
     handleDelete,
   };
 }

@@ -95,6 +95,19 @@ test('the full-screen view shares its photo', async () => {
   expect(app.services.share.sharedFiles.map(({ mimeType }) => mimeType)).toEqual(['image/jpeg']);
 });
 
+test('a second tap on Share photo does nothing while the share sheet is open', async () => {
+  const app = await renderDetail();
+  await app.pressControl('Photo 1 of 1');
+  const shareFile = jest
+    .spyOn(app.services.share, 'shareFile')
+    .mockReturnValue(new Promise(() => {}));
+
+  await app.pressControl('Share photo');
+  await app.pressControl('Share photo');
+
+  expect(shareFile).toHaveBeenCalledTimes(1);
+});
+
 test('deleting the only photo returns to its reference', async () => {
   const app = await renderDetail();
   await app.pressControl('Photo 1 of 1');

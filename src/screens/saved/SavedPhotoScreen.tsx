@@ -18,10 +18,8 @@ export function SavedPhotoScreen({
   route: { params },
 }: SavedPhotoScreenProps): ReactElement | null {
   const { t } = useTranslation();
-  const { photos, index, canDelete, handleIndexChange, handleShare, handleDelete } = useSavedPhoto(
-    params.referenceId,
-    params.photoId,
-  );
+  const { photos, index, canDelete, isSharing, handleIndexChange, handleShare, handleDelete } =
+    useSavedPhoto(params.referenceId, params.photoId);
   if (photos.length === 0) return null;
 
   const deleteButton = (
@@ -46,7 +44,12 @@ export function SavedPhotoScreen({
           onIndexChange={handleIndexChange}
         />
         <ActionBar trailing={canDelete && deleteButton}>
-          <Button icon='share-outline' label={t('gallery.share')} onPress={handleShare} />
+          <Button
+            icon='share-outline'
+            label={t('gallery.share')}
+            isBusy={isSharing}
+            onPress={handleShare}
+          />
         </ActionBar>
       </PushedScreen>
     </DarkScreen>
