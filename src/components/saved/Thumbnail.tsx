@@ -1,21 +1,16 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import type { SavedReference } from '@/domain/saved/savedReference';
+import type { Photo } from '@/domain/saved/savedReference';
 import { createStylesHook } from '@/theme/createStylesHook';
 import { RADIUS } from '@/theme/metrics';
 
 import { StoredImage } from './StoredImage';
 import { Icon } from '../ui/Icon';
 
-/** The reference's first photo, or a pin. Decorative. */
-export function Thumbnail({
-  reference,
-}: {
-  reference: Pick<SavedReference, 'photos'>;
-}): ReactElement {
+/** A small square of `photo`, or a pin without one. Decorative. */
+export function Thumbnail({ photo }: { photo: Photo | undefined }): ReactElement {
   const styles = useStyles();
-  const [photo] = reference.photos;
   return (
     <View aria-hidden style={styles.frame}>
       {photo ? (

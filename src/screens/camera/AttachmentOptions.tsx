@@ -61,7 +61,7 @@ export function AttachmentOptions({
           isSelected={reference.id === selectedId}
           onPress={() => onSelect(reference.id)}
         >
-          <Thumbnail reference={reference} />
+          <Thumbnail photo={reference.photos.at(0)} />
           <View style={styles.text}>
             <AppText variant='bodyStrong' numberOfLines={2}>
               {reference.name}

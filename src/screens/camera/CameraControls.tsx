@@ -48,7 +48,7 @@ export function CameraControls({ session, isBusy, onShutter }: CameraControlsPro
               })
             }
           >
-            <Thumbnail reference={{ photos: [lastPhoto] }} />
+            <Thumbnail photo={lastPhoto} />
           </Touchable>
         )}
       </View>

@@ -55,7 +55,7 @@ export function PhotoPager({ photos, index, onIndexChange }: PhotoPagerProps): R
         scrollEnabled={zoomedId === null}
         showsHorizontalScrollIndicator={false}
         initialScrollIndex={initialIndex}
-        // A decoded photo takes about 50 MB, so only the adjacent pages are mounted.
+        // A decoded photo takes megabytes, so only the adjacent pages are mounted.
         initialNumToRender={1}
         windowSize={3}
         onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
@@ -79,7 +79,7 @@ export function PhotoPager({ photos, index, onIndexChange }: PhotoPagerProps): R
                 onPress={() => showPage(photoIndex)}
                 style={[styles.thumbnail, photoIndex === index && styles.selected]}
               >
-                <Thumbnail reference={{ photos: [photo] }} />
+                <Thumbnail photo={photo} />
               </Touchable>
             ))}
           </ScrollView>

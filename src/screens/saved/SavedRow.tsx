@@ -39,7 +39,7 @@ export function SavedRow({
         onPress={() => onPress(id, isSelected)}
         onLongPress={() => onToggle(id, isSelected)}
       >
-        <Thumbnail reference={reference} />
+        <Thumbnail photo={photos.at(0)} />
         <View style={styles.text}>
           <AppText variant='action' numberOfLines={2}>
             {name}
@@ -51,11 +51,11 @@ export function SavedRow({
               photos.length > 0 && t('saved.photoCount', { count: photos.length }),
             ])}
           </AppText>
-          {marks.length > 0 && (
-            <AppText variant='label' color='warning'>
-              {joinDetails(marks)}
+          {marks.map((mark) => (
+            <AppText key={mark} variant='label' color='warning'>
+              {mark}
             </AppText>
-          )}
+          ))}
         </View>
       </SelectableCard>
       <Touchable
