@@ -179,6 +179,24 @@ defineScenario('camera-no-signal-review', {}, async (app) => {
   await takePhoto(app, '');
 });
 
+defineScenario('camera-last-known-photo', {}, async (app) => {
+  await app.control(({ player }) => (player.hasSignal = false));
+  await app.advanceSeconds(8);
+  await openCamera(app);
+  await takePhoto(app, 'Water leak');
+  await app.pressButton(app.t('camera.save'));
+  await app.fillField(app.t('referenceEntry.label'), 'EV18 S50D1 m99999');
+  await app.pressButton(app.t('referenceEntry.confirm'));
+  await app.pressButton(app.t('referenceEntry.useLastKnown'));
+  await app.page.getByRole('button', { name: app.t('camera.lastPhoto') }).waitFor();
+  await app.pressButton(app.t('common.close'));
+  await app.openTab('Saved');
+  await app.capture('camera-last-known-list');
+  await app.pressButton(/Water leak/);
+  await app.capture('camera-last-known-detail');
+  await app.pressButton(app.t('gallery.position', { number: 1, total: 1 }));
+});
+
 defineScenario('camera-unavailable', {}, async (app) => {
   await app.control(({ camera }) => (camera.isGranted = false));
   await app.pressButton(app.t('camera.title'));

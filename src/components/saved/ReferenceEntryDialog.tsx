@@ -26,7 +26,7 @@ export function ReferenceEntryDialog({
   onCancel,
 }: ReferenceEntryDialogProps): ReactElement {
   const { t } = useTranslation();
-  const entry = useReferenceEntry(snapshot, onConfirm);
+  const { fallback, ...entry } = useReferenceEntry(snapshot, onConfirm);
   const task = entry.hasSuggestion ? 'confirm' : 'enter';
   return (
     <Dialog isOpen onDismiss={entry.isEdited ? Keyboard.dismiss : onCancel}>
@@ -57,6 +57,14 @@ export function ReferenceEntryDialog({
           onPress={entry.handleSubmit}
         />
       </ButtonRow>
+      {fallback && (
+        <Button
+          variant='plain'
+          isCompact
+          label={t('referenceEntry.useLastKnown')}
+          onPress={() => onConfirm(fallback)}
+        />
+      )}
     </Dialog>
   );
 }

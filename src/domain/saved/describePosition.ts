@@ -1,9 +1,10 @@
 import type { RecordedPosition, RecordedRoad } from './recordedPosition';
+import { formatTimestamp } from './savedReference';
 import { type CoordinateFormat, formatCoordinates } from '../geometry/formatCoordinates';
 import type { LaneSide } from '../matching/roadMatch';
 
 /** What a reader must know before relying on a position. */
-type PositionMark = 'uncertain' | 'manual' | 'pinned';
+type PositionMark = 'uncertain' | 'manual' | 'lastKnown' | 'pinned';
 
 /** The user's coordinate format, and the words of their language. */
 export interface PositionWording {
@@ -26,6 +27,7 @@ export function describePosition(
 ): PositionDescription {
   const marks: string[] = [];
   if (quality !== 'measured') marks.push(labels[quality]);
+  if (quality === 'lastKnown' && fix) marks.push(`GPS ${formatTimestamp(fix.time)}`);
   if (road?.isPinned) marks.push(labels.pinned);
   return {
     reference: road?.referenceText || labels.noReference,

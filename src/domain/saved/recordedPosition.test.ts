@@ -123,3 +123,14 @@ test.each([
     suggestion: null,
   });
 });
+
+test('after a lost signal, the fallback is the last fix without its accuracy or road', () => {
+  const position = { status: 'lost', lastFix: FIX, lastMatch: MATCH, ageSeconds: 9 };
+
+  expect(createPositionSnapshot(position, 0).fallback).toEqual({
+    quality: 'lastKnown',
+    point: getGridPoint(25, 4),
+    fix: { ...FIX, accuracy: null },
+    road: null,
+  });
+});

@@ -25,7 +25,8 @@ export interface RecordedRoad {
 }
 
 export interface RecordedPosition {
-  quality: 'measured' | 'uncertain' | 'manual';
+  /** `lastKnown` is the last fix before the signal was lost. */
+  quality: 'measured' | 'uncertain' | 'manual' | 'lastKnown';
   /** The fix's coordinates, or those of the reference if `quality` is `manual`. */
   point: GeoPoint;
   /** Null if `quality` is `manual`. */
@@ -37,7 +38,13 @@ export interface RecordedPosition {
 export type PositionSnapshot =
   | { status: 'recorded'; position: RecordedPosition }
   /** Nothing was measured, so the user must confirm `suggestion` or enter another reference. */
-  | { status: 'unconfirmed'; suggestion: RecordedPosition | null; approximatePoint: GeoPoint };
+  | {
+      status: 'unconfirmed';
+      suggestion: RecordedPosition | null;
+      /** For a user who has no reference to enter, or no road data or coverage to resolve it. */
+      fallback: RecordedPosition | null;
+      approximatePoint: GeoPoint;
+    };
 
 function recordRoad(linkPosition: LinkPosition): RecordedRoad {
   const { link, fraction } = linkPosition;
@@ -59,14 +66,32 @@ export function recordManualPosition(linkPosition: LinkPosition): RecordedPositi
   return { quality: 'manual', point, fix: null, road: recordRoad(linkPosition) };
 }
 
-function createUnconfirmedSnapshot(
-  match: RoadMatch | null,
-  approximatePoint: GeoPoint,
-): PositionSnapshot {
+function suggestPosition(match: RoadMatch | null): RecordedPosition | null {
   // A reference without a metre names no point, so the user cannot confirm it as one.
-  const hasMeter = match !== null && getLinkMeter(match) !== null;
-  const suggestion = hasMeter ? recordManualPosition(match) : null;
-  return { status: 'unconfirmed', suggestion, approximatePoint };
+  return match !== null && getLinkMeter(match) !== null ? recordManualPosition(match) : null;
+}
+
+function createEstimateSnapshot(estimate: RoadMatch): PositionSnapshot {
+  return {
+    status: 'unconfirmed',
+    suggestion: suggestPosition(estimate),
+    fallback: null,
+    approximatePoint: estimate.point,
+  };
+}
+
+function createSignalLossSnapshot(
+  lastMatch: RoadMatch | null,
+  lastFix: PositionFix,
+): PositionSnapshot {
+  const point = { lat: lastFix.lat, lon: lastFix.lon };
+  return {
+    status: 'unconfirmed',
+    suggestion: suggestPosition(lastMatch),
+    // The accuracy of `lastFix` says nothing about how far the user has moved since.
+    fallback: { quality: 'lastKnown', point, fix: { ...lastFix, accuracy: null }, road: null },
+    approximatePoint: point,
+  };
 }
 
 /** Null before the first fix and outside Norway, where nothing can be recorded. */
@@ -74,14 +99,13 @@ export function createPositionSnapshot(position: Position, nowMs: number): Posit
   if (position.status === 'waiting' || position.status === 'outsideNorway') return null;
 
   const match = getShownMatch(position);
-  if (position.status === 'estimated')
-    return createUnconfirmedSnapshot(match, position.match.point);
-  if (position.status === 'lost') return createUnconfirmedSnapshot(match, position.lastFix);
+  if (position.status === 'estimated') return createEstimateSnapshot(position.match);
+  if (position.status === 'lost') return createSignalLossSnapshot(match, position.lastFix);
 
   const { fix } = position;
   const ageMs = nowMs - position.measuredAtMs;
   // Just after the app resumes, `position` does not yet report that the signal is lost.
-  if (ageMs >= getSignalTimeoutMs(fix)) return createUnconfirmedSnapshot(match, fix);
+  if (ageMs >= getSignalTimeoutMs(fix)) return createSignalLossSnapshot(match, fix);
 
   const isStale = isMoving(fix) && ageMs > MAX_CERTAIN_FIX_AGE_MS;
   const isAmbiguous = position.status === 'matched' && position.alternative !== null;

@@ -40,6 +40,14 @@ test('a manual position claims no accuracy', () => {
   ]);
 });
 
+test('a last known position is marked with the time of its fix', () => {
+  const fix = { time: new Date(2027, 0, 9, 8, 55).toISOString(), accuracy: null };
+
+  expect(getTexts(createRecordedPosition({ quality: 'lastKnown', fix }))[1]).toBe(
+    'Last known position · GPS 2027-01-09 08:55',
+  );
+});
+
 test('a position off the road says that it has no reference', () => {
   expect(getTexts(createRecordedPosition({ road: null }))[0]).toBe('No road reference');
 });

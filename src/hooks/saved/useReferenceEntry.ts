@@ -16,6 +16,8 @@ import { describeLookupFailure, describeReferenceError } from '../navigate/refer
 interface ReferenceEntry {
   suggestedText: string;
   hasSuggestion: boolean;
+  /** Offered when there is no suggestion, or the entered reference was refused. */
+  fallback: RecordedPosition | null;
   isEdited: boolean;
   isResolving: boolean;
   error: string | undefined;
@@ -37,6 +39,7 @@ export function useReferenceEntry(
   const [isResolving, setIsResolving] = useState(false);
   const isOpenRef = useRef(true);
   const isEdited = text !== suggestedText;
+  const needsFallback = suggestion === null || error !== undefined;
 
   useEffect(() => {
     isOpenRef.current = true;
@@ -72,6 +75,7 @@ export function useReferenceEntry(
   return {
     suggestedText,
     hasSuggestion: suggestion !== null,
+    fallback: needsFallback && snapshot.status === 'unconfirmed' ? snapshot.fallback : null,
     isEdited,
     isResolving,
     error,

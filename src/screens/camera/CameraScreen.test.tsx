@@ -112,6 +112,20 @@ test('without a signal, the photo is stamped as entered manually', async () => {
   );
 });
 
+test('without a signal, road data or coverage, a photo is saved at the last known position', async () => {
+  const app = await renderAtRoadside({ cachedLinks: [] });
+  await act(async () => app.services.network.setCondition('offline'));
+  await app.openCamera();
+  await app.advanceClock(6000);
+
+  await app.savePhoto('');
+  await app.pressControl('Use last known position');
+
+  expect(app.getReferences()[0].photos[0].stampedText).toMatch(
+    /^No road reference\nLast known position · GPS /,
+  );
+});
+
 test.each([
   [200, false],
   [201, true],
@@ -121,6 +135,17 @@ test.each([
   await app.takePhoto('æ'.repeat(length));
 
   expect(screen.getByRole('button', { name: 'Save photo', disabled })).toBeOnTheScreen();
+});
+
+test.each([
+  [80, 0],
+  [81, 81],
+])('a comment of %d characters gives a new reference a note of %d', async (length, noteLength) => {
+  const app = await renderCamera();
+
+  await app.savePhoto('æ'.repeat(length));
+
+  expect(app.getReferences()[0].note).toHaveLength(noteLength);
 });
 
 test('a failed stamp keeps the capture and the comment for a retry', async () => {

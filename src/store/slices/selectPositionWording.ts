@@ -11,6 +11,7 @@ export const selectPositionWording = createSelector(
     labels: {
       uncertain: t('positionMark.uncertain'),
       manual: t('positionMark.manual'),
+      lastKnown: t('positionMark.lastKnown'),
       pinned: t('positionMark.pinned'),
       noReference: t('positionMark.noReference'),
       left: t('road.left'),

@@ -1,5 +1,10 @@
 import { createPositionSnapshot, type RecordedPosition } from '@/domain/saved/recordedPosition';
-import type { Observation, ReferenceText, SavedReference } from '@/domain/saved/savedReference';
+import {
+  MAX_NAME_LENGTH,
+  type Observation,
+  type ReferenceText,
+  type SavedReference,
+} from '@/domain/saved/savedReference';
 import { suggestName } from '@/domain/saved/suggestName';
 import { EXPORT_DIRECTORY } from '@/storage/saved/exportFiles';
 
@@ -53,7 +58,8 @@ export function createReference(
     id: services.createId(),
     userId,
     name: suggestName(position, comment) ?? selectTranslator(getState())('saved.defaultName'),
-    note: '',
+    // The name holds only the start of a long comment, and a KML file has no photo to show it.
+    note: comment.length > MAX_NAME_LENGTH ? comment : '',
     createdAt: takenAt,
     updatedAt: takenAt,
     position,

@@ -2,6 +2,7 @@ export const saved = {
   positionMark: {
     uncertain: 'Uncertain position',
     manual: 'Entered manually',
+    lastKnown: 'Last known position',
     pinned: 'Road chosen manually',
     noReference: 'No road reference',
   },
@@ -55,6 +56,7 @@ export const saved = {
       'There is no GPS signal. Type the reference where you are. It is marked as entered manually.',
     label: 'Road reference',
     hint: 'For example EV6 S78D1 m1234',
+    useLastKnown: 'Use last known position',
     confirm: 'Confirm',
   },
   savedDetail: {

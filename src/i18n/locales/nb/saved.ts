@@ -5,6 +5,7 @@ export const saved: Translation<typeof english> = {
   positionMark: {
     uncertain: 'Usikker posisjon',
     manual: 'Lagt inn manuelt',
+    lastKnown: 'Sist kjente posisjon',
     pinned: 'Veg valgt manuelt',
     noReference: 'Ingen vegreferanse',
   },
@@ -59,6 +60,7 @@ export const saved: Translation<typeof english> = {
       'GPS-signalet er borte. Skriv referansen der du er. Den merkes som lagt inn manuelt.',
     label: 'Vegsystemreferanse',
     hint: 'For eksempel EV6 S78D1 m1234',
+    useLastKnown: 'Bruk sist kjente posisjon',
     confirm: 'Bekreft',
   },
   savedDetail: {
