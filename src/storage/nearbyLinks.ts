@@ -1,4 +1,3 @@
-import { getTileKeysInBounds } from '@/domain/coverage/tile';
 import { type Bounds, type GeoPoint, getBoundsAround } from '@/domain/geometry/point';
 import { createLinkIndex, type LinkIndex } from '@/domain/matching/linkIndex';
 import type { RoadLink } from '@/domain/road/roadLink';
@@ -21,8 +20,6 @@ const MAX_LATITUDE_DEGREES = 80;
 export interface NearbyLinks {
   /** At least the links within `NEARBY_RADIUS_METERS`; the same object until they change. */
   getLinkIndex(point: GeoPoint): Promise<LinkIndex>;
-  /** As `RoadStore.isComplete`, but without a query while the tiles and the store stay the same. */
-  isComplete(bounds: Bounds): Promise<boolean>;
 }
 
 interface Cell {
@@ -35,11 +32,10 @@ interface Cache {
   /** Least recently used first. */
   linksByCellKey: Map<string, RoadLink[]>;
   area: { cellKeys: string[]; linkIndex: LinkIndex } | null;
-  coverage: { tileKeys: string; isComplete: boolean } | null;
 }
 
 function createCache(): Cache {
-  return { linksByCellKey: new Map(), area: null, coverage: null };
+  return { linksByCellKey: new Map(), area: null };
 }
 
 function isOnCellGrid({ lat, lon }: GeoPoint): boolean {
@@ -93,14 +89,6 @@ export function createNearbyLinks(roadStore: RoadStore): NearbyLinks {
       const linkIndex = createLinkIndex(linksByCell.flat());
       cache.area = { cellKeys: cells.map(({ key }) => key), linkIndex };
       return linkIndex;
-    },
-    async isComplete(bounds) {
-      const cache = currentCache;
-      const tileKeys = getTileKeysInBounds(bounds).join(' ');
-      if (cache.coverage?.tileKeys !== tileKeys) {
-        cache.coverage = { tileKeys, isComplete: await roadStore.isComplete(bounds) };
-      }
-      return cache.coverage.isComplete;
     },
   };
 }

@@ -31,8 +31,8 @@ export async function loadSurroundings(
   storage: RoadStorage,
   point: GeoPoint,
 ): Promise<Surroundings> {
-  const { nearbyLinks } = storage;
-  const isComplete = await nearbyLinks.isComplete(getBoundsAround(point, CANDIDATE_RADIUS_METERS));
+  const { roads, nearbyLinks } = storage;
+  const isComplete = await roads.isComplete(getBoundsAround(point, CANDIDATE_RADIUS_METERS));
   const linkIndex = isComplete ? await nearbyLinks.getLinkIndex(point) : createLinkIndex([]);
   // A nearby link already proves support, so most fixes skip the border polygon.
   if (linkIndex.links.length === 0 && !(await isSupported(storage, point))) {
