@@ -22,6 +22,16 @@ test('the estimate descends for a vehicle that enters from the other end', () =>
   expect(getLinkMeter(estimateAfterDrive('1395,0 1215,0', 10))).toBe(1015);
 });
 
+test('the estimate enters a tunnel that starts just beyond a junction', () => {
+  const links = [
+    ...createRoadLinks('street', '-100,0 0,0 100,0', { roadNumber: 7 }),
+    ...createRoadLinks('approach', '0,0 0,20'),
+    ...createRoadLinks('tunnel', '0,20 0,500', { fromMeter: 20, structureType: 'tunnel' }),
+  ];
+
+  expect(getLinkMeter(estimateAfterDrive('-95,0 -15,0', 10, links))).toBe(185);
+});
+
 test('an estimate can be advanced again', () => {
   const estimate = estimateAfterDrive('5,0 185,0', 5);
 

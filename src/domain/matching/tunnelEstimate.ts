@@ -1,8 +1,9 @@
-import { type DirectedLink, isAgainstTraffic } from './directedLink';
+import { type DirectedLink, isAgainstTraffic, orientFraction } from './directedLink';
 import { getDrivingSide } from './laneSide';
-import type { LinkIndex } from './linkIndex';
+import { getLinkShape, type LinkIndex } from './linkIndex';
+import { isSameRoad } from './roadIdentity';
 import type { RoadMatch } from './roadMatch';
-import { getOnwardLinks, traceLinks, traceRoad } from './roadTrace';
+import { getOnwardLinks, traceLinks } from './roadTrace';
 import { getPointAtFraction } from '../geometry/polyline';
 
 /** The last fix precedes the portal by up to this much driving, plus the position error. */
@@ -13,14 +14,38 @@ function isInTunnel({ link }: DirectedLink): boolean {
   return link.structureType === 'tunnel';
 }
 
+/** The links that a driver can take after `from`, those of the same road first. */
+function getChoices(from: DirectedLink, linkIndex: LinkIndex): DirectedLink[] {
+  return getOnwardLinks(from, linkIndex)
+    .filter((next) => !isAgainstTraffic(next) || isAgainstTraffic(from))
+    .sort((a, b) => Number(isSameRoad(b.link, from.link)) - Number(isSameRoad(a.link, from.link)));
+}
+
+/** Extends `path` to a tunnel link that starts within `maxMeters` of the start of its last link. */
+function findApproach(
+  path: DirectedLink[],
+  maxMeters: number,
+  linkIndex: LinkIndex,
+): DirectedLink[] | null {
+  const last = path[path.length - 1];
+  if (isInTunnel(last)) return path;
+
+  const remainingMeters = maxMeters - getLinkShape(last.link).lengthMeters;
+  if (remainingMeters < 0) return null;
+  for (const next of getChoices(last, linkIndex)) {
+    if (path.some(({ link }) => link === next.link)) continue;
+    const approach = findApproach([...path, next], remainingMeters, linkIndex);
+    if (approach) return approach;
+  }
+  return null;
+}
+
 /** Undefined at the exit, and at a fork, where the driver's choice is unknown. */
 function findTunnelContinuation(
   from: DirectedLink,
   linkIndex: LinkIndex,
 ): DirectedLink | undefined {
-  const choices = getOnwardLinks(from, linkIndex).filter(
-    (next) => !isAgainstTraffic(next) || isAgainstTraffic(from),
-  );
+  const choices = getChoices(from, linkIndex);
   return choices.length === 1 ? choices.find(isInTunnel) : undefined;
 }
 
@@ -36,11 +61,14 @@ export function estimateTunnelPosition(
 ): RoadMatch | null {
   if (match.direction === null) return null;
 
-  const approachMeters = speedMetersPerSecond * PORTAL_APPROACH_SECONDS + PORTAL_MARGIN_METERS;
-  const approach = traceRoad(match, match.direction, approachMeters, linkIndex);
-  if (!approach.some(isInTunnel)) return null;
+  const start = { link: match.link, direction: match.direction };
+  const alongMeters =
+    orientFraction(match.fraction, start.direction) * getLinkShape(start.link).lengthMeters;
+  const aheadMeters = speedMetersPerSecond * PORTAL_APPROACH_SECONDS + PORTAL_MARGIN_METERS;
+  const approach = findApproach([start], alongMeters + aheadMeters, linkIndex);
+  if (approach === null) return null;
 
-  const steps = traceLinks(match, match.direction, speedMetersPerSecond * elapsedSeconds, (from) =>
+  const steps = traceLinks(match, start.direction, speedMetersPerSecond * elapsedSeconds, (from) =>
     isInTunnel(from)
       ? findTunnelContinuation(from, linkIndex)
       : approach[approach.findIndex((step) => step.link === from.link) + 1],
