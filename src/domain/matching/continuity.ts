@@ -21,7 +21,7 @@ const DISPLAYED_PATH_FACTOR = 2;
 const MIN_DIRECTION_PROBABILITY = 0.9;
 
 /** What the filter's paths say about one link. */
-export interface LinkSupport {
+interface LinkSupport {
   /** That the user's path includes the link within `PATH_MARGIN_METERS` of their position. */
   probability: number;
   /** The part of `probability` in which the link is travelled towards ascending metres. */

@@ -13,7 +13,7 @@ export interface LinkIndex {
 }
 
 /** Measurements of a link's geometry, in the direction of ascending metres. */
-export interface LinkShape {
+interface LinkShape {
   lengthMeters: number;
   /** One value per vertex. */
   cumulativeMeters: number[];

@@ -87,6 +87,17 @@ test.each([
   },
 );
 
+test('a pin keeps its section inside a corner, where the next section is nearer', () => {
+  const links = [
+    ...createRoadLinks('first', '0,0 100,0'),
+    ...createRoadLinks('second', '100,0 100,100', { section: 79 }),
+  ];
+
+  const [state] = matchWithPin(links, 'second-0', createStop([85, 10], 1));
+
+  expect(getRoadName(state)).toBe('second');
+});
+
 test('a pin moves to the links that a sync put in place of its road', () => {
   const [pinned] = matchWithPin(LINKS, 'parallel-2', createStop([50, 0], 1));
   const resurveyed = createRoadLinks('resurveyed', '0,21 200,21', { roadNumber: 7 });

@@ -7,7 +7,7 @@ import {
 import { getHeadingDirection, METER_DIRECTIONS } from './directedLink';
 import type { LinkIndex } from './linkIndex';
 import type { Motion } from './motion';
-import { isSameCarriageway } from './roadIdentity';
+import { isSameCarriageway, isSameSubsection } from './roadIdentity';
 import type { MeterDirection } from './roadMatch';
 import { getRoadLinks } from './roadTrace';
 import type { RoadLink } from '../road/roadLink';
@@ -60,13 +60,15 @@ function isAtRoadEnd({ link, fraction }: Candidate, roadLinks: RoadLink[]): bool
 }
 
 function followRoad(override: Override, motion: Motion, linkIndex: LinkIndex): Candidate {
+  const pinnedLink = override.candidate.link;
   const connectedLinks = getConnectedLinks(override, motion, linkIndex);
-  const [nearest] = projectOntoLinks(connectedLinks, motion.point);
+  // The pin leaves a subsection only at its end, even where the next one is nearer.
+  const subsectionLinks = connectedLinks.filter((link) => isSameSubsection(link, pinnedLink));
+  const [nearest] = projectOntoLinks(subsectionLinks, motion.point);
   const isStanding = motion.travelledMeters === 0;
-  if (nearest && (isStanding || !isAtRoadEnd(nearest, connectedLinks))) return nearest;
+  if (nearest && (isStanding || !isAtRoadEnd(nearest, subsectionLinks))) return nearest;
 
   // The road resumes without a shared node after a roundabout, or a sync replaced its links.
-  const pinnedLink = override.candidate.link;
   const resumingLinks = linkIndex
     .getLinksNear(motion.point, RELEASE_DISTANCE_METERS)
     .filter((link) => isSameCarriageway(link, pinnedLink));

@@ -62,6 +62,19 @@ test('a road that a roundabout interrupts has one option', () => {
   expect(getNames(getOptionsAt([110, 0], [], links))).toEqual(['before']);
 });
 
+test.each([
+  [180, ['two-way']],
+  [240, ['eastbound', 'westbound']],
+])('at %d m, a road that divides at 200 m has the options %p', (eastMeters, expectedNames) => {
+  const links = [
+    ...createRoadLinks('two-way', '0,0 200,0'),
+    ...createRoadLinks('eastbound', '200,0 230,-5 400,-5', { travelDirection: 'forward' }),
+    ...createRoadLinks('westbound', '200,0 230,5 400,5', { travelDirection: 'backward' }),
+  ];
+
+  expect(getNames(getOptionsAt([eastMeters, -2], [], links))).toEqual(expectedNames);
+});
+
 test('municipal roads with one number in two municipalities have an option each', () => {
   const links = [
     ...createRoadLinks('west', '0,0 100,0', { roadCategory: 'K', municipalityNumber: 3201 }),

@@ -1,5 +1,5 @@
 import { type Candidate, CANDIDATE_RADIUS_METERS, findCandidates } from './candidates';
-import { getTrafficDirection, orientBearing } from './directedLink';
+import { getTrafficDirection, METER_DIRECTIONS, orientBearing } from './directedLink';
 import type { LinkIndex } from './linkIndex';
 import type { MatcherState } from './matcher';
 import { isSameSubsection } from './roadIdentity';
@@ -16,24 +16,36 @@ interface RoadGroup {
   links: RoadLink[];
 }
 
+/** The group of a nearer part of the road and carriageway of `candidate`. */
+function findGroup(
+  groups: RoadGroup[],
+  candidate: Candidate,
+  linkIndex: LinkIndex,
+): RoadGroup | undefined {
+  const connectedLinks = METER_DIRECTIONS.flatMap((direction) =>
+    getRoadLinks(candidate, direction, GROUPING_DISTANCE_METERS, linkIndex),
+  );
+  // A roundabout divides a road into parts that share no node.
+  const isInterruptedPart = (link: RoadLink): boolean =>
+    isSameSubsection(link, candidate.link) &&
+    link.travelDirection === candidate.link.travelDirection;
+  return groups.find(
+    ({ nearest, links }) => connectedLinks.includes(nearest.link) || links.some(isInterruptedPart),
+  );
+}
+
 function groupCandidates(candidates: Candidate[], linkIndex: LinkIndex): RoadGroup[] {
   const groups: RoadGroup[] = [];
   const isUngrouped = (link: RoadLink): boolean =>
     !groups.some(({ links }) => links.includes(link));
-  for (const nearest of candidates) {
-    if (!isUngrouped(nearest.link)) continue;
+  for (const candidate of candidates) {
+    if (!isUngrouped(candidate.link)) continue;
 
-    const roadLinks = getRoadLinks(nearest, 'ascending', GROUPING_DISTANCE_METERS, linkIndex);
-    // A roundabout divides a road into parts that share no node.
-    const interruptedGroup = groups.find(({ links }) =>
-      links.some(
-        (link) =>
-          isSameSubsection(link, nearest.link) &&
-          link.travelDirection === nearest.link.travelDirection,
-      ),
-    );
-    if (interruptedGroup) interruptedGroup.links.push(...roadLinks.filter(isUngrouped));
-    else groups.push({ nearest, links: roadLinks.filter(isUngrouped) });
+    const roadLinks = getRoadLinks(candidate, 'ascending', GROUPING_DISTANCE_METERS, linkIndex);
+    const links = roadLinks.filter(isUngrouped);
+    const group = findGroup(groups, candidate, linkIndex);
+    if (group) group.links.push(...links);
+    else groups.push({ nearest: candidate, links });
   }
   return groups;
 }

@@ -17,12 +17,12 @@ import type { LinkPosition, RoadLink } from '../road/roadLink';
 const MAX_CONTINUATION_TURN_DEGREES = 120;
 
 /** The part of one link that a trace covers. */
-export interface TraceStep extends DirectedLink {
+interface TraceStep extends DirectedLink {
   fromFraction: number;
   toFraction: number;
 }
 
-export type NextLinkSelector = (from: DirectedLink) => DirectedLink | undefined;
+type NextLinkSelector = (from: DirectedLink) => DirectedLink | undefined;
 
 /** Follows the links that `selectNextLink` returns, until it returns none or after `maxMeters`. */
 export function traceLinks(
