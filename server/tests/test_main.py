@@ -80,13 +80,27 @@ def test_health_reports_a_reachable_database(client):
     assert client.get("/health").json()["status"] == "ok"
 
 
-@pytest.mark.parametrize("path", ["/health", "/license"])
-def test_unreachable_database_gives_503(app, context, trial_client, path):
+def disconnect_database(app):
     connect = Mock(side_effect=psycopg.OperationalError("Connection refused"))
     engine = create_engine("postgresql+psycopg://", creator=connect)
-    app.state.context = replace(context, engine=engine)
+    app.state.context = replace(app.state.context, engine=engine)
+
+
+@pytest.mark.parametrize("path", ["/health", "/license"])
+def test_unreachable_database_gives_503(app, trial_client, path):
+    disconnect_database(app)
 
     assert get_error(trial_client.get(path)) == (503, "database_unavailable")
+
+
+@pytest.mark.parametrize("method", ["GET", "POST"])
+def test_password_link_gives_a_page_when_the_database_is_unreachable(app, client, method):
+    disconnect_database(app)
+
+    response = client.request(method, "/auth/set-password?token=token&language=nb")
+
+    assert response.status_code == 503
+    assert "<h1>Noe gikk galt hos oss</h1>" in response.text
 
 
 def test_request_succeeds_after_the_database_closed_its_connections(app, client, session):

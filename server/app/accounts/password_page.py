@@ -48,6 +48,10 @@ def submit_password_form(
     return _render_page("password_saved.html", language, status.HTTP_200_OK, email=email)
 
 
+def render_failure_page(language: str, status_code: int) -> HTMLResponse:
+    return _render_page("password_failure.html", language, status_code)
+
+
 def _render_form(language: str, email: str, problem: PasswordProblem | None) -> HTMLResponse:
     return _render_page(
         "password_form.html",

@@ -32,6 +32,8 @@ class PageText:
     saved_message: str
     invalid_title: str
     invalid_message: str
+    failure_title: str
+    failure_message: str
 
 
 MAIL_TEXTS: dict[tuple[Language, LinkPurpose], MailText] = {
@@ -99,6 +101,8 @@ PAGE_TEXTS: dict[Language, PageText] = {
         invalid_title="This link no longer works",
         invalid_message="It has been used or has expired. To get a new one, open the Rodestein "
         "app and tap Forgot password.",
+        failure_title="Something went wrong on our side",
+        failure_message="Wait a few minutes, then open the link in the e-mail again.",
     ),
     "nb": PageText(
         form_title="Velg passord",
@@ -115,5 +119,7 @@ PAGE_TEXTS: dict[Language, PageText] = {
         invalid_title="Lenken virker ikke lenger",
         invalid_message="Den er brukt eller har utløpt. Åpne Rodestein-appen og trykk på "
         "Glemt passord for å få en ny.",
+        failure_title="Noe gikk galt hos oss",
+        failure_message="Vent noen minutter, og åpne lenken i e-posten på nytt.",
     ),
 }
