@@ -17,3 +17,15 @@ test('after signing in, the metre advances along the motorway', async ({ app, pa
   const firstMeter = await readMeter(reference);
   await expect.poll(() => readMeter(reference)).toBeGreaterThan(firstMeter + 50);
 });
+
+test('Choose road opens again after it was closed', async ({ app, page }) => {
+  await app.launch({ email: DEV_EMAILS.trial });
+  await app.pressButton('Choose road');
+  await app.pressButton('Close');
+
+  await app.pressButton('Choose road');
+  await app.pressButton(/Predicted/);
+
+  await expect(page.getByText('Road chosen by you')).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Choose road' })).toHaveCount(0);
+});

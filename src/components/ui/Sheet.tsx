@@ -21,6 +21,8 @@ interface SheetProps {
   isOpen: boolean;
   title: string;
   caption?: string;
+  /** For content that changes while it is open: a growing sheet would move each row upwards. */
+  fixedHeight?: number;
   onDismiss(): void;
   children: ReactNode;
 }
@@ -57,11 +59,11 @@ export function SheetHandle(): ReactElement {
 }
 
 /** Slides in when it mounts, and out after it unmounts. */
-function OpenSheet({ title, caption, onDismiss, children }: SheetProps): ReactElement {
+function OpenSheet({ title, caption, fixedHeight, onDismiss, children }: SheetProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { height } = useWindowDimensions();
+  const maxHeight = useWindowDimensions().height * MAX_WINDOW_FRACTION;
   const sheetRef = useRef<BottomSheetModal>(null);
 
   useEffect(() => {
@@ -87,7 +89,9 @@ function OpenSheet({ title, caption, onDismiss, children }: SheetProps): ReactEl
     <BottomSheetModal
       ref={sheetRef}
       accessible={false}
-      maxDynamicContentSize={height * MAX_WINDOW_FRACTION}
+      enableDynamicSizing={fixedHeight === undefined}
+      maxDynamicContentSize={maxHeight}
+      snapPoints={fixedHeight === undefined ? undefined : [Math.min(fixedHeight, maxHeight)]}
       backdropComponent={SheetBackdrop}
       backgroundComponent={null}
       containerComponent={SheetContainer}
@@ -122,7 +126,7 @@ function OpenSheet({ title, caption, onDismiss, children }: SheetProps): ReactEl
   );
 }
 
-/** A modal bottom sheet that is as tall as its content. */
+/** A modal bottom sheet that is as tall as its content, unless `fixedHeight` is given. */
 export function Sheet(props: SheetProps): ReactElement | null {
   return props.isOpen ? <OpenSheet {...props} /> : null;
 }

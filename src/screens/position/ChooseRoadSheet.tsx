@@ -10,6 +10,9 @@ import { SelectableCard } from '@/components/ui/SelectableCard';
 import { Sheet } from '@/components/ui/Sheet';
 import { type RoadRow, useChooseRoad } from '@/hooks/position/useChooseRoad';
 
+/** The header, four rows and part of a fifth. */
+const SHEET_HEIGHT = 460;
+
 function RoadOptionCard({ row, onPress }: { row: RoadRow; onPress(): void }): ReactElement {
   return (
     <SelectableCard isSelected={row.matchLabel !== null} onPress={onPress}>
@@ -46,8 +49,12 @@ export function ChooseRoadSheet(): ReactElement {
       isOpen={isOpen}
       title={t('override.choose')}
       caption={t('override.caption')}
+      fixedHeight={SHEET_HEIGHT}
       onDismiss={handleDismiss}
     >
+      {isPinned && (
+        <Button variant='tonal' label={t('override.releaseToAutomatic')} onPress={handleRelease} />
+      )}
       {rows.map((row) => (
         <RoadOptionCard key={row.key} row={row} onPress={() => handlePin(row.link)} />
       ))}
@@ -58,9 +65,6 @@ export function ChooseRoadSheet(): ReactElement {
           title={t('override.emptyTitle')}
           message={t('override.emptyMessage')}
         />
-      )}
-      {isPinned && (
-        <Button variant='tonal' label={t('override.releaseToAutomatic')} onPress={handleRelease} />
       )}
     </Sheet>
   );
