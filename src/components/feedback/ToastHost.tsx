@@ -19,7 +19,7 @@ function ToastCard({ tone, title, message, actions }: ToastContent): ReactElemen
   const palette = usePalette();
   const styles = useStyles();
   return (
-    <View style={styles.card}>
+    <View style={[styles.card, { borderColor: palette[tone] }]}>
       <View style={[styles.stripe, { backgroundColor: palette[tone] }]} />
       <View style={styles.content}>
         <Pressable role='alert' onPress={() => Toast.hide()} style={styles.text}>
@@ -84,7 +84,6 @@ const useStyles = createStylesHook((palette) => ({
     overflow: 'hidden',
     borderRadius: RADIUS.md,
     borderWidth: 1,
-    borderColor: palette.border,
     backgroundColor: palette.surface,
     boxShadow: SHADOWS.floating,
   },

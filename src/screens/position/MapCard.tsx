@@ -56,10 +56,6 @@ const useStyles = createStylesHook((palette) => ({
   },
   emptyCard: { alignItems: 'center', justifyContent: 'center', backgroundColor: palette.inset },
   controls: {
-    position: 'absolute',
-    top: 0,
-    left: 0,
-    right: 0,
     flexDirection: 'row',
     alignItems: 'flex-start',
     justifyContent: 'flex-end',

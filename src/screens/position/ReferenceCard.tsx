@@ -88,7 +88,7 @@ const useStyles = createStylesHook((palette) => ({
   header: { flexDirection: 'row', alignItems: 'center', marginRight: -SPACING.md },
   names: { flex: 1, flexDirection: 'row', gap: SPACING.xs, marginLeft: SPACING.md },
   roadName: { flexShrink: 1 },
-  municipalityName: { maxWidth: '60%' },
+  municipalityName: { flexShrink: 0, maxWidth: '60%' },
   footer: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.sm },
   details: {
     flex: 1,

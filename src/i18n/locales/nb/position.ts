@@ -50,7 +50,7 @@ export const position: Translation<typeof english> = {
     choose: 'Velg veg',
     caption: 'Veger innenfor 50 m fra deg',
     emptyTitle: 'Ingen veger å velge',
-    emptyMessage: 'Veger vises her når du er nærmere enn 50 m.',
+    emptyMessage: 'Veger vises her når du er nærmere enn 50\u00a0m.',
     predicted: 'Foreslått',
     chosen: 'Valgt',
     pinned: 'Veg valgt av deg',
