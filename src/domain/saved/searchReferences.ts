@@ -1,7 +1,7 @@
 import type { SavedReference } from './savedReference';
 
-/** An edit replaces the reference object, so an entry is never out of date. */
-const searchTextCache = new WeakMap<SavedReference, string>();
+/** Every change replaces the array, so its texts are never out of date. */
+const searchTextCache = new WeakMap<SavedReference[], string[]>();
 
 function buildSearchText({ name, note, position: { road }, photos }: SavedReference): string {
   const parts = [name, note, ...photos.map((photo) => photo.comment)];
@@ -14,15 +14,6 @@ function buildSearchText({ name, note, position: { road }, photos }: SavedRefere
   return parts.join(' ').toLowerCase();
 }
 
-function getSearchText(reference: SavedReference): string {
-  let text = searchTextCache.get(reference);
-  if (text === undefined) {
-    text = buildSearchText(reference);
-    searchTextCache.set(reference, text);
-  }
-  return text;
-}
-
 /** The references that have every word of `query` in their name, note, road or photo comments. */
 export function searchReferences(references: SavedReference[], query: string): SavedReference[] {
   const words = query
@@ -30,8 +21,10 @@ export function searchReferences(references: SavedReference[], query: string): S
     .split(/[\s.,]+/)
     .filter(Boolean);
   if (words.length === 0) return references;
-  return references.filter((reference) => {
-    const text = getSearchText(reference);
-    return words.every((word) => text.includes(word));
-  });
+
+  const texts = searchTextCache.get(references) ?? references.map(buildSearchText);
+  searchTextCache.set(references, texts);
+  return references.filter((_reference, index) =>
+    words.every((word) => texts[index].includes(word)),
+  );
 }

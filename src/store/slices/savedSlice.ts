@@ -40,7 +40,11 @@ export const savedSlice = createSlice({
       state,
       { payload }: PayloadAction<{ references: SavedReference[]; draft: PhotoDraft | null }>,
     ) {
-      adapter.setAll(state, payload.references);
+      // Immer does not traverse a frozen object, which would take longer than the query.
+      adapter.setAll(
+        state,
+        payload.references.map((reference) => Object.freeze(reference)),
+      );
       state.draft = payload.draft;
       state.status = 'ready';
     },
