@@ -37,10 +37,8 @@ export function createDirectRoadSync(links: RoadLink[]) {
 
   async function syncPage(countyNumber: number) {
     await roadStore.beginCountySync(countyNumber);
-    return roadStore.syncCountyPage(
-      countyNumber,
-      async ({ since, cursor }) => server.getCountyPage(countyNumber, since, cursor),
-      1000,
+    return roadStore.syncCountyPage(countyNumber, async ({ since, cursor }) =>
+      server.getCountyPage(countyNumber, since, cursor),
     );
   }
 
@@ -52,7 +50,7 @@ export function createDirectRoadSync(links: RoadLink[]) {
     async syncCounty(countyNumber: number) {
       let isLastPage = false;
       while (!isLastPage) ({ isLastPage } = await syncPage(countyNumber));
-      await roadStore.endCountySync(countyNumber);
+      await roadStore.finishCountySync(countyNumber, 1000);
     },
     syncTiles: (tileKeys: TileKey[]) =>
       roadStore.syncTiles(tileKeys, async (since) => server.getCorridor(tileKeys, since), 1000),

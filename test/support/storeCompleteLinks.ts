@@ -23,7 +23,7 @@ export async function storeCompleteLinks(roadStore: RoadStore, links: RoadLink[]
       coverage: [createCoverageArea([countyNumber], tileKeys)],
     };
     await roadStore.beginCountySync(countyNumber);
-    await roadStore.syncCountyPage(countyNumber, async () => page, Date.now());
-    await roadStore.endCountySync(countyNumber);
+    await roadStore.syncCountyPage(countyNumber, async () => page);
+    await roadStore.finishCountySync(countyNumber, Date.now());
   }
 }

@@ -56,7 +56,7 @@ const STEPS = {
   },
 };
 
-function weighStep(weight, name, ...parameters) {
+function createWeightedStep(weight, name, ...parameters) {
   const arbitrary = fc.record({
     name: fc.constant(name),
     parameters: fc.tuple(...parameters),
@@ -66,14 +66,14 @@ function weighStep(weight, name, ...parameters) {
 }
 
 const step = fc.oneof(
-  weighStep(6, 'editLink', linkId, position, countyNumber, fc.nat(9999)),
-  weighStep(3, 'deleteLink', linkId),
-  weighStep(1, 'expireTokens'),
-  weighStep(4, 'dispatchAction', countyNumber.map(countySyncRequested)),
-  weighStep(1, 'dispatchAction', countyNumber.map(countySyncCancelled)),
-  weighStep(1, 'dispatchAction', countyNumber.map(countyDeletionRequested)),
-  weighStep(2, 'fetchTiles', position),
-  weighStep(1, 'restartApp'),
+  createWeightedStep(6, 'editLink', linkId, position, countyNumber, fc.nat(9999)),
+  createWeightedStep(3, 'deleteLink', linkId),
+  createWeightedStep(1, 'expireTokens'),
+  createWeightedStep(4, 'dispatchAction', countyNumber.map(countySyncRequested)),
+  createWeightedStep(1, 'dispatchAction', countyNumber.map(countySyncCancelled)),
+  createWeightedStep(1, 'dispatchAction', countyNumber.map(countyDeletionRequested)),
+  createWeightedStep(2, 'fetchTiles', position),
+  createWeightedStep(1, 'restartApp'),
 );
 
 async function runSteps(steps) {

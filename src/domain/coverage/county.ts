@@ -42,7 +42,7 @@ export type CountyState = 'none' | 'downloading' | 'ready' | 'stale' | 'error' |
 
 /** Whether a download has completed. The county then stays usable during every later sync. */
 export function isUsable(countyPackage: CountyPackage | undefined): boolean {
-  return countyPackage !== undefined && countyPackage.lastChangeToken !== null;
+  return countyPackage !== undefined && countyPackage.lastSyncAt !== null;
 }
 
 export function isSyncOverdue({ lastSyncAt }: CountyPackage, nowMs: number): boolean {

@@ -51,6 +51,30 @@ test('a ready county keeps all its links while it reloads', async () => {
   expect(await sync.getStoredIds()).toEqual(['a', 'b', 'c']);
 });
 
+test('an interrupted update keeps a deleted link whose replacement has not arrived', async () => {
+  const sync = createPagedSync();
+  await sync.syncCounty(AKERSHUS);
+  sync.server.deleteLinks(['a']);
+  sync.server.upsertLinks([createLinkAt('replacement', 0)]);
+
+  await sync.syncPage(AKERSHUS);
+
+  expect(await sync.isCompleteAt(0)).toBe(true);
+  expect(await sync.getStoredIds()).toEqual(['a', 'b', 'c']);
+});
+
+test('a link that is deleted and then restored during an update is kept', async () => {
+  const sync = createPagedSync();
+  await sync.syncCounty(AKERSHUS);
+  sync.server.deleteLinks(['a', 'b']);
+  await sync.syncPage(AKERSHUS);
+  sync.server.upsertLinks([createLinkAt('a', 0)]);
+
+  await sync.syncCounty(AKERSHUS);
+
+  expect(await sync.getStoredIds()).toEqual(['a', 'c']);
+});
+
 test('a full reload deletes a link whose tombstone has expired', async () => {
   const sync = createPagedSync();
   await sync.syncCounty(AKERSHUS);

@@ -2,8 +2,8 @@ import type { CountyPackage } from '@/domain/coverage/county';
 import type { CountyChanges } from '@/domain/coverage/roadChanges';
 import type { SqlConnection } from '@/services/database';
 
-import { replaceCoverage } from './coverage';
-import { applyLinkChanges, IS_UNREFERENCED } from './linkWrites';
+import { replaceCoverage, revalidateCountyTiles } from './coverage';
+import { deleteReshapedLinks, IS_UNREFERENCED, saveLinks } from './linkWrites';
 import type { Database } from '../database';
 
 /** Small enough that the matcher's look-ups do not wait noticeably for one transaction. */
@@ -38,7 +38,19 @@ export function beginCountySync(connection: SqlConnection, countyNumber: number)
   );
 }
 
-export function endCountySync(connection: SqlConnection, countyNumber: number): Promise<void> {
+export function finishCountySync(
+  connection: SqlConnection,
+  countyNumber: number,
+  nowMs: number,
+): Promise<void> {
+  return connection.execute(
+    `UPDATE county_packages SET pending_task = NULL, last_sync_at = ?
+     WHERE county = ? AND pending_task = 'sync'`,
+    [new Date(nowMs).toISOString(), countyNumber],
+  );
+}
+
+export function cancelCountySync(connection: SqlConnection, countyNumber: number): Promise<void> {
   return connection.execute(
     "UPDATE county_packages SET pending_task = NULL WHERE county = ? AND pending_task = 'sync'",
     [countyNumber],
@@ -58,19 +70,31 @@ export async function getSyncPosition(
   return position;
 }
 
-/** Deletes what a full load did not write, and makes the county ready. */
-async function completeSync(
+/** Deletes the links that the pages listed as deleted, and those that a full load did not write. */
+async function deleteObsoleteLinks(
   transaction: SqlConnection,
   countyNumber: number,
-  lastPage: CountyChanges,
-  nowMs: number,
 ): Promise<void> {
+  await transaction.execute(
+    'DELETE FROM links WHERE write_order IN (SELECT write_order FROM pending_deletions WHERE county = ?)',
+    [countyNumber],
+  );
+  await transaction.execute('DELETE FROM pending_deletions WHERE county = ?', [countyNumber]);
   await transaction.execute(
     `DELETE FROM links WHERE county = ?
        AND write_order <= (SELECT obsolete_write_order FROM county_packages WHERE county = ?)`,
     [countyNumber, countyNumber],
   );
+}
+
+async function applyLastPage(
+  transaction: SqlConnection,
+  countyNumber: number,
+  lastPage: CountyChanges,
+): Promise<void> {
   if (lastPage.coverage) await replaceCoverage(transaction, countyNumber, lastPage.coverage);
+  await deleteObsoleteLinks(transaction, countyNumber);
+  await revalidateCountyTiles(transaction, countyNumber);
 
   const [{ linkShare }] = await transaction.query<{ linkShare: number }>(
     'SELECT 1.0 * count(*) / max(1, (SELECT count(*) FROM links)) AS linkShare FROM links WHERE county = ?',
@@ -78,10 +102,9 @@ async function completeSync(
   );
   const bytes = Math.round(linkShare * (await getDatabaseBytes(transaction)));
   await transaction.execute(
-    `UPDATE county_packages
-     SET change_token = ?, last_sync_at = ?, bytes = ?, obsolete_write_order = NULL
+    `UPDATE county_packages SET change_token = ?, bytes = ?, obsolete_write_order = NULL
      WHERE county = ?`,
-    [lastPage.changeToken, new Date(nowMs).toISOString(), bytes, countyNumber],
+    [lastPage.changeToken, bytes, countyNumber],
   );
 }
 
@@ -89,9 +112,18 @@ export async function applyCountyPage(
   transaction: SqlConnection,
   countyNumber: number,
   page: CountyChanges,
-  nowMs: number,
 ): Promise<void> {
-  const previousWriteOrder = await applyLinkChanges(transaction, page);
+  // The changes to the last sequence can continue on the next page, which may never arrive.
+  const lastSequenceId = page.links[page.links.length - 1]?.sequenceId;
+  const lastSequenceLinks = page.links.filter((link) => link.sequenceId === lastSequenceId);
+  await deleteReshapedLinks(transaction, lastSequenceLinks);
+
+  const previousWriteOrder = await saveLinks(transaction, page.links);
+  await transaction.execute(
+    `INSERT INTO pending_deletions
+     SELECT ?, write_order FROM links WHERE id IN (SELECT value FROM json_each(?))`,
+    [countyNumber, JSON.stringify(page.deletedIds)],
+  );
   await transaction.execute(
     `UPDATE county_packages
      SET cursor = ?, progress = ?, obsolete_write_order = coalesce(?, obsolete_write_order)
@@ -103,7 +135,7 @@ export async function applyCountyPage(
       countyNumber,
     ],
   );
-  if (page.nextCursor === null) await completeSync(transaction, countyNumber, page, nowMs);
+  if (page.nextCursor === null) await applyLastPage(transaction, countyNumber, page);
 }
 
 /** Makes the county unusable at once. `deleteCountyLinks` then frees its space. */
@@ -115,6 +147,7 @@ export async function beginCountyDeletion(
     "INSERT OR REPLACE INTO county_packages (county, pending_task) VALUES (?, 'delete')",
     [countyNumber],
   );
+  await transaction.execute('DELETE FROM pending_deletions WHERE county = ?', [countyNumber]);
   await replaceCoverage(transaction, countyNumber, []);
 }
 

@@ -15,16 +15,18 @@ export function encodeTileKeys(tileKeys: TileKey[]): string {
   return JSON.stringify(tileKeys.map(parseTileKey));
 }
 
-/** Those of `tileKeys` that ready counties do not cover, in the same order. */
+/** An invalidated tile counts as neither covered nor cached. */
 export async function getUncoveredTiles(
   connection: SqlConnection,
   tileKeys: TileKey[],
 ): Promise<UncoveredTile[]> {
   const rows = await connection.query<{ listIndex: number; fetchedAtMs: number | null }>(
     `${WITH_REQUESTED_TILES}
-     SELECT list_index AS listIndex, fetched_at AS fetchedAtMs
-     FROM requested LEFT JOIN tiles USING (tile_row, tile_column)
-     WHERE NOT EXISTS (
+     SELECT list_index AS listIndex, iif(invalidated.tile_row IS NULL, fetched_at, NULL) AS fetchedAtMs
+     FROM requested
+       LEFT JOIN tiles USING (tile_row, tile_column)
+       LEFT JOIN invalidated_tiles AS invalidated USING (tile_row, tile_column)
+     WHERE invalidated.tile_row IS NOT NULL OR NOT EXISTS (
        SELECT 1 FROM coverage_runs AS run
        WHERE run.tile_row = requested.tile_row
          AND requested.tile_column BETWEEN first_column AND last_column
@@ -49,7 +51,37 @@ export async function getTileCounty(connection: SqlConnection, tile: Tile): Prom
   return rows[0]?.county ?? null;
 }
 
-/** The tiles that the county shares with another county and that are not cached. */
+export async function getInvalidatedTiles(connection: SqlConnection): Promise<TileKey[]> {
+  const tiles = await connection.query<Tile>(
+    'SELECT tile_row AS "row", tile_column AS "column" FROM invalidated_tiles',
+  );
+  return tiles.map(formatTileKey);
+}
+
+export function revalidateTiles(transaction: SqlConnection, tiles: Tile[]): Promise<void> {
+  return transaction.execute(
+    `DELETE FROM invalidated_tiles
+     WHERE (tile_row, tile_column) IN (SELECT value ->> 'row', value ->> 'column' FROM json_each(?))`,
+    [JSON.stringify(tiles)],
+  );
+}
+
+/** Omits the border tiles, in which a replacement can belong to the other county. */
+export function revalidateCountyTiles(
+  transaction: SqlConnection,
+  countyNumber: number,
+): Promise<void> {
+  return transaction.execute(
+    `DELETE FROM invalidated_tiles WHERE EXISTS (
+       SELECT 1 FROM coverage_runs AS run
+       WHERE run.tile_row = invalidated_tiles.tile_row
+         AND tile_column BETWEEN first_column AND last_column
+         AND county = ? AND NOT ${IS_BORDER_RUN}
+     )`,
+    [countyNumber],
+  );
+}
+
 export async function getMissingBorderTiles(
   connection: SqlConnection,
   countyNumber: number,
@@ -62,7 +94,8 @@ export async function getMissingBorderTiles(
        SELECT tile_row, tile_column + 1, last_column FROM border WHERE tile_column < last_column
      )
      SELECT tile_row AS "row", tile_column AS "column" FROM border
-     EXCEPT SELECT tile_row, tile_column FROM tiles`,
+     EXCEPT SELECT tile_row, tile_column FROM tiles
+     WHERE (tile_row, tile_column) NOT IN invalidated_tiles`,
     [countyNumber],
   );
   return tiles.map(formatTileKey);

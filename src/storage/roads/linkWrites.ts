@@ -1,10 +1,9 @@
-import type { LinkChanges } from '@/domain/coverage/roadChanges';
 import type { Tile } from '@/domain/coverage/tile';
 import { getLengthMeters, getPolylineBounds } from '@/domain/geometry/polyline';
 import type { RoadLink } from '@/domain/road/roadLink';
 import type { SqlConnection } from '@/services/database';
 
-import { selectInBounds } from './linkQueries';
+import { getLinksByIds, selectInBounds } from './linkQueries';
 import { toLinkRecord } from './linkRecord';
 import { getLinkCell, getTileGridBounds, toGridBounds } from './spatialGrid';
 
@@ -56,23 +55,41 @@ export async function upsertLinks(transaction: SqlConnection, links: RoadLink[])
   }
 }
 
-/** Returns the highest `write_order` before the changes; every link that they wrote is above it. */
-export async function applyLinkChanges(
-  transaction: SqlConnection,
-  { links, deletedIds }: LinkChanges,
-): Promise<number> {
+/** Returns the previous highest `write_order`; every one of `links` is stored above it. */
+export async function saveLinks(transaction: SqlConnection, links: RoadLink[]): Promise<number> {
   const [{ previousWriteOrder }] = await transaction.query<{ previousWriteOrder: number }>(
     'SELECT coalesce(max(write_order), 0) AS previousWriteOrder FROM links',
   );
-  await transaction.execute('DELETE FROM links WHERE id IN (SELECT value FROM json_each(?))', [
-    JSON.stringify(deletedIds),
-  ]);
   await upsertLinks(transaction, links);
   // No later change would reach a link that has moved out of everything that the phone syncs.
   await transaction.execute(`DELETE FROM links WHERE write_order > ? AND ${IS_UNREFERENCED}`, [
     previousWriteOrder,
   ]);
   return previousWriteOrder;
+}
+
+export function deleteLinks(transaction: SqlConnection, linkIds: string[]): Promise<void> {
+  return transaction.execute('DELETE FROM links WHERE id IN (SELECT value FROM json_each(?))', [
+    JSON.stringify(linkIds),
+  ]);
+}
+
+/**
+ * Deletes the stored versions of `links` that have another geometry, which invalidates their
+ * tiles. When NVDB splits a link, one of the parts keeps its id.
+ */
+export async function deleteReshapedLinks(
+  transaction: SqlConnection,
+  links: RoadLink[],
+): Promise<void> {
+  const geometriesById = new Map(links.map(({ id, geometry }) => [id, geometry]));
+  const storedLinks = await getLinksByIds(transaction, [...geometriesById.keys()]);
+  const reshapedIds = storedLinks
+    .filter(
+      ({ id, geometry }) => JSON.stringify(geometry) !== JSON.stringify(geometriesById.get(id)),
+    )
+    .map(({ id }) => id);
+  await deleteLinks(transaction, reshapedIds);
 }
 
 /** Deletes the links of `tile` that meet the SQL `condition`. */

@@ -8,7 +8,12 @@ import type { DatabaseService } from '@/services/database';
 
 import { type Catalog, getCatalog, updateCatalog } from './catalog';
 import { getCountyPackages, getDatabaseBytes } from './countyPackages';
-import { getMissingBorderTiles, getTileCounty, getUncoveredTiles } from './coverage';
+import {
+  getInvalidatedTiles,
+  getMissingBorderTiles,
+  getTileCounty,
+  getUncoveredTiles,
+} from './coverage';
 import { getEdgesInBounds } from './edgeQueries';
 import {
   getLinksByIds,
@@ -38,6 +43,8 @@ export interface RoadStore extends RoadSync {
   getUncoveredTiles(tileKeys: TileKey[]): Promise<UncoveredTile[]>;
   /** The tiles that the county shares with another county and that are not cached. */
   getMissingBorderTiles(countyNumber: number): Promise<TileKey[]>;
+  /** The tiles that count as missing since a sync elsewhere deleted or reshaped a link in them. */
+  getInvalidatedTiles(): Promise<TileKey[]>;
   /** Null where nothing is stored. */
   getCountyAt(point: GeoPoint): Promise<number | null>;
   getCountyPackages(): Promise<CountyPackage[]>;
@@ -79,6 +86,7 @@ export function openRoadStore(service: DatabaseService): RoadStore {
     isComplete,
     getUncoveredTiles: (tileKeys) => getUncoveredTiles(database, tileKeys),
     getMissingBorderTiles: (countyNumber) => getMissingBorderTiles(database, countyNumber),
+    getInvalidatedTiles: () => getInvalidatedTiles(database),
     getCountyAt: (point) => getTileCounty(database, getTile(point)),
     getCountyPackages: () => getCountyPackages(database),
     getUsedBytes: () => getDatabaseBytes(database),

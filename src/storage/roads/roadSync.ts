@@ -7,11 +7,13 @@ import {
   applyCountyPage,
   beginCountyDeletion,
   beginCountySync,
+  cancelCountySync,
   deleteCountyLinks,
-  endCountySync,
+  finishCountySync,
   getSyncPosition,
   type SyncPosition,
 } from './countyPackages';
+import { getInvalidatedTiles } from './coverage';
 import { applyTileChanges, getOldestChangeToken } from './tileCache';
 import type { Database } from '../database';
 
@@ -23,10 +25,11 @@ export interface RoadSync {
   syncCountyPage(
     countyNumber: number,
     fetchPage: (position: SyncPosition) => Promise<CountyChanges>,
-    nowMs: number,
   ): Promise<{ isLastPage: boolean }>;
-  /** Records that the sync is finished or cancelled. A cancelled sync keeps its cursor. */
-  endCountySync(countyNumber: number): Promise<void>;
+  /** Makes the county ready, once its pages and border tiles are stored. */
+  finishCountySync(countyNumber: number, nowMs: number): Promise<void>;
+  /** Keeps the cursor, from which the next sync continues. */
+  cancelCountySync(countyNumber: number): Promise<void>;
   /** Keeps the links that a cached tile contains. */
   deleteCounty(countyNumber: number): Promise<void>;
   /** Fetches only changes when all of `tileKeys` are cached. Returns the answered tiles. */
@@ -44,19 +47,21 @@ export function createRoadSync(database: Database, notifyListeners: () => void):
 
   return {
     beginCountySync: (countyNumber) => beginCountySync(database, countyNumber),
-    syncCountyPage: (countyNumber, fetchPage, nowMs) =>
+    syncCountyPage: (countyNumber, fetchPage) =>
       requestMutex.runExclusive(async () => {
         const position = await getSyncPosition(database, countyNumber);
         const page = await fetchPage(position);
         await database.runTransaction((transaction) =>
-          applyCountyPage(transaction, countyNumber, page, nowMs),
+          applyCountyPage(transaction, countyNumber, page),
         );
         const isLastPage = page.nextCursor === null;
-        const isCountyReady = isLastPage || position.since !== null;
-        if (isCountyReady) notifyListeners();
+        // Until its last page, a first download affects look-ups only by invalidating cached tiles.
+        const isCountyInUse = isLastPage || position.since !== null;
+        if (isCountyInUse || (await getInvalidatedTiles(database)).length > 0) notifyListeners();
         return { isLastPage };
       }),
-    endCountySync: (countyNumber) => endCountySync(database, countyNumber),
+    finishCountySync: (countyNumber, nowMs) => finishCountySync(database, countyNumber, nowMs),
+    cancelCountySync: (countyNumber) => cancelCountySync(database, countyNumber),
     async deleteCounty(countyNumber) {
       await requestMutex.runExclusive(() =>
         database.runTransaction((transaction) => beginCountyDeletion(transaction, countyNumber)),

@@ -32,13 +32,6 @@ export const ROAD_MIGRATIONS = [
     UNIQUE (tile_row, tile_column)
   );
 
-  -- A tile lacks the successors of a link that another tile's or a county's sync deleted.
-  CREATE TRIGGER expire_tiles_of_deleted_link AFTER DELETE ON links BEGIN
-    UPDATE tiles SET fetched_at = 0
-    WHERE tile_row BETWEEN old.south >> 8 AND old.north >> 8
-      AND tile_column BETWEEN old.west >> 8 AND old.east >> 8;
-  END;
-
   CREATE TABLE county_packages (
     county INTEGER PRIMARY KEY,
     pending_task TEXT,
@@ -51,6 +44,9 @@ export const ROAD_MIGRATIONS = [
     change_token TEXT
   );
 
+  -- Links that an unfinished sync deletes with its last page, when their replacements are stored.
+  CREATE TABLE pending_deletions (county INTEGER NOT NULL, write_order INTEGER NOT NULL);
+
   CREATE TABLE coverage_runs (
     county INTEGER NOT NULL,
     tile_row INTEGER NOT NULL,
@@ -60,6 +56,33 @@ export const ROAD_MIGRATIONS = [
     required_counties TEXT NOT NULL
   );
   CREATE INDEX coverage_runs_by_row ON coverage_runs (tile_row, first_column, last_column);
+
+  -- Cached or covered tiles that lost a link and may lack the links that replace it.
+  CREATE TABLE invalidated_tiles (
+    tile_row INTEGER NOT NULL,
+    tile_column INTEGER NOT NULL,
+    PRIMARY KEY (tile_row, tile_column)
+  ) WITHOUT ROWID;
+
+  -- Deleting a county spares the links of cached tiles, so it invalidates none.
+  CREATE TRIGGER invalidate_tiles_of_deleted_link AFTER DELETE ON links
+  WHEN NOT EXISTS (
+    SELECT 1 FROM county_packages WHERE county = old.county AND pending_task = 'delete'
+  )
+  BEGIN
+    INSERT OR IGNORE INTO invalidated_tiles
+    SELECT * FROM (
+      WITH RECURSIVE touched (tile_row, tile_column) AS (
+        SELECT old.south >> 8, old.west >> 8
+        UNION SELECT tile_row + 1, tile_column FROM touched WHERE tile_row < old.north >> 8
+        UNION SELECT tile_row, tile_column + 1 FROM touched WHERE tile_column < old.east >> 8
+      )
+      SELECT tile_row, tile_column FROM touched JOIN tiles USING (tile_row, tile_column)
+      UNION ALL
+      SELECT tile_row, tile_column FROM touched JOIN coverage_runs USING (tile_row)
+      WHERE tile_column BETWEEN first_column AND last_column
+    );
+  END;
 
   CREATE TABLE catalog (name TEXT PRIMARY KEY, json TEXT NOT NULL)
   `,

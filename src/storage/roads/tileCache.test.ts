@@ -47,17 +47,44 @@ test('a refresh with an expired token replaces the content of the tile', async (
   expect(await sync.getStoredIds()).toEqual(['kept']);
 });
 
-test('a tile expires when the sync of its neighbour deletes a link that they share', async () => {
+test.each([
+  ['a cached tile', (sync) => sync.syncTiles([WEST_TILE])],
+  ['a ready county', (sync) => sync.syncCounty(32)],
+])('%s is incomplete where the sync of another tile deleted a link', async (_, storeWestTile) => {
   const sync = createDirectRoadSync([createLinkAt('shared', 550)]);
-  await sync.syncTiles([WEST_TILE]);
+  await storeWestTile(sync);
   sync.server.deleteLinks(['shared']);
 
   await sync.syncTiles([EAST_TILE]);
 
-  expect(await sync.roadStore.getUncoveredTiles([WEST_TILE, EAST_TILE])).toEqual([
-    { tileKey: WEST_TILE, fetchedAtMs: 0 },
-    { tileKey: EAST_TILE, fetchedAtMs: 1000 },
-  ]);
+  expect([await sync.isCompleteAt(0), await sync.isCompleteAt(1000)]).toEqual([false, true]);
+});
+
+test.each([
+  ['geometry', createLinkAt('shared', 600), [WEST_TILE]],
+  ['street name', createLinkAt('shared', 550, { streetName: 'Ny veg' }), []],
+])(
+  'a new %s of a shared link invalidates only tiles that it may have left',
+  async (_, link, expected) => {
+    const sync = createDirectRoadSync([createLinkAt('shared', 550)]);
+    await sync.syncTiles([WEST_TILE]);
+    sync.server.upsertLinks([link]);
+
+    await sync.syncTiles([EAST_TILE]);
+
+    expect(await sync.roadStore.getInvalidatedTiles()).toEqual(expected);
+  },
+);
+
+test('a county update makes an invalidated tile complete again', async () => {
+  const sync = createDirectRoadSync([createLinkAt('shared', 550)]);
+  await sync.syncCounty(32);
+  sync.server.deleteLinks(['shared']);
+  await sync.syncTiles([EAST_TILE]);
+
+  await sync.syncCounty(32);
+
+  expect(await sync.isCompleteAt(0)).toBe(true);
 });
 
 test.each([

@@ -2,8 +2,14 @@ import type { TileChanges } from '@/domain/coverage/roadChanges';
 import { parseTileKey, type Tile, type TileKey } from '@/domain/coverage/tile';
 import type { SqlConnection } from '@/services/database';
 
-import { encodeTileKeys, IS_BORDER_RUN, WITH_REQUESTED_TILES } from './coverage';
-import { applyLinkChanges, deleteTileLinks, IS_UNREFERENCED } from './linkWrites';
+import { encodeTileKeys, IS_BORDER_RUN, revalidateTiles, WITH_REQUESTED_TILES } from './coverage';
+import {
+  deleteLinks,
+  deleteReshapedLinks,
+  deleteTileLinks,
+  IS_UNREFERENCED,
+  saveLinks,
+} from './linkWrites';
 
 /** Roughly 500 km of driving. The border tiles of downloaded counties are kept in addition. */
 const MAX_CACHED_TILES = 2000;
@@ -47,22 +53,20 @@ export async function applyTileChanges(
   const tiles = changes.tiles
     .filter((tile) => tile.isComplete)
     .map(({ key, county }) => ({ ...parseTileKey(key), county }));
-  const saveTiles = (): Promise<void> =>
-    transaction.execute(
-      `INSERT OR REPLACE INTO tiles (change_token, fetched_at, tile_row, tile_column, county)
-       SELECT ?, ?, value ->> 'row', value ->> 'column', value ->> 'county' FROM json_each(?)`,
-      [changes.changeToken, nowMs, JSON.stringify(tiles)],
-    );
-
   // Before the links, which are kept only where a tile or a county contains them.
-  await saveTiles();
-  const previousWriteOrder = await applyLinkChanges(transaction, changes);
+  await transaction.execute(
+    `INSERT OR REPLACE INTO tiles (change_token, fetched_at, tile_row, tile_column, county)
+     SELECT ?, ?, value ->> 'row', value ->> 'column', value ->> 'county' FROM json_each(?)`,
+    [changes.changeToken, nowMs, JSON.stringify(tiles)],
+  );
+  await deleteLinks(transaction, changes.deletedIds);
+  await deleteReshapedLinks(transaction, changes.links);
+  const previousWriteOrder = await saveLinks(transaction, changes.links);
   if (!changes.isDelta) {
     for (const tile of tiles) {
       await deleteTileLinks(transaction, tile, 'write_order <= ?', [previousWriteOrder]);
     }
   }
-  // Again, because deleting a link expires the tiles that it touches.
-  await saveTiles();
+  await revalidateTiles(transaction, tiles);
   await evictOldestTiles(transaction);
 }

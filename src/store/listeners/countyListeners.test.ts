@@ -17,6 +17,7 @@ import { countySyncCancelled } from '../slices/roadDataSlice';
 import { signedOut } from '../slices/sessionSlice';
 
 const LINKS = [createLinkAt('a', 0), createLinkAt('b', 100), createLinkAt('c', 200)];
+const OSLO_LINK = createLinkAt('d', 300, { county: OSLO });
 const DAY_MS = 86_400_000;
 
 /** Starts a download of three pages, of which only the first arrives. */
@@ -103,6 +104,27 @@ test('cancelling a first download deletes its links', async () => {
   expect(await getPhoneLinks(app)).toEqual([]);
 });
 
+test('a first download that is cancelled before its border tiles arrive is not ready', async () => {
+  const app = await launchApp({ serverLinks: [...LINKS, OSLO_LINK] });
+  limitLinkRequests(app.services, 1);
+  await requestCountySync(app, AKERSHUS);
+
+  app.store.dispatch(countySyncCancelled(AKERSHUS));
+  await app.advanceClock(0);
+
+  expect(getCountyState(app, AKERSHUS)).toBe('none');
+});
+
+test('an update fetches a replacement that belongs to the neighbouring county', async () => {
+  const app = await launchApp({ services: await createPhoneWithAkershus([...LINKS, OSLO_LINK]) });
+  app.services.roadServer.deleteLinks(['a']);
+  app.services.roadServer.upsertLinks([createLinkAt('e', 0, { county: OSLO })]);
+
+  await requestCountySync(app, AKERSHUS);
+
+  expect((await getPhoneLinks(app)).map(({ id }) => id)).toEqual(['b', 'c', 'd', 'e']);
+});
+
 test('cancelling an update keeps the county', async () => {
   const app = await launchApp({ services: await createPhoneWithAkershus(LINKS) });
   app.services.network.setCondition('hanging');
@@ -156,10 +178,7 @@ test('a county that changed after it was listed is ready after its download', as
 });
 
 test('one county works offline in a tile that it shares with its neighbour', async () => {
-  const services = await createPhoneWithAkershus([
-    ...LINKS,
-    createLinkAt('d', 300, { county: OSLO }),
-  ]);
+  const services = await createPhoneWithAkershus([...LINKS, OSLO_LINK]);
   services.network.setCondition('offline');
   const app = await launchApp({ services, signsIn: false });
 

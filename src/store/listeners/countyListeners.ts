@@ -59,7 +59,7 @@ export function addCountyListeners(startListening: StartListening): void {
     async effect({ payload: countyNumber }, api) {
       abortSync(countyNumber, api);
       const isUpdate = isUsable(selectCountyPackage(api.getState(), countyNumber));
-      if (isUpdate) await api.extra.storage.roads.endCountySync(countyNumber);
+      if (isUpdate) await api.extra.storage.roads.cancelCountySync(countyNumber);
       else await deleteCounty(countyNumber, api);
     },
   });

@@ -59,13 +59,11 @@ function runWithRetries<Result>(
 }
 
 function syncPages(sync: CountySync): AppThunk {
-  return async (dispatch, _getState, { services, storage }) => {
+  return async (dispatch, _getState, { storage }) => {
     const { countyNumber, signal } = sync;
     const syncNextPage = (): Promise<{ isLastPage: boolean }> =>
-      storage.roads.syncCountyPage(
-        countyNumber,
-        (position) => dispatch(fetchCountyPage(countyNumber, position, signal)),
-        services.clock.getTimeMs(),
+      storage.roads.syncCountyPage(countyNumber, (position) =>
+        dispatch(fetchCountyPage(countyNumber, position, signal)),
       );
 
     for (;;) {
@@ -141,7 +139,7 @@ function reportDownloaded(countyNumber: number): AppThunk<void> {
  * county is current. Never rejects.
  */
 export function syncCounty(sync: CountySync, queue: Mutex): AppThunk {
-  return async (dispatch, getState, { storage }) => {
+  return async (dispatch, getState, { services, storage }) => {
     const { countyNumber, signal } = sync;
     const isUpdate = isUsable(selectCountyPackage(getState(), countyNumber));
     try {
@@ -156,7 +154,7 @@ export function syncCounty(sync: CountySync, queue: Mutex): AppThunk {
       });
       if (signal.aborted) return;
 
-      await storage.roads.endCountySync(countyNumber);
+      await storage.roads.finishCountySync(countyNumber, services.clock.getTimeMs());
       await dispatch(readRoadStorage());
       dispatch(countyActivityEnded(countyNumber));
       if (!isUpdate) dispatch(reportDownloaded(countyNumber));
