@@ -7,9 +7,7 @@ import {
   type CountyState,
   getCountyState,
 } from '@/domain/coverage/county';
-import { getTileKeysInBounds } from '@/domain/coverage/tile';
-import { getBoundsAround } from '@/domain/geometry/point';
-import { CANDIDATE_RADIUS_METERS } from '@/domain/matching/candidates';
+import { getPositionTileKeys } from '@/domain/coverage/lookAhead';
 
 import { selectReading } from './slices/positionSlice';
 import {
@@ -50,7 +48,7 @@ export function selectIsLoadingRoads(state: RootState): boolean {
   const reading = selectReading(state);
   if (reading?.roadData !== 'missing' || !selectIsOnline(state) || selectIsDiskFull(state))
     return false;
-  const tileKeys = getTileKeysInBounds(getBoundsAround(reading.fix, CANDIDATE_RADIUS_METERS));
+  const tileKeys = getPositionTileKeys(reading.fix);
   return !tileKeys.some((tileKey) => selectUnavailableTileKeys(state).includes(tileKey));
 }
 

@@ -6,6 +6,7 @@ import {
   type TileKey,
 } from './tile';
 import { type GeoPoint, getBoundsAround, getDistanceMeters, movePoint } from '../geometry/point';
+import { CANDIDATE_RADIUS_METERS } from '../matching/candidates';
 import type { PositionFix } from '../position/positionFix';
 
 export const LOOK_AHEAD_INTERVAL_MS = 10_000;
@@ -36,6 +37,11 @@ function getDistanceToTile(point: GeoPoint, tileKey: TileKey): number {
     lat: Math.min(north, Math.max(south, point.lat)),
     lon: Math.min(east, Math.max(west, point.lon)),
   });
+}
+
+/** The one to four tiles that must be complete to match a fix at `point`. */
+export function getPositionTileKeys(point: GeoPoint): TileKey[] {
+  return getTileKeysInBounds(getBoundsAround(point, CANDIDATE_RADIUS_METERS));
 }
 
 /** The tiles around `fix`, along its heading and along `roadPoints`, nearest first. */

@@ -1,5 +1,5 @@
 import { createFix } from '../../../test/fixtures/drives';
-import { createLinkAt } from '../../../test/support/directRoadSync';
+import { createLinkAt, fillDisk } from '../../../test/support/directRoadSync';
 import { launchApp } from '../../../test/support/launchApp';
 import { createPhoneWithAkershus, killApp, OSLO } from '../../../test/support/roadDataApp';
 import {
@@ -7,7 +7,8 @@ import {
   selectDataStatus,
   selectOfferedCounty,
 } from '../roadDataSelectors';
-import { selectMunicipalityName } from '../slices/roadDataSlice';
+import { selectIsDiskFull, selectMunicipalityName } from '../slices/roadDataSlice';
+import { saveCatalog } from '../thunks/catalogThunks';
 
 const LINKS = [createLinkAt('akershus', 0), createLinkAt('oslo', -20_000, { county: OSLO })];
 
@@ -47,6 +48,16 @@ test('municipality names are available after an offline launch', async () => {
   const app = await launchWithNetwork('offline');
 
   expect(selectMunicipalityName(app.store.getState(), 3205)).toBe('Lillestrøm');
+});
+
+test('a catalog that does not fit on the disk is reported as a full disk', async () => {
+  const app = await launchApp();
+  await fillDisk(app.services.database);
+  const municipalities = Array.from({ length: 357 }, (_, number) => ({ number, name: 'Asker' }));
+
+  await app.store.dispatch(saveCatalog({ municipalities }));
+
+  expect(selectIsDiskFull(app.store.getState())).toBe(true);
 });
 
 test('the current county is known offline away from any road', async () => {

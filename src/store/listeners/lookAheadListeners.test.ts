@@ -9,6 +9,8 @@ import {
   limitLinkRequests,
 } from '../../../test/support/roadDataApp';
 import { selectDataStatus } from '../roadDataSelectors';
+import { selectPositionStatus, selectReading } from '../slices/positionSlice';
+import { downloadTiles } from '../thunks/lookAheadThunks';
 
 const DAY_SECONDS = 86_400;
 const ROAD = createLink('road', [
@@ -55,14 +57,77 @@ test.each([
   },
 );
 
-test('a dropped request is repeated every 10 s, also without further fixes', async () => {
+test('while driving, a dropped request is repeated every 10 s, also without further fixes', async () => {
   const app = await launchApp({ serverLinks: [ROAD] });
   const limit = limitLinkRequests(app.services, 0);
 
-  await app.playFixes([createFix([0, 0])]);
+  await app.playFixes([DRIVE[0]]);
   await app.advanceClock(25_000);
 
   expect(limit.dropTimesMs).toEqual([0, 10_000, 20_000]);
+});
+
+describe('at rest without data', () => {
+  test('a dropped request is repeated four times within 2 s, and then every 10 s', async () => {
+    const app = await launchApp({ serverLinks: [ROAD] });
+    const limit = limitLinkRequests(app.services, 0);
+
+    await app.playFixes([createFix([0, 0])]);
+    await app.advanceClock(25_000);
+
+    expect(limit.dropTimesMs).toEqual([0, 400, 800, 1200, 1600, 10_000, 20_000]);
+  });
+
+  test.each([0, null])(
+    'a fix with speed %s is matched within 3 s of a dropped request',
+    async (speed) => {
+      const app = await launchApp({ serverLinks: [ROAD] });
+      const limit = limitLinkRequests(app.services, 0);
+      await app.playFixes([createFix([0, 0], { speed })]);
+      limit.remainingCount = Infinity;
+
+      await app.advanceClock(3000);
+
+      expect(selectPositionStatus(app.store.getState())).toBe('matched');
+    },
+  );
+
+  test('the corner of four tiles that each fill a response is matched within 3 s', async () => {
+    const diagonal = createLink('diagonal', [
+      [0, 0],
+      [1000, 1000],
+    ]);
+    const app = await launchApp({ serverLinks: [diagonal] });
+    app.services.roadServer.options.corridorLinkLimit = 1;
+
+    await app.playFixes([createFix([550, 550])]);
+    await app.advanceClock(3000);
+
+    expect(selectPositionStatus(app.store.getState())).toBe('matched');
+  });
+
+  test.each([0, null])('a fix with speed %s is matched within 3 s of a jump', async (speed) => {
+    const app = await launchAtRest([createLinkAt('near', 0), createLinkAt('far', 15_000)]);
+
+    await app.playFixes(
+      [1, 2, 3].map((seconds) => createFix([15_000, 0], { speed, time: getFixTime(seconds) })),
+    );
+
+    expect(selectReading(app.store.getState()).match.link.id).toBe('far');
+  });
+});
+
+test('a tile of a ready county that look-ahead invalidates is fetched by the next request', async () => {
+  const app = await launchApp({ cachedLinks: [ROAD] });
+  const replacement = { ...ROAD, id: 'replacement' };
+  const distantLink = createLinkAt('distant', 15_000);
+  app.services.roadServer.deleteLinks(['road']);
+  app.services.roadServer.upsertLinks([replacement, distantLink]);
+  await app.store.dispatch(downloadTiles(['6000:552']));
+
+  await app.playFixes([createFix([0, 0])]);
+
+  expect(await getPhoneLinks(app)).toEqual([distantLink, replacement]);
 });
 
 test('no tile is requested twice during a drive', async () => {

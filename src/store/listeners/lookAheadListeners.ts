@@ -1,67 +1,47 @@
-import { LOOK_AHEAD_INTERVAL_MS } from '@/domain/coverage/lookAhead';
-import type { TileKey } from '@/domain/coverage/tile';
+import { Mutex } from 'async-mutex';
+
+import { getPositionTileKeys, LOOK_AHEAD_INTERVAL_MS } from '@/domain/coverage/lookAhead';
+import { formatTileKey, getTile, type TileKey } from '@/domain/coverage/tile';
+import { isMoving } from '@/domain/position/fixTiming';
 import type { PositionReading } from '@/domain/position/position';
 import { waitForDelay } from '@/services/clock';
-import { isDatabaseFullError } from '@/storage/database';
 
 import { createChangePredicate } from './createChangePredicate';
-import { RoadRequestError } from '../api/roadRequests';
-import { noticeRaised } from '../notice';
 import { selectReading } from '../slices/positionSlice';
-import { diskFoundFull, selectIsDiskFull } from '../slices/roadDataSlice';
-import { selectTranslator } from '../slices/settingsSlice';
-import { selectIsConnected } from '../slices/systemSlice';
-import type { ListenerApi, StartListening } from '../storeTypes';
-import { downloadTiles, planLookAhead } from '../thunks/lookAheadThunks';
-import { reportUnexpectedError } from '../thunks/reportUnexpectedError';
+import { selectIsConnected, selectIsForeground } from '../slices/systemSlice';
+import type { ListenerApi, RootState, StartListening } from '../storeTypes';
+import { downloadTiles, planLookAhead, planTileRequest } from '../thunks/lookAheadThunks';
+import { reportRoadError } from '../thunks/reportRoadError';
+
+/** A position needs up to four tiles, and in a city a response can hold only one. */
+const POSITION_REQUEST_COUNT = 4;
+const POSITION_REQUEST_INTERVAL_MS = 400;
 
 /** A run plans the tiles ahead, and sends a request only if some are missing or expired. */
 interface Schedule {
-  isRunning: boolean;
+  /** Held from planning a request until its tiles are stored, so that none is requested twice. */
+  mutex: Mutex;
   runEndedAtMs: number;
   requestEndedAtMs: number;
 }
 
-function reportFullDisk({ dispatch, getState }: ListenerApi): void {
-  if (selectIsDiskFull(getState())) return;
-  dispatch(diskFoundFull());
-  const t = selectTranslator(getState());
-  dispatch(
-    noticeRaised({
-      tone: 'danger',
-      title: t('lookAhead.notStored'),
-      message: t('syncFailure.diskFull'),
-    }),
-  );
-}
-
-async function requestTiles(tileKeys: TileKey[], api: ListenerApi): Promise<void> {
-  try {
-    await api.dispatch(downloadTiles(tileKeys));
-  } catch (error) {
-    // The badge shows a failed request, and the next run repeats it.
-    if (error instanceof RoadRequestError) return;
-    if (isDatabaseFullError(error)) reportFullDisk(api);
-    else api.dispatch(reportUnexpectedError(error));
-  }
+function requestTiles(tileKeys: TileKey[], { dispatch }: ListenerApi): Promise<void> {
+  return dispatch(downloadTiles(tileKeys)).catch((error) => dispatch(reportRoadError(error)));
 }
 
 function isDue(schedule: Schedule, { roadData }: PositionReading, nowMs: number): boolean {
   // Without data at the position, only the limit on requests is a reason to wait.
   const lastAtMs = roadData === 'missing' ? schedule.requestEndedAtMs : schedule.runEndedAtMs;
   // The difference is negative after the clock was set back.
-  return !schedule.isRunning && Math.abs(nowMs - lastAtMs) >= LOOK_AHEAD_INTERVAL_MS;
+  return !schedule.mutex.isLocked() && Math.abs(nowMs - lastAtMs) >= LOOK_AHEAD_INTERVAL_MS;
 }
 
-async function lookAheadIfDue(
+async function runLookAhead(
   schedule: Schedule,
   reading: PositionReading,
   api: ListenerApi,
 ): Promise<void> {
   const { clock } = api.extra.services;
-  if (!isDue(schedule, reading, clock.getTimeMs())) return;
-
-  schedule.isRunning = true;
   try {
     const tileKeys = await api.dispatch(planLookAhead(reading));
     if (tileKeys.length === 0) return;
@@ -69,26 +49,53 @@ async function lookAheadIfDue(
     schedule.requestEndedAtMs = clock.getTimeMs();
   } finally {
     schedule.runEndedAtMs = clock.getTimeMs();
-    schedule.isRunning = false;
   }
 }
 
+/** The tile of a user who has no data and is not known to be moving. */
+function selectTileKeyMissingAtRest(state: RootState): TileKey | null {
+  const reading = selectReading(state);
+  if (reading?.roadData !== 'missing' || !selectIsConnected(state)) return null;
+  const { fix } = reading;
+  return fix.speed === null || !isMoving(fix) ? formatTileKey(getTile(fix)) : null;
+}
+
+async function requestPositionTiles(api: ListenerApi): Promise<void> {
+  const reading = selectReading(api.getState());
+  if (reading === null || api.signal.aborted) return;
+  const tileKeys = await api.dispatch(planTileRequest(getPositionTileKeys(reading.fix)));
+  if (tileKeys.length > 0) await requestTiles(tileKeys, api);
+}
+
 export function addLookAheadListeners(startListening: StartListening): void {
-  const schedule: Schedule = {
-    isRunning: false,
-    runEndedAtMs: -Infinity,
-    requestEndedAtMs: -Infinity,
-  };
+  const mutex = new Mutex();
+  const schedule: Schedule = { mutex, runEndedAtMs: -Infinity, requestEndedAtMs: -Infinity };
   startListening({
     predicate: createChangePredicate(selectReading, selectIsConnected),
     async effect(_action, api) {
       api.cancelActiveListeners();
+      const { clock } = api.extra.services;
       const reading = selectReading(api.getState());
       if (reading === null || !selectIsConnected(api.getState())) return;
       // The timer continues the work while no fix arrives, as in a tunnel or at rest.
       while (!api.signal.aborted) {
-        await lookAheadIfDue(schedule, reading, api);
-        await waitForDelay(api.extra.services.clock, LOOK_AHEAD_INTERVAL_MS, api.signal);
+        if (isDue(schedule, reading, clock.getTimeMs())) {
+          await mutex.runExclusive(() => runLookAhead(schedule, reading, api));
+        }
+        await waitForDelay(clock, LOOK_AHEAD_INTERVAL_MS, api.signal);
+      }
+    },
+  });
+  // A user at rest is waiting for a reference, so the look-ahead interval does not apply.
+  startListening({
+    predicate: createChangePredicate(selectTileKeyMissingAtRest, selectIsForeground),
+    async effect(_action, api) {
+      api.cancelActiveListeners();
+      if (selectTileKeyMissingAtRest(api.getState()) === null) return;
+      for (let requestCount = 0; requestCount < POSITION_REQUEST_COUNT; requestCount++) {
+        await waitForDelay(api.extra.services.clock, POSITION_REQUEST_INTERVAL_MS, api.signal);
+        if (api.signal.aborted) return;
+        await mutex.runExclusive(() => requestPositionTiles(api));
       }
     },
   });

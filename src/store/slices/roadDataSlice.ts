@@ -22,7 +22,7 @@ interface RoadDataState {
   activities: Partial<Record<number, CountyActivity>>;
   /** Whether the last request for road data succeeded. */
   isServerReachable: boolean;
-  /** Whether the last tiles that were fetched did not fit on the disk. */
+  /** Whether a write has failed on a full disk since tiles were last stored. */
   isDiskFull: boolean;
   /** Tiles of counties that the server has not imported yet. */
   unavailableTileKeys: TileKey[];

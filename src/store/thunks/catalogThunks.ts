@@ -1,8 +1,8 @@
 import { isAwaitingConnection, isSyncOverdue } from '@/domain/coverage/county';
 import type { Catalog } from '@/storage/roads/catalog';
 
-import { reportUnexpectedError } from './reportUnexpectedError';
-import { fetchCounties, fetchMunicipalities, RoadRequestError } from '../api/roadRequests';
+import { reportRoadError } from './reportRoadError';
+import { fetchCounties, fetchMunicipalities } from '../api/roadRequests';
 import {
   catalogChanged,
   countyOffered,
@@ -31,18 +31,16 @@ export function readRoadStorage(): AppThunk {
   };
 }
 
+/** Never rejects: after a failed write, `entries` still apply until the app is closed. */
 export function saveCatalog(entries: Partial<Catalog>): AppThunk {
   return async (dispatch, _getState, { storage }) => {
     dispatch(catalogChanged(entries));
-    await storage.roads.updateCatalog(entries);
+    await storage.roads.updateCatalog(entries).catch((error) => dispatch(reportRoadError(error)));
   };
 }
 
 export function closeCountyOffer(): AppThunk {
-  return (dispatch) =>
-    dispatch(saveCatalog({ noDataTileKey: null })).catch((error) =>
-      dispatch(reportUnexpectedError(error)),
-    );
+  return saveCatalog({ noDataTileKey: null });
 }
 
 /** Starts the counties that are over 7 days old, and resumes those that lost the connection. */
@@ -88,8 +86,7 @@ export function refreshCatalog(): AppThunk {
         dispatch(municipalitiesRefreshed());
       }
     } catch (error) {
-      // The badge and Offline areas already show a failed request.
-      if (!(error instanceof RoadRequestError)) dispatch(reportUnexpectedError(error));
+      dispatch(reportRoadError(error));
     }
   };
 }

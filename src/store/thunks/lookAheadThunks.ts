@@ -8,9 +8,20 @@ import { selectUnavailableTileKeys, tilesStored } from '../slices/roadDataSlice'
 import { selectSettings } from '../slices/settingsSlice';
 import type { AppThunk } from '../storeTypes';
 
+/** Those of `tileKeys` that the next request should list, in the same order. */
+export function planTileRequest(tileKeys: TileKey[]): AppThunk<Promise<TileKey[]>> {
+  return async (_dispatch, getState, { services, storage }) => {
+    const unavailableTileKeys = new Set(selectUnavailableTileKeys(getState()));
+    const uncoveredTiles = await storage.roads.getUncoveredTiles(
+      tileKeys.filter((tileKey) => !unavailableTileKeys.has(tileKey)),
+    );
+    return selectTilesToRequest(uncoveredTiles, services.clock.getTimeMs());
+  };
+}
+
 /** The tiles of the next request, nearest first; none when everything ahead is stored and fresh. */
 export function planLookAhead({ fix, match }: PositionReading): AppThunk<Promise<TileKey[]>> {
-  return async (_dispatch, getState, { services, storage }) => {
+  return async (dispatch, getState, { storage }) => {
     const lookAheadMeters = selectSettings(getState()).lookAheadKilometers * 1000;
     const roadPoints =
       fix.heading !== null && match?.direction
@@ -20,12 +31,11 @@ export function planLookAhead({ fix, match }: PositionReading): AppThunk<Promise
             lookAheadMeters,
           )
         : [];
-    const unavailableTileKeys = new Set(selectUnavailableTileKeys(getState()));
-    const tileKeys = getLookAheadTileKeys(fix, roadPoints, lookAheadMeters).filter(
-      (tileKey) => !unavailableTileKeys.has(tileKey),
-    );
-    const uncoveredTiles = await storage.roads.getUncoveredTiles(tileKeys);
-    return selectTilesToRequest(uncoveredTiles, services.clock.getTimeMs());
+    const tileKeys = new Set([
+      ...getLookAheadTileKeys(fix, roadPoints, lookAheadMeters),
+      ...(await storage.roads.getInvalidatedTiles()),
+    ]);
+    return dispatch(planTileRequest([...tileKeys]));
   };
 }
 

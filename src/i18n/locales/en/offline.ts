@@ -16,6 +16,7 @@ export const offline = {
     offlineMessage: 'Downloaded counties still work. Downloads continue when you are back online.',
     loading: 'Loading counties',
     unavailableMessage: 'Connect to the internet to see the counties that you can download.',
+    notStored: 'Could not save road data',
     footnote: 'The space used includes the roads that are saved automatically as you drive.',
   },
   county: {
@@ -75,6 +76,5 @@ export const offline = {
       'To look ahead with the screen off, set location access for Rodestein to “Always” or “Allow all the time”.',
     notificationTitle: 'Downloading the roads ahead',
     notificationBody: 'Turn this off in Settings in Rodestein.',
-    notStored: 'Could not save the roads ahead',
   },
 } as const;

@@ -19,6 +19,7 @@ export const offline: Translation<typeof english> = {
     offlineMessage: 'Nedlastede fylker virker fortsatt. Nedlastinger fortsetter når du er på nett.',
     loading: 'Henter fylker',
     unavailableMessage: 'Koble til internett for å se fylkene du kan laste ned.',
+    notStored: 'Kunne ikke lagre vegdata',
     footnote: 'Brukt plass omfatter også vegene som lagres automatisk mens du kjører.',
   },
   county: {
@@ -78,6 +79,5 @@ export const offline: Translation<typeof english> = {
       'For å hente veger med skjermen av må posisjonstilgangen for Rodestein settes til «Alltid» eller «Tillat hele tiden».',
     notificationTitle: 'Laster ned vegene foran deg',
     notificationBody: 'Slå dette av under Oppsett i Rodestein.',
-    notStored: 'Kunne ikke lagre vegene foran deg',
   },
 };
