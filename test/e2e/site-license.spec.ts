@@ -1,46 +1,20 @@
 import { expect } from '@playwright/test';
 
+import { createAccountAndSignIn, waitForMail } from './accountSteps';
 import { runOperatorCommand, test } from '../../dev/automation/fixtures';
 
 const MANAGER_EMAIL = 'manager@paving.example.com';
 const DRIVER_EMAIL = 'driver@paving.example.com';
-const PASSWORD = 'a long password';
 const COMPANY = 'Example Paving AS';
-
-/** The server sends mail from a job, after it has answered the request. */
-async function waitForMail(api, isExpectedMail) {
-  const findMail = async () => (await (await api.get('/dev/mail')).json()).find(isExpectedMail);
-  await expect.poll(findMail).toBeDefined();
-  return findMail();
-}
 
 test('a new user goes from Create account to administering a site license', async ({
   api,
   app,
-  context,
   page,
 }) => {
-  await test.step('create the account', async () => {
+  await test.step('create the account and sign in, which starts the trial', async () => {
     await app.launch({ driveId: null });
-    await app.pressButton('Create account');
-    await app.fillField('E-mail', MANAGER_EMAIL);
-    await app.pressButton('Send link');
-    await app.pressButton('Back to sign-in');
-  });
-
-  await test.step('set the password through the mailed link', async () => {
-    const { link } = await waitForMail(api, (mail) => mail.to === MANAGER_EMAIL);
-    const passwordPage = await context.newPage();
-    await passwordPage.goto(link);
-    await passwordPage.getByLabel('New password').fill(PASSWORD);
-    await passwordPage.getByRole('button', { name: 'Save password' }).click();
-    await expect(passwordPage.getByRole('heading', { name: 'Password saved' })).toBeVisible();
-    await passwordPage.close();
-  });
-
-  await test.step('sign in, which starts the trial', async () => {
-    await app.fillField('Password', PASSWORD);
-    await app.pressButton('Sign in');
+    await createAccountAndSignIn(app, api, MANAGER_EMAIL);
     await app.openTab('Settings');
     await app.pressButton('License');
     await expect(page.getByRole('heading', { name: '30 days left' })).toBeVisible();
