@@ -47,7 +47,9 @@ def encode_corridor(session: Session, tiles: list[Tile], since: str | None) -> s
     descriptions = describe_tiles(session, tiles)
     tile_ids = [tile.id for tile, item in zip(tiles, descriptions, strict=True) if item.is_complete]
 
-    changes = session.execute(
+    # Unlike the session, the connection skips the ORM's result processing.
+    connection = session.connection()
+    changes = connection.execute(
         _build_changes_query(),
         {"tile_ids": tile_ids, "since_revision": since_revision, "link_count": TARGET_LINK_COUNT},
     ).one()

@@ -64,7 +64,7 @@ def get_county_coverage(session: Session, county_number: int) -> list[CoverageAr
 def describe_tiles(session: Session, tiles: Sequence[Tile]) -> list[CorridorTile]:
     rows, columns = zip(*tiles, strict=True)
     area = {"south": min(rows), "north": max(rows), "west": min(columns), "east": max(columns)}
-    runs = [Run._make(row) for row in session.execute(_SELECT_RUNS_IN_AREA, area)]
+    runs = [Run._make(row) for row in session.connection().execute(_SELECT_RUNS_IN_AREA, area)]
     return [_describe_tile(tile, runs) for tile in tiles]
 
 

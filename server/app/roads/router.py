@@ -30,7 +30,7 @@ router = APIRouter(
 )
 
 # Compression is the largest cost of the most frequent request, and this level halves it.
-CORRIDOR_GZIP_LEVEL = 2
+CORRIDOR_GZIP_LEVEL = 1
 
 _TILE_KEY = "-?[0-9]{1,4}:-?[0-9]{1,4}"
 
