@@ -1,7 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { millisecondsInDay } from 'date-fns/constants';
 
 import { selectTarget } from '@/store/slices/navigationSlice';
 
+import { suspendApp } from '../../../test/support/accountSetup';
 import { renderAtRoadside } from '../../../test/support/renderAtRoadside';
 
 async function renderDetail() {
@@ -139,4 +141,16 @@ test('Add photo attaches the photo to this reference', async () => {
   expect(app.getReferences()).toMatchObject([
     { photos: [{ comment: 'Pothole' }, { comment: 'After repair' }] },
   ]);
+});
+
+test('an edit that began before the app locked can still be saved', async () => {
+  const app = await renderDetail();
+  await app.typeText('Note', 'Loose railing');
+  act(() => app.services.network.setCondition('offline'));
+  await act(() => suspendApp(app.services, 8 * millisecondsInDay));
+  await app.waitForIdle();
+
+  await app.pressControl('Save changes');
+
+  expect(app.getReferences()[0].note).toBe('Loose railing');
 });

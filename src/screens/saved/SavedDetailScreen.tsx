@@ -31,6 +31,8 @@ function SavedDetail({ reference, isRenaming }: SavedDetailProps): ReactElement 
   const { t } = useTranslation();
   const { control, isDirty, handleSave } = useReferenceForm(reference);
   const { hasAccess, handleNavigate, handleShare, handleDelete } = useSavedDetail(reference);
+  // An edit that began before the license expired can still be saved.
+  const isEditable = hasAccess || isDirty;
   return (
     <PushedScreen
       title={reference.name}
@@ -46,7 +48,7 @@ function SavedDetail({ reference, isRenaming }: SavedDetailProps): ReactElement 
       <FormScrollContent>
         <LocationCard position={reference.position} />
         <PhotoGallery reference={reference} canAdd={hasAccess} />
-        {hasAccess ? (
+        {isEditable ? (
           <>
             <FormTextField
               control={control}
@@ -82,7 +84,7 @@ function SavedDetail({ reference, isRenaming }: SavedDetailProps): ReactElement 
           />
         )}
       </FormScrollContent>
-      {hasAccess && (
+      {isEditable && (
         <ActionBar>
           {isDirty ? (
             <Button icon='checkmark' label={t('savedDetail.saveChanges')} onPress={handleSave} />
