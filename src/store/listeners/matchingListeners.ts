@@ -17,6 +17,7 @@ import type { PositionFix } from '@/domain/position/positionFix';
 import { loadSurroundings, type Surroundings } from '@/storage/surroundings';
 
 import { createChangePredicate } from './createChangePredicate';
+import { addOverrideListeners } from './overrideListeners';
 import { noticeRaised } from '../notice';
 import {
   fixReceived,
@@ -129,6 +130,7 @@ export function addMatchingListeners(startListening: StartListening): void {
     return mutex.runExclusive(() => applyCommand(tracking, command, api));
   }
 
+  addOverrideListeners(startListening);
   startListening({
     actionCreator: fixReceived,
     async effect({ payload }, api) {
