@@ -42,7 +42,7 @@ defineScenario('offline-areas-offline', { beforeLaunch: replaceCountyList }, asy
   await app.capture('offline-areas-empty');
 
   await page.route(`**/roads/county/${AGDER}*`, (route) =>
-    route.fulfill({ status: 503, json: { code: 'database_unavailable' } }),
+    route.fulfill({ status: 500, json: { code: 'internal_error' } }),
   );
   await app.pressButton(t('county.downloadLabel', { county: 'Agder' }));
   await app.advanceSeconds(66);

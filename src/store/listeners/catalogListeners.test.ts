@@ -7,7 +7,7 @@ import {
   selectDataStatus,
   selectOfferedCounty,
 } from '../roadDataSelectors';
-import { selectIsDiskFull, selectMunicipalityName } from '../slices/roadDataSlice';
+import { selectCounties, selectIsDiskFull, selectMunicipalityName } from '../slices/roadDataSlice';
 import { saveCatalog } from '../thunks/catalogThunks';
 
 const LINKS = [createLinkAt('akershus', 0), createLinkAt('oslo', -20_000, { county: OSLO })];
@@ -42,6 +42,20 @@ test('the status returns to online within 30 s of passing a captive portal', asy
   await app.advanceClock(30_000);
 
   expect(selectDataStatus(app.store.getState())).toBe('online');
+});
+
+test('a missing county list is fetched as soon as look-ahead reaches the server', async () => {
+  const app = await launchApp({ serverLinks: LINKS, signsIn: false });
+  const { http, network } = app.services;
+  http.fetch = async (request) =>
+    request.url.includes('/roads/') ? new Response('', { status: 502 }) : network.fetch(request);
+  await app.signInAsWorker();
+  expect(selectCounties(app.store.getState())).toEqual([]);
+
+  http.fetch = network.fetch;
+  await app.playFixes([createFix([0, 0])]);
+
+  expect(selectCounties(app.store.getState())).toHaveLength(15);
 });
 
 test('municipality names are available after an offline launch', async () => {

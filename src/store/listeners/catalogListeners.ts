@@ -7,7 +7,9 @@ import { selectCanSyncRoads, selectIsOnline } from '../roadDataSelectors';
 import { selectReading } from '../slices/positionSlice';
 import {
   catalogRestored,
+  selectCounties,
   selectCountyActivities,
+  selectIsServerReachable,
   selectNoDataTileKey,
   selectOfferedCountyNumber,
   tileCountyFound,
@@ -71,6 +73,14 @@ export function addCatalogListeners(startListening: StartListening): void {
     async effect(_action, api) {
       api.cancelActiveListeners();
       if (selectShouldPoll(api.getState())) await pollCatalog(api);
+    },
+  });
+  // Online without a county list, Offline areas shows a spinner, so a request must be under way.
+  startListening({
+    predicate: createChangePredicate(selectIsServerReachable),
+    async effect(_action, { dispatch, getState }) {
+      const isListMissing = selectCounties(getState()).length === 0;
+      if (isListMissing && selectIsOnline(getState())) await dispatch(refreshCatalog());
     },
   });
   startListening({

@@ -68,6 +68,18 @@ test('a download in the error state continues when the server is reachable again
   expect(getCountyState(app, AKERSHUS)).toBe('ready');
 });
 
+test("a download continues after a long outage of the server's database", async () => {
+  const { app } = await launchWithInterruptedDownload();
+  const { http, network } = app.services;
+  http.fetch = async () => Response.json({ code: 'database_unavailable' }, { status: 503 });
+  await app.advanceClock(70_000);
+  http.fetch = network.fetch;
+
+  await app.advanceClock(30_000);
+
+  expect(getCountyState(app, AKERSHUS)).toBe('ready');
+});
+
 test('a killed app continues its download without repeating a page', async () => {
   const { app } = await launchWithInterruptedDownload();
 

@@ -106,8 +106,10 @@ function copyTokenToCatalog(countyNumber: number): AppThunk {
 }
 
 function classifyFailure(error: unknown): SyncFailure {
-  if (error instanceof RoadRequestError)
-    return error.code === 'unreachable' ? 'connection' : 'server';
+  if (error instanceof RoadRequestError) {
+    const isOutage = error.code === 'unreachable' || error.code === 'database_unavailable';
+    return isOutage ? 'connection' : 'server';
+  }
   return isDatabaseFullError(error) ? 'diskFull' : 'unexpected';
 }
 
