@@ -4,6 +4,8 @@ import type { Axis, CoordinateToken, NumberToken } from './coordinateTokens';
 interface Coordinate {
   value: number;
   axis: Axis | null;
+  /** As written: metres, or degrees with any minutes and seconds. */
+  numbers: NumberToken[];
 }
 
 export type CoordinatePair = [Coordinate, Coordinate];
@@ -11,14 +13,29 @@ export type CoordinatePair = [Coordinate, Coordinate];
 const MAX_DEGREES = 180;
 const MAX_POINT_NUMBER = 9999;
 
-/** A point number, two labels and three numbers for each axis, and an altitude. */
-const MAX_TOKEN_COUNT = 12;
+/** Two labels and three numbers for each axis, and a few other columns. */
+const MAX_TOKEN_COUNT = 14;
 
 function getNumbers(tokens: CoordinateToken[]): NumberToken[] {
   return tokens.filter((token) => token.kind === 'number');
 }
 
-function startsNextCoordinate(group: CoordinateToken[], token: CoordinateToken): boolean {
+function hasDecimals(token: CoordinateToken | undefined): boolean {
+  return token?.kind === 'number' && token.decimalCount > 0;
+}
+
+/** Metres, and the start of a decimal pair, are not the minutes of a number before them. */
+function isStandaloneValue(tokens: CoordinateToken[], index: number): boolean {
+  const token = tokens[index];
+  if (token.kind === 'number' && token.magnitude > MAX_DEGREES) return true;
+  return index === tokens.findIndex(hasDecimals) && hasDecimals(tokens[index + 1]);
+}
+
+function startsNextCoordinate(
+  group: CoordinateToken[],
+  token: CoordinateToken,
+  isStandalone: boolean,
+): boolean {
   if (getNumbers(group).length === 0) return false;
   switch (token.kind) {
     case 'axisName':
@@ -27,22 +44,24 @@ function startsNextCoordinate(group: CoordinateToken[], token: CoordinateToken):
       return group.some(({ kind }) => kind === 'hemisphere');
     case 'number':
       return (
-        token.hasDegreeSign || group[group.length - 1].kind === 'hemisphere' || isComplete(group)
+        token.hasDegreeSign ||
+        group[group.length - 1].kind === 'hemisphere' ||
+        isComplete(group) ||
+        (isStandalone && !getNumbers(group)[0].hasDegreeSign)
       );
   }
 }
 
 /** Minutes or seconds follow neither decimals nor metres. */
 function isComplete(group: CoordinateToken[]): boolean {
-  return getNumbers(group).some(
-    ({ hasDecimals, magnitude }) => hasDecimals || magnitude > MAX_DEGREES,
-  );
+  return getNumbers(group).some((number) => hasDecimals(number) || number.magnitude > MAX_DEGREES);
 }
 
 function groupByCoordinate(tokens: CoordinateToken[]): CoordinateToken[][] {
   const groups: CoordinateToken[][] = [[]];
-  for (const token of tokens) {
-    if (startsNextCoordinate(groups[groups.length - 1], token)) groups.push([]);
+  for (const [index, token] of tokens.entries()) {
+    if (startsNextCoordinate(groups[groups.length - 1], token, isStandaloneValue(tokens, index)))
+      groups.push([]);
     groups[groups.length - 1].push(token);
   }
   if (groups.length > 1) return groups;
@@ -64,13 +83,16 @@ function readCoordinate(group: CoordinateToken[]): Coordinate | null {
   return {
     value: group.some((token) => token.isNegative) ? -magnitude : magnitude,
     axis: group.find((token) => token.kind !== 'number')?.axis ?? null,
+    numbers,
   };
 }
 
-/** A survey list has a point number before the coordinates. */
+/** A survey list's point number would take the label or the degrees after it for its own. */
 function removePointNumber(tokens: CoordinateToken[]): CoordinateToken[] {
   const [first, ...remainder] = tokens;
-  if (first?.kind !== 'number' || first.hasDecimals || first.hasDegreeSign) return tokens;
+  if (first?.kind !== 'number' || hasDecimals(first) || first.hasDegreeSign) return tokens;
+  // Before a northing, the number can be an easting in the west of the country.
+  if (remainder.length === 0 || isStandaloneValue(tokens, 1)) return tokens;
   const groups = groupByCoordinate(remainder).slice(0, 2);
   const isPairLeft =
     groups.length === 2 &&
@@ -78,12 +100,31 @@ function removePointNumber(tokens: CoordinateToken[]): CoordinateToken[] {
   return isPairLeft && first.magnitude <= MAX_POINT_NUMBER ? remainder : tokens;
 }
 
-/** Reads two coordinates in written order. A third value is an altitude and is ignored. */
-export function readCoordinatePair(tokens: CoordinateToken[]): CoordinatePair | null {
-  if (tokens.length > MAX_TOKEN_COUNT) return null;
-  const groups = groupByCoordinate(removePointNumber(tokens));
-  if (groups.length > 3) return null;
-  const [first, second] = groups.map(readCoordinate);
-  if (!first || !second || (first.axis !== null && first.axis === second.axis)) return null;
-  return [first, second];
+function isPair(first: Coordinate, second: Coordinate): boolean {
+  if (first.axis !== null && first.axis === second.axis) return false;
+  return (
+    first.numbers.length === second.numbers.length ||
+    (first.numbers[0].hasDegreeSign && second.numbers[0].hasDegreeSign)
+  );
+}
+
+/** Every two neighbouring values that can be a point. The others are altitudes, times or ids. */
+export function readCoordinatePairs(tokens: CoordinateToken[]): CoordinatePair[] {
+  if (tokens.length > MAX_TOKEN_COUNT) return [];
+  const coordinates = groupByCoordinate(removePointNumber(tokens)).map(readCoordinate);
+  return coordinates.flatMap((first, index): CoordinatePair[] => {
+    const second = coordinates[index + 1];
+    return first && second && isPair(first, second) ? [[first, second]] : [];
+  });
+}
+
+/** By how many digits the two values differ in length, before and after the decimal separator. */
+export function getDigitDifference(pair: CoordinatePair): number {
+  const [first, second] = pair.map(({ numbers }) => numbers[0]);
+  const countIntegerDigits = ({ magnitude }: NumberToken): number =>
+    String(Math.floor(magnitude)).length;
+  return (
+    Math.abs(countIntegerDigits(first) - countIntegerDigits(second)) +
+    Math.abs(first.decimalCount - second.decimalCount)
+  );
 }

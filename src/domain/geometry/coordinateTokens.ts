@@ -4,7 +4,7 @@ export interface NumberToken {
   kind: 'number';
   magnitude: number;
   isNegative: boolean;
-  hasDecimals: boolean;
+  decimalCount: number;
   hasDegreeSign: boolean;
 }
 
@@ -33,33 +33,42 @@ const LABELS: [word: RegExp, token: LabelToken][] = [
 ];
 
 /** X and Y say nothing: surveyors use X for north, and GIS programs use it for east. */
-const IGNORED_WORD = /^(x|y|m|og|and|deg|grader|min|sec|sek)$/;
+const IGNORED_WORD = /^(x|y|m|og|and|deg|grader|min|minutter|sec|sek|sekunder)$/;
 
-const GROUPED_NORTHING = /(?<!\d[.,]?)[67]([ .,])\d{3}\1\d{3}(?!\d)/;
+/** Seven digits, and the separator if they are grouped: `6 649 000`. */
+export const NORTHING = /(?<!\d|\d\.|(?<!\d{4})\d,)[67]([ .,]?)\d{3}\1\d{3}(?!\d)/;
 
-/** A number or a word. The `D1` and `m60` of a road reference are words. */
-const TOKEN = /((?<!\d)-)?(\d+(?:\.\d+(?:e\+\d\d?(?![\d.]))?)?)( ?°)?|[dm]\d+|[a-zæøå]+|[·±@?]/g;
+/** A number or a word. `10.74.609`, and the `D1` and `m60` of a road reference, are words. */
+const TOKEN =
+  /\d+(?:\.\d+){2,}|((?<!\d)-)?(\d+(?:\.\d+(?:e\+\d\d?(?![\d.]))?)?)( ?°)?|[dm]\d+|[a-zæøå]+|[·±@?]/g;
 
-/** Only a grouped northing, such as `6 649 000`, shows that a separator groups thousands. */
+/** A point or a comma groups the easting's thousands only if it groups the northing's. */
 function removeDigitGrouping(text: string): string {
-  const match = GROUPED_NORTHING.exec(text);
+  const match = NORTHING.exec(text);
   if (!match) return text;
-  const [northing, separator] = match;
+  const northing = match[0];
+  const separator = match[1] || ' ';
   const easting = new RegExp(`(?<!\\d[.,]?)\\d{1,3}(?:[${separator}]\\d{3})+(?!\\d)`);
   const joinGroups = (digits: string): string => digits.split(separator).join('');
   return text.replace(northing, joinGroups).replace(easting, joinGroups);
 }
 
+/** Whether four comma-separated parts are columns, as in `101,262000,6649000,12`. */
+function isUtmRow(parts: string[]): boolean {
+  const [first, second, third, fourth] = parts.map((part) => part.length);
+  return Math.max(first, third) > 3 && second > Math.max(3, fourth);
+}
+
 /** Rewrites each comma between digits as a decimal point or a space. */
 function resolveCommas(text: string): string {
-  const digitRun = /\d[\d.,]*\d|\d/g;
-  const isSingleRun = text.match(digitRun)?.length === 1;
-  return text.replace(digitRun, (run) => {
+  const isSingleRun = text.match(/\d[\d.,]{2,}\d/g)?.length === 1;
+  return text.replace(/\d[\d.,]*\d/g, (run) => {
     const parts = run.split(',');
     const isUtmPair = /^(\d{4,6},\d{7}|\d{7},\d{5,7})$/.test(run);
     if (run.includes('.') || (isUtmPair && isSingleRun)) return parts.join(' ');
     if (parts.length === 2) return parts.join('.');
-    if (parts.length === 4) return `${parts[0]}.${parts[1]} ${parts[2]}.${parts[3]}`;
+    if (parts.length === 4 && !isUtmRow(parts))
+      return `${parts[0]}.${parts[1]} ${parts[2]}.${parts[3]}`;
     return parts.join(' ');
   });
 }
@@ -76,7 +85,7 @@ export function tokenizeCoordinates(text: string): CoordinateToken[][] {
         kind: 'number',
         magnitude: Number(digits),
         isNegative: minusSign !== undefined,
-        hasDecimals: digits.includes('.'),
+        decimalCount: digits.split('.')[1]?.length ?? 0,
         hasDegreeSign: degreeSign !== undefined,
       });
     } else if (label) {

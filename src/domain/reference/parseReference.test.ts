@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { formatReference } from './formatReference';
-import { parseMeter, parseReference } from './parseReference';
+import { parseReference } from './parseReference';
 import { isNumberedPerMunicipality } from './roadReference';
 import { ROAD_CATEGORIES } from '../road/roadLink';
 
@@ -45,18 +45,45 @@ test.each([
   ['millimetres', 'RV7 S12D1 m4349.672'],
   ['a list', 'RV7 S12D1 m4350,5001 KV1 S1D1 m5'],
   ['another road earlier in the message', 'Ta av fra E16, hullet er på RV7 S12D1 m4350!'],
+  ['percent-encoding', 'vegsystemreferanse=RV7%20S12D1%2C%20m4350'],
+  ['a preposition before the metre', 'RV7 S12D1 fra m4350 til m4400'],
+  ['a footnote mark', 'RV7 S12D1 m4350²'],
+  ['further comma-separated columns', 'RV7 S12D1 m4350,60.5312,8.2061'],
+  ['a quantity after it', 'RV7 S12D1 m4350 ca 5 m2 asfalt'],
+  ['its legacy reference after it', 'RV7 S12D1 m4350 hp12 m345'],
+  ['a later reference to a part', 'RV7 S12D1 m4350 og m4400 KD1 m5'],
   ['a number before a national road', '3305 RV7 S12D1 m4350'],
 ])('reads a reference with %s', (_description, text) => {
   expect(normalizeReference(text)).toBe('RV7 S12D1 m4350');
 });
 
 test.each([
+  'RV7 S12D1 m40m KD2 m9m',
+  'RV7 S12D1 m40 felt 1#2 KD2 m9',
+  'RV7 S12D1 m40 rampe KD2 m9',
+  'RV7 S12D1 m40 K D2 m9',
+])('keeps the detached part of "%s"', (text) => {
+  expect(normalizeReference(text)).toBe('RV7 S12D1 m40 KD2 m9');
+});
+
+test('a phase in its own column is not a category', () => {
+  expect(normalizeReference('R\tP\t7\tS12\tD1\tm40')).toBe('RP7 S12D1 m40');
+});
+
+test('a number after metre 0 is not a group of thousands', () => {
+  expect(normalizeReference('RV7 S12D1 m0 500')).toBe('RV7 S12D1 m0');
+});
+
+test.each([
   ['0301 PV12 S1D1 m5', '0301 PV12 S1D1 m5'],
   ['"3420";"SV12";"S1D1";"m5"', '3420 SV12 S1D1 m5'],
+  ['KV12 S1D1 m5, kommune 3420', '3420 KV12 S1D1 m5'],
+  ['klokka 1130 KV12 S1D1 m5', 'KV12 S1D1 m5'],
+  ['3. mai 2026 KV12 S1D1 m5', 'KV12 S1D1 m5'],
   ['kl. 1130 KV12 S1D1 m5', 'KV12 S1D1 m5'],
   ['03.05.2026 KV12 S1D1 m5', 'KV12 S1D1 m5'],
   ['Sak 123456 KV12 S1D1 m5', 'KV12 S1D1 m5'],
-])('takes the municipality of "%s" only from a prefix', (text, expected) => {
+])('takes the municipality of "%s" only from a prefix or a label', (text, expected) => {
   expect(normalizeReference(text)).toBe(expected);
 });
 
@@ -78,6 +105,12 @@ test.each([
   ['RV7 S12D1 ml20', 'unrecognized'],
   ['RV7 S12D1 m1000000', 'unrecognized'],
   ['RV7 S12D1 m40 XD1 m3', 'unrecognized'],
+  ['RV7 S12D1 m40 KDl m3', 'unrecognized'],
+  ['RV7 S12D1 m40 KD1 m3 SD1 m2', 'unrecognized'],
+  ['RV7 S12D1 m4 35O', 'unrecognized'],
+  ['RV7 S12D1 m4,3 km', 'unrecognized'],
+  ['RV7 S12D1 m40 100 m sør for brua', 'unrecognized'],
+  ['RV7 S12D1 m40 KD1, RV7 S13D1 m5', 'missing_meter'],
   ['E 262000 N 6649000', 'unrecognized'],
 ])('refuses "%s" as %s', (text, error) => {
   expect(parseReference(text)).toEqual({ error });
@@ -116,16 +149,4 @@ test('reads back every reference that the app writes', () => {
     }),
     { seed: 1, numRuns: 500 },
   );
-});
-
-test.each([
-  ['0', 0],
-  [' 4 350 ', 4350],
-  ['m12,6', 13],
-  ['', null],
-  ['-5', null],
-  ['4.350', null],
-  ['12 34', null],
-])('parseMeter("%s") is %s', (text, expected) => {
-  expect(parseMeter(text)).toBe(expected);
 });

@@ -1,3 +1,4 @@
+import { readMeter } from './parseMeter';
 import { isNumberedPerMunicipality, type RoadReference } from './roadReference';
 import { MAX_INPUT_LENGTH, normalizeInput } from '../geometry/normalizeInput';
 import type { ReferencePartKind, RoadCategory, RoadPhase } from '../road/roadLink';
@@ -6,7 +7,6 @@ export const MAX_ROAD_NUMBER = 99_999;
 
 /** Also the limit of subsection and part numbers. */
 export const MAX_SECTION_NUMBER = 9999;
-export const MAX_METER = 999_999;
 
 export type ReferenceParseError =
   | 'unrecognized'
@@ -20,12 +20,13 @@ type Parsed<Value> = Value | { error: ReferenceParseError };
 export type ReferenceParseResult = Parsed<{ reference: RoadReference }>;
 
 const ABBREVIATIONS: [word: RegExp, abbreviation: string][] = [
-  [/europave[gi]/g, 'ev'],
-  [/riksve[gi]/g, 'rv'],
-  [/fylkesve[gi]/g, 'fv'],
+  [/europave[gi](en)?/g, 'ev'],
+  [/riksve[gi](en)?/g, 'rv'],
+  [/fylkesve[gi](en)?/g, 'fv'],
   [/kommunal ?ve[gi]/g, 'kv'],
   [/privat ?ve[gi]/g, 'pv'],
   [/skogs(bil)?ve[gi]/g, 'sv'],
+  [/hovedparsell/g, 'hp'],
   [/delstrekning/g, 'd'],
   [/strekning/g, 's'],
   [/kryssdel/g, 'kd'],
@@ -41,59 +42,53 @@ function createPattern(parts: string[], flags?: string): RegExp {
   return new RegExp(parts.join(SEPARATORS), flags);
 }
 
-const ROAD = createPattern([`${WORD_START}([erfkps])(?:([apf])|${SEPARATORS}(v))?`, '(\\d+)'], 'g');
+const PHASE = `(?:([apf])|${SEPARATORS}(v|[apf](?!\\d)))?`;
+const ROAD = createPattern([`${WORD_START}([erfkps])${PHASE}`, '(\\d+)'], 'g');
 const SECTION = createPattern([`^(?:${SEPARATORS}[kg])?`, 's', '(\\d+)', 'd', '(\\d+)']);
-const LANE = createPattern(['^', 'f(?:elt)?', '\\d+']);
-const PART = createPattern(['^', '(kd|sd)(?![a-zæøå])', '(\\d*)']);
+const ADJACENT_PART = createPattern([
+  `^(?:${SEPARATORS}f(?:elt)? ?\\d+)?`,
+  '([ks])d(?![a-zæøå]|-[a-zæøå]{2})',
+  '(\\d*)',
+]);
+
+/** A whole part after a unit, a lane or a word, but before any other metre: `m40 rampe KD2 m9`. */
+const DETACHED_PART = createPattern([
+  `^(?:(?!m ?\\d).){1,24}?${WORD_START}([ks]) ?d`,
+  `(\\d+)(?=${SEPARATORS}m ?\\d)`,
+]);
+
+/** `KS1`, a second part, or a mistyped name before a metre. Roads and short words are not parts. */
+const MISTYPED_PART_NAME = '(?![erfkps]v|ca|hp|kl|og|om)(?:k|[a-z]{2}) ?\\d+|[ks]d[a-z]\\d*';
 const UNKNOWN_PART = createPattern([
   '^',
-  `(?:(?:ks|sa)\\d|(?![erfkps]v)[a-z]{2} ?\\d+${SEPARATORS}m ?\\d)`,
+  `(?:(?:ks ?|sa|[ks]d)\\d|(?:${MISTYPED_PART_NAME})${SEPARATORS}m ?\\d)`,
 ]);
 const LEGACY_SECTION = createPattern([`${WORD_START}hp`, '\\d']);
 
+const TIME_OR_DATE = '\\d[.:/-]|\\bkl(?:okk(?:a|en))?\\W{0,3}|\\d\\.? [a-z]{3,9}\\.? (?=20)';
+
 /** Three or four digits that are not the end of a date, a time or another reference. */
-const MUNICIPALITY = createPattern(['(?<![a-zæøå\\d]|\\d[.:/-]|kl\\.? ?)(\\d{3,4})', '$']);
+const MUNICIPALITY_PREFIX = createPattern([`(?<![a-zæøå\\d]|${TIME_OR_DATE})0?(\\d{3,4})`, '$']);
+const LABELLED_MUNICIPALITY = /kommune(?:nr|nummer)?[ .:="]{0,3}(\d{4})(?!\d)/;
 
-/** In a list, the digits after a space or comma can be the next reference's municipality. */
-const NOT_A_MUNICIPALITY = '(?!\\d{3,4} ?[kps]v)';
-const NUMBER = `(\\d{1,3}(?: ${NOT_A_MUNICIPALITY}\\d{3}(?!\\d))+|\\d+)(?:[.,]${NOT_A_MUNICIPALITY}(\\d+))?`;
-const METER = createPattern(['^', `m[^a-zæøå0-9-]*${NUMBER}(?: ?- ?m?${NUMBER})?`]);
-const MALFORMED_METER = createPattern(['^', 'm[ :=]*(?:- ?|[a-z])\\d']);
-const INTERRUPTED_METER = /^(?![ks]d|f\d|felt|m\b)([a-zæøå]|'\d)/;
-
-/** Reads the metre, or the first value of a range, at the start of `text`. */
-function readMeter(text: string): Parsed<{ meter: number; remainder: string }> {
-  const match = METER.exec(text);
-  if (!match) return { error: MALFORMED_METER.test(text) ? 'unrecognized' : 'missing_meter' };
-
-  const [matchedText, integerDigits, decimalDigits = '0'] = match;
-  const remainder = text.slice(matchedText.length);
-  const meter = Math.round(Number(`${integerDigits.replace(/ /g, '')}.${decimalDigits}`));
-  // `1.234` is about 1 or exactly 1234, depending on who wrote it.
-  const isAmbiguous = /^[1-9]\d{0,2}$/.test(integerDigits) && decimalDigits.length === 3;
-  if (isAmbiguous || meter > MAX_METER || INTERRUPTED_METER.test(remainder)) {
-    return { error: 'unrecognized' };
-  }
-  return { meter, remainder: remainder.replace(LANE, '') };
-}
-
-/** Reads a metre that is typed on its own, by the rules for the metre of a reference. */
-export function parseMeter(text: string): number | null {
-  const result = readMeter(normalizeInput(text).trim().replace(/^m?/, 'm'));
-  return 'error' in result || result.remainder !== '' ? null : result.meter;
+function readMunicipalityNumber(text: string, roadIndex: number): number | null {
+  const match =
+    MUNICIPALITY_PREFIX.exec(text.slice(0, roadIndex)) ?? LABELLED_MUNICIPALITY.exec(text);
+  return match && Number(match[1]);
 }
 
 function readPart(text: string): Parsed<Pick<RoadReference, 'referencePart'>> {
-  const match = PART.exec(text);
+  const match = ADJACENT_PART.exec(text) ?? DETACHED_PART.exec(text);
   if (!match) return UNKNOWN_PART.test(text) ? { error: 'unrecognized' } : { referencePart: null };
 
-  const [matchedText, kind, digits] = match;
+  const [matchedText, kindLetter, digits] = match;
   if (digits === '' || Number(digits) > MAX_SECTION_NUMBER) return { error: 'unrecognized' };
   const partMeter = readMeter(text.slice(matchedText.length));
   if ('error' in partMeter) return partMeter;
+  if (UNKNOWN_PART.test(partMeter.remainder)) return { error: 'unrecognized' };
   return {
     referencePart: {
-      kind: kind.toUpperCase() as ReferencePartKind,
+      kind: `${kindLetter.toUpperCase()}D` as ReferencePartKind,
       number: Number(digits),
       meter: partMeter.meter,
     },
@@ -102,8 +97,8 @@ function readPart(text: string): Parsed<Pick<RoadReference, 'referencePart'>> {
 
 /** Reads the reference that starts at a match of `ROAD`; null if the match is not a road. */
 function readReference(text: string, roadMatch: RegExpExecArray): ReferenceParseResult | null {
-  const [roadText, categoryLetter, otherPhaseLetter, operationalPhaseLetter, digits] = roadMatch;
-  const phaseLetter: string | undefined = otherPhaseLetter ?? operationalPhaseLetter;
+  const [roadText, categoryLetter, joinedPhaseLetter, separatePhaseLetter, digits] = roadMatch;
+  const phaseLetter: string | undefined = joinedPhaseLetter ?? separatePhaseLetter;
   const roadCategory = categoryLetter.toUpperCase() as RoadCategory;
   const roadNumber = Number(digits);
   const isInRange = roadNumber >= 1 && roadNumber <= MAX_ROAD_NUMBER;
@@ -122,11 +117,11 @@ function readReference(text: string, roadMatch: RegExpExecArray): ReferenceParse
   const part = readPart(mainMeter.remainder);
   if ('error' in part) return part;
 
-  const prefix = MUNICIPALITY.exec(text.slice(0, roadMatch.index));
   return {
     reference: {
-      municipalityNumber:
-        prefix && isNumberedPerMunicipality(roadCategory) ? Number(prefix[1]) : null,
+      municipalityNumber: isNumberedPerMunicipality(roadCategory)
+        ? readMunicipalityNumber(text, roadMatch.index)
+        : null,
       roadCategory,
       phase: (phaseLetter ?? 'v').toUpperCase() as RoadPhase,
       roadNumber,
@@ -136,10 +131,6 @@ function readReference(text: string, roadMatch: RegExpExecArray): ReferenceParse
       referencePart: part.referencePart,
     },
   };
-}
-
-function hasError(result: ReferenceParseResult, ...errors: ReferenceParseError[]): boolean {
-  return 'error' in result && errors.includes(result.error);
 }
 
 /** Reads the first reference in `text`. A missing value is an error and never gets a default. */
@@ -154,12 +145,10 @@ export function parseReference(text: string): ReferenceParseResult {
   );
 
   // A message can mention a road before it gives the full reference.
-  const fullResult = results.find(
-    (result) => !hasError(result, 'missing_section', 'missing_meter'),
+  const result = results.find(
+    (candidate) => !('error' in candidate) || candidate.error !== 'missing_section',
   );
-  if (fullResult) return fullResult;
+  if (result && 'reference' in result) return result;
   if (LEGACY_SECTION.test(plainText)) return { error: 'legacy_format' };
-  if (results.some((result) => hasError(result, 'missing_meter')))
-    return { error: 'missing_meter' };
-  return { error: results.length > 0 ? 'missing_section' : 'unrecognized' };
+  return result ?? results[0] ?? { error: 'unrecognized' };
 }

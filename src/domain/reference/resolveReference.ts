@@ -28,7 +28,8 @@ export type ReferenceResolution =
 type MeteredLink = RoadLink & MeterRange;
 
 function isOnPart(link: RoadLink, { meter, referencePart }: RoadReference): boolean {
-  if (link.referencePart === null || referencePart === null) return link.referencePart === referencePart;
+  if (link.referencePart === null || referencePart === null)
+    return link.referencePart === referencePart;
   return (
     link.referencePart.kind === referencePart.kind &&
     link.referencePart.number === referencePart.number &&
@@ -64,7 +65,8 @@ function getPointAtMeter(link: MeteredLink, meter: number): ReferencePoint {
 
 function isSamePoint(a: ReferencePoint, b: ReferencePoint): boolean {
   return (
-    getDistanceMeters(a.point, b.point) <= SAME_POINT_METERS && !isOppositeCarriageway(a.link, b.link)
+    getDistanceMeters(a.point, b.point) <= SAME_POINT_METERS &&
+    !isOppositeCarriageway(a.link, b.link)
   );
 }
 

@@ -3,12 +3,8 @@ import { z, type ZodType } from 'zod';
 
 import type { Municipality } from '@/domain/coverage/county';
 import { formatMunicipality, parseMunicipality } from '@/domain/reference/municipalitySearch';
-import {
-  MAX_METER,
-  MAX_ROAD_NUMBER,
-  MAX_SECTION_NUMBER,
-  parseMeter,
-} from '@/domain/reference/parseReference';
+import { MAX_METER, parseMeter } from '@/domain/reference/parseMeter';
+import { MAX_ROAD_NUMBER, MAX_SECTION_NUMBER } from '@/domain/reference/parseReference';
 import {
   isNumberedPerMunicipality,
   type PartialReference,
