@@ -64,6 +64,32 @@ test('another road at a narrow angle is a fork', async () => {
   ]);
 });
 
+test.each([
+  [14, 1],
+  [16, 2],
+])('two right turns %i m apart are %i manoeuvres', async (gapMeters, expectedCount) => {
+  const links = [
+    STRAIGHT,
+    createRoad('crossing', `0,0 ${gapMeters},0`, COUNTY_ROAD),
+    createRoad('onward', `${gapMeters},0 200,0`, COUNTY_ROAD),
+    createRoad('side', `${gapMeters},0 100,-200`, { roadCategory: 'K' }),
+  ];
+
+  expect(await findActions(links)).toHaveLength(expectedCount);
+});
+
+test('crossing the median onto the opposite carriageway is one U-turn', async () => {
+  const { maneuvers } = await findTestRoute([
+    { ...APPROACH, travelDirection: 'forward' },
+    STRAIGHT,
+    createRoad('median', '0,0 -10,0', COUNTY_ROAD),
+    createRoad('side', '-10,0 -200,0', COUNTY_ROAD),
+    createRoad('opposite', '-10,-200 -10,0', { travelDirection: 'backward' }),
+  ]);
+
+  expect(maneuvers.map(({ action }) => action)).toEqual([{ kind: 'turnAround' }]);
+});
+
 test('a ferry of several links is boarded once', async () => {
   const links = [
     createRoad('out', '0,0 0,900', { roadType: 'ferry' }),

@@ -2,7 +2,7 @@ import { getTravelPolyline, type RouteStep } from './routeStep';
 import { getBearingDegrees, getTurnDegrees } from '../geometry/bearing';
 import type { GeoPoint } from '../geometry/point';
 import { getLengthMeters, getPointAtFraction, type Polyline, toPoint } from '../geometry/polyline';
-import { isSameRoad } from '../matching/roadIdentity';
+import { isOppositeCarriageway, isSameRoad } from '../matching/roadIdentity';
 import type { RoadLink } from '../road/roadLink';
 
 /** Bearings are taken over this distance, because NVDB joins roads with short angled links. */
@@ -12,6 +12,9 @@ const MIN_U_TURN_DEGREES = 150;
 
 /** Two ways on that differ by less than this are a fork. */
 const MAX_FORK_DEGREES = 35;
+
+/** NVDB draws one crossroads with a node for each carriageway, island and driveway. */
+const MAX_JUNCTION_METERS = 15;
 
 type Side = 'left' | 'right';
 
@@ -117,4 +120,28 @@ export function getManeuver(steps: RouteStep[], stepIndex: number): Maneuver | n
   }
   const action = previous.branches.length === 0 ? null : getJunctionAction(steps, stepIndex);
   return action && { action, stepIndex, link };
+}
+
+function getActionSide(action: ManeuverAction): Side | null {
+  if (action.kind === 'turnAround') return 'left';
+  return action.kind === 'turn' || action.kind === 'fork' ? action.side : null;
+}
+
+/** One manoeuvre for two that go to the same side within one junction; otherwise null. */
+export function mergeManeuvers(
+  steps: RouteStep[],
+  first: Maneuver,
+  second: Maneuver,
+): Maneuver | null {
+  const side = getActionSide(first.action);
+  const gapMeters = steps[second.stepIndex].startMeters - steps[first.stepIndex].startMeters;
+  if (side === null || side !== getActionSide(second.action) || gapMeters > MAX_JUNCTION_METERS)
+    return null;
+
+  const entryLink = steps[first.stepIndex - 1].link;
+  const isUTurn =
+    first.action.kind === 'turnAround' ||
+    (isSameRoad(entryLink, second.link) && isOppositeCarriageway(entryLink, second.link));
+  if (isUTurn) return { ...second, action: { kind: 'turnAround' } };
+  return second.action.kind === 'fork' ? { ...second, action: first.action } : second;
 }

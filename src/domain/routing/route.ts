@@ -1,4 +1,4 @@
-import { getManeuver, type Maneuver } from './maneuver';
+import { getManeuver, type Maneuver, mergeManeuvers } from './maneuver';
 import type { PathStep, RouteOrigin } from './path';
 import type { RoadSource } from './roadGraph';
 import { getTravelPolyline, type RouteStep } from './routeStep';
@@ -70,6 +70,20 @@ async function loadSteps(
   return steps;
 }
 
+async function findManeuvers(source: RoadSource, steps: RouteStep[]): Promise<Maneuver[]> {
+  const maneuvers: Maneuver[] = [];
+  for (let stepIndex = 1; stepIndex < steps.length; stepIndex++) {
+    if (stepIndex % STEPS_PER_TASK === 0) await source.yieldThread();
+    const maneuver = getManeuver(steps, stepIndex);
+    if (maneuver === null) continue;
+    const lastIndex = maneuvers.length - 1;
+    const merged = lastIndex < 0 ? null : mergeManeuvers(steps, maneuvers[lastIndex], maneuver);
+    if (merged === null) maneuvers.push(maneuver);
+    else maneuvers[lastIndex] = merged;
+  }
+  return maneuvers;
+}
+
 /** The cheapest legal route by car, with its geometry and manoeuvres. */
 export async function findRoute(
   source: RoadSource,
@@ -81,12 +95,7 @@ export async function findRoute(
   const steps = await loadSteps(source, path.steps, destination.fraction);
   if (steps === null) return 'unreachable';
 
-  const maneuvers: Maneuver[] = [];
-  for (let stepIndex = 1; stepIndex < steps.length; stepIndex++) {
-    if (stepIndex % STEPS_PER_TASK === 0) await source.yieldThread();
-    const maneuver = getManeuver(steps, stepIndex);
-    if (maneuver !== null) maneuvers.push(maneuver);
-  }
+  const maneuvers = await findManeuvers(source, steps);
   const endPoint = getPointAtFraction(destination.link.geometry, destination.fraction).point;
   return { steps, maneuvers, endPoint };
 }
