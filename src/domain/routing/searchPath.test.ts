@@ -10,6 +10,7 @@ import {
   findTestRoute,
   type TestRouteOptions,
 } from '../../../test/support/findTestRoute';
+import { getPolylineBounds } from '../geometry/polyline';
 import { ROAD_CATEGORIES, type RoadLink } from '../road/roadLink';
 
 const START = createRoad('start', '-100,0 0,0');
@@ -84,6 +85,33 @@ describe('with the destination behind the vehicle', () => {
       'start',
     ]);
   });
+});
+
+test.each([
+  [449_000, 'found'],
+  [451_000, 'tooFar'],
+])('with %i nodes loaded before the last block, the result is %s', async (nodeCount, expected) => {
+  const distant = createRoad('distant', '9000,0 9100,0');
+  const source = await createRoadSource([START, createRoad('long', '0,0 9000,0'), distant]);
+  const [edge] = await source.getEdgesInBounds(getPolylineBounds(distant.geometry));
+  const sideRoads = Array.from({ length: nodeCount }, (_, index) => ({
+    ...edge,
+    startNodeId: distant.startNodeId,
+    endNodeId: String(index),
+  }));
+  const getEdgesInBounds = jest
+    .fn(source.getEdgesInBounds)
+    .mockImplementationOnce(async (bounds) =>
+      sideRoads.concat(await source.getEdgesInBounds(bounds)),
+    );
+
+  const path = await searchPath(
+    { ...source, getEdgesInBounds },
+    { link: START, fraction: 0.5, direction: null },
+    { link: distant, fraction: 0 },
+  );
+
+  expect(typeof path === 'string' ? path : 'found').toBe(expected);
 });
 
 describe('on a lattice with random categories and one-way roads', () => {

@@ -1,6 +1,7 @@
 import type { RoadLink } from '@/domain/road/roadLink';
 import { getRemainingMeters } from '@/domain/routing/progress';
 import { createPointTarget } from '@/domain/routing/target';
+import { waitForDelay } from '@/services/clock';
 
 import { createDrive, type DriveOptions } from '../../../test/fixtures/drives';
 import { getGridPoint } from '../../../test/fixtures/links';
@@ -18,7 +19,9 @@ import {
   selectNavigation,
   selectTarget,
 } from '../slices/navigationSlice';
+import { countySyncRequested } from '../slices/roadDataSlice';
 import { signedOut } from '../slices/sessionSlice';
+import { storedRoadsChanged } from '../slices/systemSlice';
 
 const BRIDGE_TARGET = { ...createPointTarget(getGridPoint(500, 0)), linkId: 'bridge' };
 const EAST_TARGET = { ...createPointTarget(getGridPoint(1550, 0)), linkId: 'east' };
@@ -31,6 +34,7 @@ async function launchGuidance(target = BRIDGE_TARGET, cachedLinks: RoadLink[] = 
   return {
     ...app,
     getNavigation,
+    roads: app.store.dispatch((_dispatch, _getState, { storage }) => storage.roads),
     drivePath: (path: string, options?: DriveOptions) =>
       app.playFixes(createDrive(parseOffsets(path), { speed: 20, ...options })),
     getRoadMeters() {
@@ -54,15 +58,28 @@ describe('the route', () => {
     expect(app.getRoadMeters()).toBe(900);
   });
 
-  test('is kept while the user follows it and no road data arrives', async () => {
+  test('is kept while the user follows it and look-ahead stores tiles', async () => {
     const app = await launchGuidance();
-    app.services.network.setCondition('offline');
     await app.drivePath('800,0 900,0');
     const { route } = app.getNavigation();
+    const handleRoadsChange = jest.fn();
+    app.roads.subscribe(handleRoadsChange);
 
     await app.drivePath('920,0 1000,0 1000,200', { startSeconds: 6 });
 
+    expect(handleRoadsChange).toHaveBeenCalled();
     expect(app.getNavigation().route).toBe(route);
+  });
+
+  test('takes a shorter road that a county update brings', async () => {
+    const app = await launchGuidance();
+    await app.drivePath('800,0 900,0');
+    app.services.roadServer.upsertLinks([createRoad('shortcut', '1000,0 500,50', COUNTY_ROAD)]);
+
+    app.store.dispatch(countySyncRequested(BRIDGE_LOOP_LINKS[0].county));
+    await app.advanceClock(1000);
+
+    expect(app.getRoadMeters()).toBe(652);
   });
 
   test('is recalculated after a missed turn', async () => {
@@ -107,6 +124,29 @@ describe('the route', () => {
     expect(app.getRoadMeters()).toBe(650);
   });
 });
+
+test.each([
+  [1999, false],
+  [2000, true],
+])(
+  '%i ms after a failed search of 100 ms, a repeated search has started: %s',
+  async (elapsedMs, expected) => {
+    const [west, , , bridge] = BRIDGE_LOOP_LINKS;
+    const app = await launchGuidance(BRIDGE_TARGET, [west, bridge]);
+    await app.drivePath('800,0 900,0');
+    jest.spyOn(app.roads, 'getEdgesInBounds').mockImplementation(async () => {
+      await waitForDelay(app.services.clock, 100);
+      return [];
+    });
+    app.store.dispatch(guidanceStarted(BRIDGE_TARGET));
+    await app.advanceClock(100);
+
+    app.store.dispatch(storedRoadsChanged());
+    await app.advanceClock(elapsedMs);
+
+    expect(app.getNavigation().isSearching).toBe(expected);
+  },
+);
 
 describe('arrival', () => {
   test('vibrates once', async () => {

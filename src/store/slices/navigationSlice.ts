@@ -7,6 +7,7 @@ import type { Route } from '@/domain/routing/route';
 import type { NavigationTarget } from '@/domain/routing/target';
 import type { RouteFailure } from '@/storage/routePlanning';
 
+import { countyActivityEnded } from './roadDataSlice';
 import { signedOut } from './sessionSlice';
 import { storedRoadsChanged } from './systemSlice';
 
@@ -97,6 +98,10 @@ export const navigationSlice = createSlice({
     builder
       .addCase(signedOut, () => initialState)
       .addCase(storedRoadsChanged, (state) => {
+        // Look-ahead stores tiles every few seconds, which is no reason to replace a route.
+        if (state.route === null) state.hasUnsearchedRoads = true;
+      })
+      .addCase(countyActivityEnded, (state) => {
         state.hasUnsearchedRoads = true;
       }),
   selectors: {
