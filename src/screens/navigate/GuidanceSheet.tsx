@@ -1,9 +1,9 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { SharedValue } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Animated, { interpolate, type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -20,6 +20,7 @@ import { GuidanceNotices } from './GuidanceNotices';
 import { TargetSummary } from './TargetSummary';
 
 const HANDLE_HEIGHT = 21;
+const FADE_DISTANCE = 32;
 
 /** The figure is already large, and has only half the screen's width. */
 const MAX_DISTANCE_FONT_SCALE = 1.15;
@@ -77,18 +78,37 @@ export function GuidanceSheet({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const ownReference = useOwnReference();
+  const sheetRef = useRef<BottomSheet>(null);
   const [summaryHeight, setSummaryHeight] = useState(0);
+  const [isCollapsed, setIsCollapsed] = useState(false);
   const { target, roadMeters, straightMeters, isMeasured, arrival } = guidance;
   const hasDeparted = straightMeters !== null && straightMeters > DEPARTURE_RADIUS_METERS;
   const bottomPadding = Math.max(insets.bottom, SPACING.md);
+  const collapsedHeight = HANDLE_HEIGHT + summaryHeight + bottomPadding;
+  const collapsedTop = useSafeAreaFrame().height - collapsedHeight;
+  // The details would show behind the home indicator, so they fade in as the sheet is raised.
+  const detailsStyle = useAnimatedStyle(() => ({
+    opacity: isCollapsed
+      ? interpolate(collapsedTop - animatedTop.get(), [0, FADE_DISTANCE], [0, 1], 'clamp')
+      : 1,
+  }));
+
+  // The details say whether the user arrived on another road.
+  useEffect(() => {
+    if (arrival !== null) sheetRef.current?.expand();
+  }, [arrival]);
 
   return (
     <BottomSheet
+      ref={sheetRef}
       index={1}
-      snapPoints={[HANDLE_HEIGHT + summaryHeight + SPACING.md]}
+      snapPoints={[collapsedHeight]}
       maxDynamicContentSize={maxHeight}
       animatedPosition={animatedTop}
-      onChange={(_index, top) => onSettle(top)}
+      onChange={(index, top) => {
+        setIsCollapsed(index === 0);
+        onSettle(top);
+      }}
       accessible={false}
       backgroundComponent={null}
       handleComponent={SheetHandle}
@@ -97,7 +117,7 @@ export function GuidanceSheet({
       <BottomSheetScrollView>
         <View style={[styles.content, { paddingBottom: bottomPadding }]}>
           <View
-            style={styles.summary}
+            style={styles.section}
             onLayout={({ nativeEvent }) => setSummaryHeight(nativeEvent.layout.height)}
           >
             <TargetSummary isLarge target={target} caption={ownReference} />
@@ -116,17 +136,21 @@ export function GuidanceSheet({
               />
             </View>
           </View>
-          <GuidanceNotices guidance={guidance} />
-          {arrival === 'atTarget' ? (
-            <ButtonRow>
-              {hasDeparted && (
-                <Button variant='tonal' label={t('guidance.restart')} onPress={onRestart} />
-              )}
-              <Button label={t('guidance.done')} onPress={onEnd} />
-            </ButtonRow>
-          ) : (
-            <Button variant='dangerTonal' label={t('guidance.end')} onPress={onEnd} />
-          )}
+          <Animated.View
+            style={[styles.section, isCollapsed && styles.hiddenDetails, detailsStyle]}
+          >
+            <GuidanceNotices guidance={guidance} />
+            {arrival === 'atTarget' ? (
+              <ButtonRow>
+                {hasDeparted && (
+                  <Button variant='tonal' label={t('guidance.restart')} onPress={onRestart} />
+                )}
+                <Button label={t('guidance.done')} onPress={onEnd} />
+              </ButtonRow>
+            ) : (
+              <Button variant='dangerTonal' label={t('guidance.end')} onPress={onEnd} />
+            )}
+          </Animated.View>
         </View>
       </BottomSheetScrollView>
     </BottomSheet>
@@ -143,7 +167,8 @@ const useStyles = createStylesHook((palette) => ({
     boxShadow: SHADOWS.floating,
   },
   content: { gap: SPACING.md, paddingHorizontal: SPACING.lg },
-  summary: { gap: SPACING.md },
+  section: { gap: SPACING.md },
+  hiddenDetails: { pointerEvents: 'none' },
   tiles: { flexDirection: 'row', gap: SPACING.md },
   tile: {
     flex: 1,
