@@ -12,6 +12,12 @@ const BLOCK_MARGIN_DEGREES = 0.0003;
 
 const MAX_CONNECTOR_LINK_COUNT = 3;
 
+/**
+ * Nodes whose ids differ only in this many last digits share a map. Resizing one map of all nodes
+ * would block the thread for over 50 ms.
+ */
+const SHARD_DIGIT_COUNT = 4;
+
 /** What the search needs of a link: its ends and length in place of its geometry. */
 export interface RoadEdge extends Pick<
   RoadLink,
@@ -107,14 +113,22 @@ function getBlockBounds(blockKey: number): Bounds {
 }
 
 export function createRoadGraph(source: RoadSource): RoadGraph {
-  const nodes = new Map<string, GraphNode>();
+  const nodeShards = new Map<string, Map<string, GraphNode>>();
   const loadedBlockKeys = new Set<number>();
+  let nodeCount = 0;
 
   function getNode(nodeId: string, lat: number, lon: number): GraphNode {
-    let node = nodes.get(nodeId);
+    const shardKey = nodeId.slice(0, -SHARD_DIGIT_COUNT);
+    let shard = nodeShards.get(shardKey);
+    if (shard === undefined) {
+      shard = new Map();
+      nodeShards.set(shardKey, shard);
+    }
+    let node = shard.get(nodeId);
     if (node === undefined) {
       node = { lat, lon, edges: [], cost: Infinity, previousEdge: null, isSettled: false };
-      nodes.set(nodeId, node);
+      shard.set(nodeId, node);
+      nodeCount++;
     }
     return node;
   }
@@ -132,7 +146,7 @@ export function createRoadGraph(source: RoadSource): RoadGraph {
 
   return {
     getNode,
-    getNodeCount: () => nodes.size,
+    getNodeCount: () => nodeCount,
     isLoaded: (node) => loadedBlockKeys.has(getBlockKey(node)),
     async loadBlock(node) {
       const blockKey = getBlockKey(node);
