@@ -125,6 +125,16 @@ test('going back keeps the navigation, and its card reopens it', async () => {
   expect(screen.getByLabelText('Along the road: 800 m')).toBeVisible();
 });
 
+test('Live Position reopens a navigation in progress', async () => {
+  const app = await renderGuidance('FV120 S1D1 m200');
+  await app.pressControl('Back');
+  await app.pressControl('Position', 'tab');
+
+  await app.pressControl('Route');
+
+  expect(screen.getByLabelText('Along the road: 800 m')).toBeVisible();
+});
+
 test('End navigation returns to the form without a target', async () => {
   const app = await renderGuidance('FV120 S1D1 m200');
 

@@ -30,7 +30,7 @@ export function PositionActions(): ReactElement {
         <PhotoTile />
         <ActionTile
           icon={hasTarget ? 'navigate' : 'navigate-outline'}
-          label={t('position.navigate')}
+          label={t(hasTarget ? 'navigate.resume' : 'position.navigate')}
           onPress={handleNavigate}
         />
         <ActionTile

@@ -9,6 +9,7 @@ export const navigate = {
     clear: 'Clear the text',
     emptyClipboard: 'There is no text to paste',
     active: 'Navigation in progress',
+    resume: 'Route',
     tooLong: 'The text is longer than 2,000 characters. Paste only the part you need.',
   },
   referenceForm: {

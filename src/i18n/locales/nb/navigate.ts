@@ -12,6 +12,7 @@ export const navigate: Translation<typeof english> = {
     clear: 'Tøm teksten',
     emptyClipboard: 'Det er ingen tekst å lime inn',
     active: 'Navigering pågår',
+    resume: 'Vis rute',
     tooLong: 'Teksten er lengre enn 2000 tegn. Lim inn bare den delen du trenger.',
   },
   referenceForm: {
