@@ -1,5 +1,6 @@
-import type { CountyList, CountyPage } from '@/store/api/generatedApi';
 import type { Page } from '@playwright/test';
+
+import type { CountyList, CountyPage } from '@/store/api/generatedApi';
 
 import { defineScenario, type ScenarioDriver } from '../screenshots/defineScenario';
 
