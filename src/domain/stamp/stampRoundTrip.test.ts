@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { LANGUAGES } from '@/i18n/language';
 import { rootReducer } from '@/store/rootReducer';
-import { selectPositionWording } from '@/store/slices/selectPositionWording';
+import { selectPositionWording } from '@/store/selectors/savedSelectors';
 import { settingsChanged } from '@/store/slices/settingsSlice';
 
 import { getStampLines } from './stampLines';

@@ -6,8 +6,8 @@ import { getSnapshotPosition, type RecordedPosition } from '@/domain/saved/recor
 import { MAX_COMMENT_LENGTH, type Photo, type PhotoDraft } from '@/domain/saved/savedReference';
 import { getStampLines, type StampLine } from '@/domain/stamp/stampLines';
 import { useServices } from '@/services/ServicesContext';
+import { selectPositionWording } from '@/store/selectors/savedSelectors';
 import { draftChanged } from '@/store/slices/savedSlice';
-import { selectPositionWording } from '@/store/slices/selectPositionWording';
 import { discardDraft, savePhoto } from '@/store/thunks/photoThunks';
 
 import { useAppDispatch, useAppSelector } from '../common/useAppStore';

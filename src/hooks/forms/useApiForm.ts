@@ -11,9 +11,8 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import type { ZodType } from 'zod';
 
+import { formatApiError } from '@/formatters/formatApiError';
 import type { ApiErrorCode } from '@/store/api/apiError';
-
-import { formatApiError } from './formatApiError';
 
 interface ApiFormOptions<Values extends FieldValues, Body> {
   schema: ZodType<Body, Values>;
@@ -53,7 +52,7 @@ export function useApiForm<Values extends FieldValues, Body extends FieldValues>
     Keyboard.dismiss();
     const errorCode = await sendRequest(body);
     if (errorCode === null) return;
-    setError(errorFields?.[errorCode] ?? 'root', { message: formatApiError(t, errorCode) });
+    setError(errorFields?.[errorCode] ?? 'root', { message: formatApiError(errorCode, t) });
   }
 
   return {

@@ -2,12 +2,12 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { formatApiError } from '@/formatters/formatApiError';
 import { selectIsForeground } from '@/store/slices/systemSlice';
 import { checkLicense } from '@/store/thunks/sessionThunks';
 
 import { showToast } from '../common/showToast';
 import { useAppDispatch, useAppSelector } from '../common/useAppStore';
-import { formatApiError } from '../forms/formatApiError';
 
 interface ManualLicenseCheck {
   isChecking: boolean;
@@ -39,7 +39,7 @@ export function useManualLicenseCheck(): ManualLicenseCheck {
         : {
             tone: 'danger',
             title: t('license.checkFailed'),
-            message: formatApiError(t, errorCode),
+            message: formatApiError(errorCode, t),
           },
     );
   }

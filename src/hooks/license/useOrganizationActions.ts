@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { formatApiError } from '@/formatters/formatApiError';
 import { getResultErrorCode, type MutationResult } from '@/store/api/apiError';
 import type { Member } from '@/store/api/generatedApi';
 import {
@@ -13,7 +14,6 @@ import { selectUserId } from '@/store/slices/sessionSlice';
 import { showToast } from '../common/showToast';
 import { useAppSelector } from '../common/useAppStore';
 import { useConfirm } from '../common/useConfirm';
-import { formatApiError } from '../forms/formatApiError';
 
 interface OrganizationActions {
   /** Whether a change that this hook's caller started is pending. */
@@ -37,7 +37,7 @@ export function useOrganizationActions(): OrganizationActions {
   function reportFailure(result: MutationResult): void {
     const errorCode = getResultErrorCode(result);
     if (errorCode === null) return;
-    const message = formatApiError(t, errorCode);
+    const message = formatApiError(errorCode, t);
     showToast({ tone: 'danger', title: t('seats.changeFailed'), message });
   }
 

@@ -1,6 +1,6 @@
 import { describePosition, type PositionDescription } from '@/domain/saved/describePosition';
 import type { RecordedPosition } from '@/domain/saved/recordedPosition';
-import { selectPositionWording } from '@/store/slices/selectPositionWording';
+import { selectPositionWording } from '@/store/selectors/savedSelectors';
 
 import { useAppSelector } from '../common/useAppStore';
 

@@ -4,7 +4,7 @@ import { createSavedTarget } from '@/domain/routing/target';
 import type { SavedReference } from '@/domain/saved/savedReference';
 import { summarizeReference } from '@/domain/saved/summarizeReference';
 import { useServices } from '@/services/ServicesContext';
-import { selectPositionWording } from '@/store/slices/selectPositionWording';
+import { selectPositionWording } from '@/store/selectors/savedSelectors';
 import { selectHasAccess } from '@/store/slices/sessionSlice';
 
 import { useDeleteReferences } from './useDeleteReferences';

@@ -7,9 +7,9 @@ import { selectHasAccess } from '@/store/slices/sessionSlice';
 import { sharePhoto } from '@/store/thunks/exportThunks';
 import { deletePhoto } from '@/store/thunks/photoThunks';
 
-import { useCloseWhen } from './useCloseWhen';
 import { useFailureReport } from './useFailureReport';
 import { useAppDispatch, useAppSelector } from '../common/useAppStore';
+import { useCloseWhen } from '../common/useCloseWhen';
 import { useConfirm } from '../common/useConfirm';
 
 interface SavedPhoto {

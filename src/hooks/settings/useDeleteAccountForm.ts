@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { AccountDeletionRequest } from '@/store/api/generatedApi';
-import { deleteAccount } from '@/store/thunks/deleteAccount';
+import { deleteAccount } from '@/store/thunks/accountDeletionThunks';
 
 import { useAppDispatch } from '../common/useAppStore';
 import { createAccountDeletionSchema } from '../forms/accountSchemas';

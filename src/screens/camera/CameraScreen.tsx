@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DarkScreen } from '@/components/saved/DarkScreen';
+import { DarkScreen } from '@/components/ui/DarkScreen';
 import { PushedScreen } from '@/components/ui/PushedScreen';
 import { useCamera } from '@/hooks/camera/useCamera';
 

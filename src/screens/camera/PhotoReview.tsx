@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { FormScrollContent } from '@/components/forms/FormScrollContent';
-import { ActionBar } from '@/components/saved/ActionBar';
 import { ReferenceEntryDialog } from '@/components/saved/ReferenceEntryDialog';
+import { ActionBar } from '@/components/ui/ActionBar';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { TextField } from '@/components/ui/TextField';

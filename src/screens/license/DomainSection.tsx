@@ -5,10 +5,9 @@ import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
+import { RowSpinner } from '@/components/ui/RowSpinner';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { useOrganizationActions } from '@/hooks/license/useOrganizationActions';
-
-import { RowSpinner } from './RowSpinner';
 
 function DomainRow({ domain }: { domain: string }): ReactElement {
   const { t } = useTranslation();

@@ -14,8 +14,8 @@ import {
   type License,
   TRIAL_DAYS,
 } from '@/domain/license/license';
+import { describeLicense } from '@/formatters/describeLicense';
 import { useAppSelector } from '@/hooks/common/useAppStore';
-import { describeLicense } from '@/hooks/license/describeLicense';
 import { selectLanguage } from '@/store/slices/settingsSlice';
 import { SPACING } from '@/theme/metrics';
 import { TONES } from '@/theme/palettes';
@@ -31,7 +31,7 @@ interface LicenseCardProps {
 export function LicenseCard({ license, organizationName }: LicenseCardProps): ReactElement {
   const { t } = useTranslation();
   const language = useAppSelector(selectLanguage);
-  const { tone, headline, explanation } = describeLicense(t, language, license);
+  const { tone, headline, explanation } = describeLicense(license, t, language);
   const { kind } = license;
   const isLocked = getLicenseValidity(license) !== 'valid';
 

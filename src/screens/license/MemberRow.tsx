@@ -5,11 +5,10 @@ import { ActionMenu, type MenuAction } from '@/components/ui/ActionMenu';
 import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
+import { RowSpinner } from '@/components/ui/RowSpinner';
 import { joinDetails } from '@/hooks/common/joinDetails';
 import { useOrganizationActions } from '@/hooks/license/useOrganizationActions';
 import type { Member } from '@/store/api/generatedApi';
-
-import { RowSpinner } from './RowSpinner';
 
 const STATUS_ICONS = {
   administrator: { icon: 'shield-checkmark-outline', tone: 'primary' },

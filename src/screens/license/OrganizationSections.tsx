@@ -5,16 +5,16 @@ import { Banner } from '@/components/ui/Banner';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
+import { RowSpinner } from '@/components/ui/RowSpinner';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { getEmailDomain } from '@/domain/license/emailDomain';
-import { formatApiError } from '@/hooks/forms/formatApiError';
+import { formatApiError } from '@/formatters/formatApiError';
 import type { Account } from '@/storage/sessionStorage';
 import { getApiErrorCode } from '@/store/api/apiError';
 import { useGetSeatsQuery } from '@/store/api/seatsApi';
 
 import { DomainSection } from './DomainSection';
 import { MemberList } from './MemberList';
-import { RowSpinner } from './RowSpinner';
 import { SeatsCard } from './SeatsCard';
 
 /** The administrator's part of the License screen. */
@@ -37,7 +37,7 @@ export function OrganizationSections({ account }: { account: Account }): ReactEl
           tone='warning'
           icon='cloud-offline-outline'
           title={t('seats.loadFailed')}
-          message={formatApiError(t, errorCode)}
+          message={formatApiError(errorCode, t)}
           action={
             <IconButton
               icon='refresh'

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { FormScrollContent } from '@/components/forms/FormScrollContent';
-import { ActionBar } from '@/components/saved/ActionBar';
+import { ActionBar } from '@/components/ui/ActionBar';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -12,9 +12,9 @@ import { IconButton } from '@/components/ui/IconButton';
 import { PushedScreen } from '@/components/ui/PushedScreen';
 import type { SavedReference } from '@/domain/saved/savedReference';
 import { useAppSelector } from '@/hooks/common/useAppStore';
-import { useCloseWhen } from '@/hooks/saved/useCloseWhen';
-import { useReferenceForm } from '@/hooks/saved/useReferenceForm';
+import { useCloseWhen } from '@/hooks/common/useCloseWhen';
 import { useSavedDetail } from '@/hooks/saved/useSavedDetail';
+import { useSavedReferenceForm } from '@/hooks/saved/useSavedReferenceForm';
 import { selectSavedReference } from '@/store/slices/savedSlice';
 import { SPACING } from '@/theme/metrics';
 
@@ -29,7 +29,7 @@ interface SavedDetailProps {
 
 function SavedDetail({ reference, isRenaming }: SavedDetailProps): ReactElement {
   const { t } = useTranslation();
-  const { control, isDirty, handleSave } = useReferenceForm(reference);
+  const { control, isDirty, handleSave } = useSavedReferenceForm(reference);
   const { hasAccess, handleNavigate, handleShare, handleDelete } = useSavedDetail(reference);
   // An edit that began before the license expired can still be saved.
   const isEditable = hasAccess || isDirty;

@@ -9,7 +9,7 @@ import { SearchField } from '@/components/ui/SearchField';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { TabScreen } from '@/components/ui/TabScreen';
 import type { SavedReference } from '@/domain/saved/savedReference';
-import { formatCounts } from '@/hooks/saved/formatCounts';
+import { formatCounts } from '@/formatters/formatCounts';
 import { useFormatDay } from '@/hooks/saved/useFormatDay';
 import { useSavedList } from '@/hooks/saved/useSavedList';
 import { SPACING } from '@/theme/metrics';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionBar } from '@/components/saved/ActionBar';
-import { DarkScreen } from '@/components/saved/DarkScreen';
+import { ActionBar } from '@/components/ui/ActionBar';
 import { Button } from '@/components/ui/Button';
+import { DarkScreen } from '@/components/ui/DarkScreen';
 import { IconButton } from '@/components/ui/IconButton';
 import { PushedScreen } from '@/components/ui/PushedScreen';
 import { useSavedPhoto } from '@/hooks/saved/useSavedPhoto';

@@ -2,14 +2,14 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ActionBar } from '@/components/saved/ActionBar';
 import { ExportProgressDialog } from '@/components/saved/ExportProgressDialog';
+import { ActionBar } from '@/components/ui/ActionBar';
 import { ActionMenu, type MenuAction } from '@/components/ui/ActionMenu';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import type { SavedReference } from '@/domain/saved/savedReference';
+import { formatCounts } from '@/formatters/formatCounts';
 import { useAppSelector } from '@/hooks/common/useAppStore';
-import { formatCounts } from '@/hooks/saved/formatCounts';
 import { useDeleteReferences } from '@/hooks/saved/useDeleteReferences';
 import { useExport } from '@/hooks/saved/useExport';
 import { selectHasAccess } from '@/store/slices/sessionSlice';

@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/components/ui/ListRow';
+import { describeLicense } from '@/formatters/describeLicense';
 import { joinDetails } from '@/hooks/common/joinDetails';
 import { useAppSelector } from '@/hooks/common/useAppStore';
-import { describeLicense } from '@/hooks/license/describeLicense';
 import { selectSession } from '@/store/slices/sessionSlice';
 import { selectLanguage } from '@/store/slices/settingsSlice';
 
@@ -15,7 +15,7 @@ export function LicenseRow(): ReactElement | null {
   const language = useAppSelector(selectLanguage);
   const license = useAppSelector(selectSession)?.license;
   if (license === undefined) return null;
-  const { tone, headline } = describeLicense(t, language, license);
+  const { tone, headline } = describeLicense(license, t, language);
   return (
     <ListRow
       icon='key-outline'

@@ -3,13 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
+import { ControlRow } from '@/components/ui/ControlRow';
 import { IconButton } from '@/components/ui/IconButton';
 import { useFormatters } from '@/hooks/common/useFormatters';
 import { MAX_LOOK_AHEAD_KILOMETERS, MIN_LOOK_AHEAD_KILOMETERS } from '@/storage/settingsStorage';
 import { createStylesHook } from '@/theme/createStylesHook';
 import { RADIUS, SHADOWS, SPACING } from '@/theme/metrics';
-
-import { ControlRow } from './ControlRow';
 
 interface LookAheadRowProps {
   kilometers: number;

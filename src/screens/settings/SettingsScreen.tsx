@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ScreenOffLookAheadRow } from '@/components/offline/ScreenOffLookAheadRow';
+import { ChoiceRow } from '@/components/ui/ChoiceRow';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { ScrollContent } from '@/components/ui/ScrollContent';
@@ -14,7 +15,6 @@ import { useSettings } from '@/hooks/settings/useSettings';
 import { type Language, LANGUAGES } from '@/i18n/language';
 import { THEME_MODES } from '@/storage/settingsStorage';
 
-import { ChoiceRow } from './ChoiceRow';
 import { CoordinateFormatRow } from './CoordinateFormatRow';
 import { LicenseRow } from './LicenseRow';
 import { LookAheadRow } from './LookAheadRow';

@@ -17,7 +17,7 @@ import {
 } from '../slices/sessionSlice';
 import { selectIsConnected, selectIsForeground } from '../slices/systemSlice';
 import type { ListenerApi, StartListening } from '../storeTypes';
-import { removeDeletedAccount } from '../thunks/deleteAccount';
+import { removeDeletedAccount } from '../thunks/accountDeletionThunks';
 import { checkLicense } from '../thunks/sessionThunks';
 
 /** Also the interval at which a due license check is retried. */

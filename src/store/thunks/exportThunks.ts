@@ -7,7 +7,7 @@ import {
   writePhotoCopy,
 } from '@/storage/saved/exportFiles';
 
-import { selectPositionWording } from '../slices/selectPositionWording';
+import { selectPositionWording } from '../selectors/savedSelectors';
 import type { AppThunk } from '../storeTypes';
 
 const FORMATS = {

@@ -4,6 +4,7 @@ import { getStampLines, normalizeComment } from '@/domain/stamp/stampLines';
 import type { CameraHandle } from '@/services/camera';
 
 import { createReference } from './savedThunks';
+import { selectPositionWording } from '../selectors/savedSelectors';
 import {
   draftChanged,
   draftDiscarded,
@@ -12,7 +13,6 @@ import {
   referenceAdded,
   selectSavedReference,
 } from '../slices/savedSlice';
-import { selectPositionWording } from '../slices/selectPositionWording';
 import type { AppThunk } from '../storeTypes';
 
 export function capturePhoto(camera: CameraHandle, content: Omit<PhotoDraft, 'id'>): AppThunk {

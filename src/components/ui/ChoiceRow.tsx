@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { SegmentedControl } from '@/components/ui/SegmentedControl';
-
 import { ControlRow, type ControlRowProps } from './ControlRow';
+import { SegmentedControl } from './SegmentedControl';
 
 interface ChoiceRowProps<Value extends string> extends Omit<ControlRowProps, 'children'> {
   choices: { value: Value; label: string }[];

@@ -1,8 +1,7 @@
 import type { TFunction } from 'i18next';
 
 import type { SavedReference } from '@/domain/saved/savedReference';
-
-import { joinDetails } from '../common/joinDetails';
+import { joinDetails } from '@/hooks/common/joinDetails';
 
 /** `4 references · 6 photos` */
 export function formatCounts(references: SavedReference[], t: TFunction): string {

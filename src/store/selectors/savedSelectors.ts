@@ -2,7 +2,7 @@ import { createSelector } from '@reduxjs/toolkit';
 
 import type { PositionWording } from '@/domain/saved/describePosition';
 
-import { selectSettings, selectTranslator } from './settingsSlice';
+import { selectSettings, selectTranslator } from '../slices/settingsSlice';
 
 export const selectPositionWording = createSelector(
   [selectSettings, selectTranslator],

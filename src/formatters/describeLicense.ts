@@ -19,9 +19,9 @@ interface LicenseDescription {
 }
 
 export function describeLicense(
+  license: License,
   t: TFunction,
   language: Language,
-  license: License,
 ): LicenseDescription {
   function formatDate(timeMs: number): string {
     const options = { day: 'numeric', month: 'long', year: 'numeric' } as const;

@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { IconName } from '@/components/ui/Icon';
-import { ListRow } from '@/components/ui/ListRow';
 import { SPACING } from '@/theme/metrics';
+
+import type { IconName } from './Icon';
+import { ListRow } from './ListRow';
 
 export interface ControlRowProps {
   icon: IconName;

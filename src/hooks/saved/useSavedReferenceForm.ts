@@ -18,7 +18,7 @@ import { showToast } from '../common/showToast';
 import { useAppDispatch } from '../common/useAppStore';
 import { useLeaveConfirmation } from '../common/useLeaveConfirmation';
 
-interface ReferenceForm {
+interface SavedReferenceForm {
   control: Control<ReferenceText>;
   isDirty: boolean;
   handleSave(): void;
@@ -33,7 +33,7 @@ function createSchema(t: TFunction): z.ZodType<ReferenceText, ReferenceText> {
   });
 }
 
-export function useReferenceForm({ id, name, note }: SavedReference): ReferenceForm {
+export function useSavedReferenceForm({ id, name, note }: SavedReference): SavedReferenceForm {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { awaitOperation } = useFailureReport();
