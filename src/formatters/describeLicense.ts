@@ -7,10 +7,8 @@ import {
   GRACE_DAYS,
   type License,
 } from '@/domain/license/license';
-import type { Language } from '@/i18n/language';
+import { DATE_LOCALES, type Language } from '@/i18n/language';
 import type { Tone } from '@/theme/palettes';
-
-const DATE_LOCALES: Record<Language, string> = { en: 'en-GB', nb: 'nb-NO' };
 
 interface LicenseDescription {
   tone: Tone;

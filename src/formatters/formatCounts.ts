@@ -1,11 +1,11 @@
 import type { TFunction } from 'i18next';
 
-import type { SavedReference } from '@/domain/saved/savedReference';
+import { getPhotos, type SavedReference } from '@/domain/saved/savedReference';
 import { joinDetails } from '@/hooks/common/joinDetails';
 
 /** `4 references · 6 photos` */
 export function formatCounts(references: SavedReference[], t: TFunction): string {
-  const photoCount = references.flatMap(({ photos }) => photos).length;
+  const photoCount = getPhotos(references).length;
   return joinDetails([
     t('saved.referenceCount', { count: references.length }),
     photoCount > 0 && t('saved.photoCount', { count: photoCount }),

@@ -52,6 +52,10 @@ export interface PhotoDraft extends Observation {
   savedRefId: string | null;
 }
 
+export function getPhotos(references: SavedReference[]): Photo[] {
+  return references.flatMap(({ photos }) => photos);
+}
+
 /** The files of one photo, relative to the documents directory. */
 export function getPhotoPaths(
   photoId: string,

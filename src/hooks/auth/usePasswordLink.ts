@@ -9,12 +9,6 @@ import { useAppSelector } from '../common/useAppStore';
 import { createEmailSchema } from '../forms/accountSchemas';
 import { type ApiForm, useApiForm } from '../forms/useApiForm';
 
-export type PasswordLinkParams = {
-  /** Selects the wording only; both purposes send the same request. */
-  purpose: 'createAccount' | 'forgotPassword';
-  email: string;
-};
-
 interface PasswordLink {
   form: ApiForm<{ email: string }>;
   /** The address of the latest request. */

@@ -6,7 +6,6 @@ import type { LoginRequest } from '@/store/api/generatedApi';
 import { selectRejectedEmail } from '@/store/slices/sessionSlice';
 import { signIn } from '@/store/thunks/sessionThunks';
 
-import type { PasswordLinkParams } from './usePasswordLink';
 import { useAppDispatch, useAppSelector } from '../common/useAppStore';
 import { createSignInSchema } from '../forms/accountSchemas';
 import { type ApiForm, useApiForm } from '../forms/useApiForm';
@@ -14,7 +13,7 @@ import { type ApiForm, useApiForm } from '../forms/useApiForm';
 interface SignIn {
   form: ApiForm<LoginRequest>;
   wasTokenRejected: boolean;
-  handleOpenPasswordLink(purpose: PasswordLinkParams['purpose']): void;
+  handleOpenPasswordLink(purpose: ReactNavigation.RootParamList['PasswordLink']['purpose']): void;
 }
 
 /** `linkEmail` is the address that a password link was just sent to. */

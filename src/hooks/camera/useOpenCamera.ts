@@ -14,7 +14,7 @@ export function useOpenCamera(): (parameters?: { referenceId: string }) => Promi
 
   return async (parameters) => {
     if (await camera.requestAccess()) return navigation.navigate('Camera', parameters);
-    const opensSettings = await requestConfirmation({
+    const shouldOpenSettings = await requestConfirmation({
       icon: 'camera-outline',
       tone: 'primary',
       title: t('camera.deniedTitle'),
@@ -22,6 +22,6 @@ export function useOpenCamera(): (parameters?: { referenceId: string }) => Promi
       confirmLabel: t('common.openSettings'),
       cancelLabel: t('common.close'),
     });
-    if (opensSettings) await system.openSettings();
+    if (shouldOpenSettings) await system.openSettings();
   };
 }

@@ -8,24 +8,24 @@ const PAGE_ROW_COUNT = 40;
 
 interface MemberSearch {
   canSearch: boolean;
-  searchText: string;
+  query: string;
   visibleMembers: Member[];
   hiddenCount: number;
-  handleSearch(text: string): void;
+  handleQueryChange(text: string): void;
   handleShowMore(): void;
 }
 
 export function useMemberSearch(members: Member[]): MemberSearch {
-  const [searchText, setSearchText] = useState('');
+  const [query, setQuery] = useState('');
   const [rowLimit, setRowLimit] = useState(INITIAL_ROW_COUNT);
-  const query = searchText.trim().toLowerCase();
-  const matches = members.filter(({ email }) => email.includes(query));
+  const normalizedQuery = query.trim().toLowerCase();
+  const matches = members.filter(({ email }) => email.includes(normalizedQuery));
   return {
-    canSearch: members.length > INITIAL_ROW_COUNT || searchText !== '',
-    searchText,
+    canSearch: members.length > INITIAL_ROW_COUNT || query !== '',
+    query,
     visibleMembers: matches.slice(0, rowLimit),
     hiddenCount: Math.max(0, matches.length - rowLimit),
-    handleSearch: setSearchText,
+    handleQueryChange: setQuery,
     handleShowMore: () => setRowLimit(rowLimit + PAGE_ROW_COUNT),
   };
 }

@@ -14,6 +14,7 @@ import { selectUserId } from '@/store/slices/sessionSlice';
 import { showToast } from '../common/showToast';
 import { useAppSelector } from '../common/useAppStore';
 import { useConfirm } from '../common/useConfirm';
+import { useConfirmDeletion } from '../common/useConfirmDeletion';
 
 interface OrganizationActions {
   /** Whether a change that this hook's caller started is pending. */
@@ -27,6 +28,7 @@ interface OrganizationActions {
 export function useOrganizationActions(): OrganizationActions {
   const { t } = useTranslation();
   const requestConfirmation = useConfirm();
+  const confirmDeletion = useConfirmDeletion();
   const userId = useAppSelector(selectUserId);
   const [updateSeat, seatUpdate] = useUpdateSeatMutation();
   const [removeSeat, seatRemoval] = useRemoveSeatMutation();
@@ -42,14 +44,7 @@ export function useOrganizationActions(): OrganizationActions {
   }
 
   function confirmRemoval(title: string, message: string): Promise<boolean> {
-    const confirmLabel = t('seats.remove');
-    return requestConfirmation({
-      icon: 'trash-outline',
-      tone: 'danger',
-      title,
-      message,
-      confirmLabel,
-    });
+    return confirmDeletion({ title, message, confirmLabel: t('seats.remove') });
   }
 
   function confirmResignation(): Promise<boolean> {

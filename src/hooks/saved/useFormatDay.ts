@@ -3,6 +3,7 @@ import { isSameYear } from 'date-fns/isSameYear';
 import { startOfDay } from 'date-fns/startOfDay';
 import { useTranslation } from 'react-i18next';
 
+import { DATE_LOCALES } from '@/i18n/language';
 import { useServices } from '@/services/ServicesContext';
 import { selectLanguage } from '@/store/slices/settingsSlice';
 
@@ -20,7 +21,7 @@ export function useFormatDay(): (isoTime: string) => string {
     const ageDays = differenceInCalendarDays(todayMs, isoTime);
     if (ageDays === 0) return t('saved.today');
     if (ageDays === 1) return t('saved.yesterday');
-    return new Date(isoTime).toLocaleDateString(language === 'en' ? 'en-GB' : language, {
+    return new Date(isoTime).toLocaleDateString(DATE_LOCALES[language], {
       weekday: 'long',
       day: 'numeric',
       month: 'long',

@@ -10,7 +10,7 @@ import { deletePhoto } from '@/store/thunks/photoThunks';
 import { useFailureReport } from './useFailureReport';
 import { useAppDispatch, useAppSelector } from '../common/useAppStore';
 import { useCloseWhen } from '../common/useCloseWhen';
-import { useConfirm } from '../common/useConfirm';
+import { useConfirmDeletion } from '../common/useConfirmDeletion';
 
 interface SavedPhoto {
   photos: Photo[];
@@ -25,7 +25,7 @@ interface SavedPhoto {
 export function useSavedPhoto(referenceId: string, initialPhotoId: string): SavedPhoto {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const requestConfirmation = useConfirm();
+  const confirmDeletion = useConfirmDeletion();
   const { awaitOperation } = useFailureReport();
   const canDelete = useAppSelector(selectHasAccess);
   const photos = useAppSelector((state) => selectSavedReference(state, referenceId))?.photos ?? [];
@@ -43,12 +43,9 @@ export function useSavedPhoto(referenceId: string, initialPhotoId: string): Save
   }
 
   async function handleDelete(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      icon: 'trash-outline',
-      tone: 'danger',
+    const isConfirmed = await confirmDeletion({
       title: t('gallery.deleteTitle'),
       message: t('saved.deleteMessage'),
-      confirmLabel: t('common.delete'),
     });
     if (isConfirmed)
       await awaitOperation(dispatch(deletePhoto(photos[index])), t('saved.deleteFailed'));

@@ -1,4 +1,3 @@
-import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -11,10 +10,12 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { PushedScreen } from '@/components/ui/PushedScreen';
-import { type PasswordLinkParams, usePasswordLink } from '@/hooks/auth/usePasswordLink';
+import { usePasswordLink } from '@/hooks/auth/usePasswordLink';
 
-/** Create account and Forgot password. */
-export function PasswordLinkScreen({ route }: StaticScreenProps<PasswordLinkParams>): ReactElement {
+import type { ScreenProps } from '../screenProps';
+
+/** Create account and Forgot password, which send the same request and differ only in wording. */
+export function PasswordLinkScreen({ route }: ScreenProps<'PasswordLink'>): ReactElement {
   const { t } = useTranslation();
   const { purpose } = route.params;
   const { form, recipient, handleEdit, handleBackToSignIn } = usePasswordLink(route.params.email);

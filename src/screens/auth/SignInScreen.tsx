@@ -1,4 +1,3 @@
-import type { Route } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -18,11 +17,9 @@ import { useSignIn } from '@/hooks/auth/useSignIn';
 import { SPACING } from '@/theme/metrics';
 import { useIsCompactWindow } from '@/theme/useIsCompactWindow';
 
-interface SignInScreenProps {
-  route: Route<'SignIn', { email: string } | undefined>;
-}
+import type { ScreenProps } from '../screenProps';
 
-export function SignInScreen({ route }: SignInScreenProps): ReactElement {
+export function SignInScreen({ route }: ScreenProps<'SignIn'>): ReactElement {
   const { t } = useTranslation();
   const isCompact = useIsCompactWindow();
   const { form, wasTokenRejected, handleOpenPasswordLink } = useSignIn(route.params?.email);

@@ -8,12 +8,9 @@ import { useCamera } from '@/hooks/camera/useCamera';
 
 import { PhotoReview } from './PhotoReview';
 import { Viewfinder } from './Viewfinder';
+import type { ScreenProps } from '../screenProps';
 
-interface CameraScreenProps {
-  route: { params?: ReactNavigation.RootParamList['Camera'] };
-}
-
-export function CameraScreen({ route: { params } }: CameraScreenProps): ReactElement {
+export function CameraScreen({ route: { params } }: ScreenProps<'Camera'>): ReactElement {
   const { t } = useTranslation();
   const isFocused = useIsFocused();
   const session = useCamera(params?.referenceId ?? null);

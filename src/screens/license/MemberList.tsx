@@ -17,12 +17,12 @@ interface MemberListProps {
 
 export function MemberList({ members, userId }: MemberListProps): ReactElement {
   const { t } = useTranslation();
-  const { canSearch, searchText, visibleMembers, hiddenCount, handleSearch, handleShowMore } =
+  const { canSearch, query, visibleMembers, hiddenCount, handleQueryChange, handleShowMore } =
     useMemberSearch(members);
   return (
     <>
       {canSearch && (
-        <SearchField label={t('seats.search')} value={searchText} onChangeText={handleSearch} />
+        <SearchField label={t('seats.search')} value={query} onChangeText={handleQueryChange} />
       )}
       <ListGroup>
         {visibleMembers.map((member) => (

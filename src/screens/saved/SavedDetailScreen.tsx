@@ -21,6 +21,7 @@ import { SPACING } from '@/theme/metrics';
 import { LocationCard } from './LocationCard';
 import { PhotoGallery } from './PhotoGallery';
 import { RecordTable } from './RecordTable';
+import type { ScreenProps } from '../screenProps';
 
 interface SavedDetailProps {
   reference: SavedReference;
@@ -97,13 +98,9 @@ function SavedDetail({ reference, isRenaming }: SavedDetailProps): ReactElement 
   );
 }
 
-interface SavedDetailScreenProps {
-  route: { params: ReactNavigation.RootParamList['SavedDetail'] };
-}
-
 export function SavedDetailScreen({
   route: { params },
-}: SavedDetailScreenProps): ReactElement | null {
+}: ScreenProps<'SavedDetail'>): ReactElement | null {
   const reference = useAppSelector((state) => selectSavedReference(state, params.referenceId));
   useCloseWhen(reference === null);
   return (

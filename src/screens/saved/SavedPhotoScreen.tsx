@@ -9,14 +9,11 @@ import { PushedScreen } from '@/components/ui/PushedScreen';
 import { useSavedPhoto } from '@/hooks/saved/useSavedPhoto';
 
 import { PhotoPager } from './PhotoPager';
-
-interface SavedPhotoScreenProps {
-  route: { params: ReactNavigation.RootParamList['SavedPhoto'] };
-}
+import type { ScreenProps } from '../screenProps';
 
 export function SavedPhotoScreen({
   route: { params },
-}: SavedPhotoScreenProps): ReactElement | null {
+}: ScreenProps<'SavedPhoto'>): ReactElement | null {
   const { t } = useTranslation();
   const { photos, index, canDelete, isSharing, handleIndexChange, handleShare, handleDelete } =
     useSavedPhoto(params.referenceId, params.photoId);

@@ -3,7 +3,7 @@ import { strToU8, Zip, ZipPassThrough } from 'fflate';
 
 import { generateKml } from '@/domain/kml/generateKml';
 import type { PositionWording } from '@/domain/saved/describePosition';
-import type { Photo, SavedReference } from '@/domain/saved/savedReference';
+import { getPhotos, type Photo, type SavedReference } from '@/domain/saved/savedReference';
 import type { FilePath, FileService } from '@/services/files';
 
 /** Emptied at the next launch, since a receiving app can read a file after the sheet closes. */
@@ -24,9 +24,7 @@ export interface ExportRequest {
 }
 
 export function getPhotoBytes(references: SavedReference[]): number {
-  return references
-    .flatMap(({ photos }) => photos)
-    .reduce((sum, photo) => sum + photo.sizeBytes, 0);
+  return getPhotos(references).reduce((sum, photo) => sum + photo.sizeBytes, 0);
 }
 
 function getExportName(timeMs: number): string {
@@ -71,7 +69,7 @@ export function writeKmz(
   { references, wording, timeMs, onProgress }: ExportRequest,
 ): Promise<FilePath> {
   const name = getExportName(timeMs);
-  const photos = references.flatMap((reference) => reference.photos);
+  const photos = getPhotos(references);
   return writeExportFile(files, `${name}.kmz`, async (path) => {
     const pendingOutput: Uint8Array[] = [];
     const zip = new Zip((error, bytes) => {
