@@ -26,6 +26,14 @@ interface SaveReference {
   handleCancel(): void;
 }
 
+/** Outside the hook, because React Compiler skips a hook that contains a recursive function. */
+function runWithManualRetry(
+  operation: () => Promise<void>,
+  onFailure: (error: unknown, retryOperation: () => void) => void,
+): void {
+  operation().catch((error) => onFailure(error, () => runWithManualRetry(operation, onFailure)));
+}
+
 export function useSaveReference(): SaveReference {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
@@ -55,18 +63,21 @@ export function useSaveReference(): SaveReference {
     });
   }
 
+  function showSaveFailure(error: unknown, retrySave: () => void): void {
+    showToast({
+      tone: 'danger',
+      title: t('saved.saveFailed'),
+      message: explainFailure(error),
+      actions: [{ label: t('common.retry'), onPress: retrySave }],
+    });
+  }
+
   /** A retry stores the position of the first tap, since the vehicle can have moved on. */
   function storeReference(reference: SavedReference): void {
-    dispatch(addReference(reference)).then(
-      () => announceSave(reference),
-      (error) =>
-        showToast({
-          tone: 'danger',
-          title: t('saved.saveFailed'),
-          message: explainFailure(error),
-          actions: [{ label: t('common.retry'), onPress: () => storeReference(reference) }],
-        }),
-    );
+    runWithManualRetry(async () => {
+      await dispatch(addReference(reference));
+      announceSave(reference);
+    }, showSaveFailure);
   }
 
   function handleSave(): void {
