@@ -1,7 +1,9 @@
 import { createAction } from '@reduxjs/toolkit';
 
+import type { Tone } from '@/theme/palettes';
+
 export interface Notice {
-  tone: 'primary' | 'success' | 'warning' | 'danger';
+  tone: Exclude<Tone, 'neutral'>;
   title: string;
   message?: string;
 }

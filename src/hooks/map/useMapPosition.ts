@@ -1,5 +1,6 @@
 import type { GeoPoint } from '@/domain/geometry/point';
 import { getPointAtFraction } from '@/domain/geometry/polyline';
+import { orientBearing } from '@/domain/matching/directedLink';
 import { isMoving } from '@/domain/position/fixTiming';
 import type { Position } from '@/domain/position/position';
 import { selectPosition } from '@/store/slices/positionSlice';
@@ -29,7 +30,7 @@ function getMapPosition(position: Position): MapPosition | null {
     case 'estimated': {
       const { link, fraction, direction } = position.match;
       const { point, bearingDegrees } = getPointAtFraction(link.geometry, fraction);
-      const headingDegrees = direction === 'descending' ? bearingDegrees + 180 : bearingDegrees;
+      const headingDegrees = orientBearing(bearingDegrees, direction ?? 'ascending');
       return { point, headingDegrees, accuracyMeters: null, isMeasured: false };
     }
     default: {

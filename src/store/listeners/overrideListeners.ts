@@ -1,8 +1,8 @@
+import { loadPinnedLinkId, savePinnedLinkId } from '@/storage/overrideStorage';
+
 import { createChangePredicate } from './createChangePredicate';
 import { positionUpdated, roadPinned, selectReading } from '../slices/positionSlice';
 import type { RootState, StartListening } from '../storeTypes';
-
-const PINNED_LINK_KEY = 'position.v1.pinnedLinkId';
 
 function selectPinnedLinkId(state: RootState): string | null {
   const match = selectReading(state)?.match;
@@ -13,12 +13,8 @@ function selectPinnedLinkId(state: RootState): string | null {
 export function addOverrideListeners(startListening: StartListening): void {
   startListening({
     predicate: createChangePredicate(selectPinnedLinkId),
-    async effect(_action, { extra, getState }) {
-      const { preferences } = extra.services;
-      const linkId = selectPinnedLinkId(getState());
-      if (linkId === null) await preferences.removeItem(PINNED_LINK_KEY);
-      else await preferences.setItem(PINNED_LINK_KEY, linkId);
-    },
+    effect: (_action, { extra, getState }) =>
+      savePinnedLinkId(extra.services.preferences, selectPinnedLinkId(getState())),
   });
 
   startListening({
@@ -27,11 +23,11 @@ export function addOverrideListeners(startListening: StartListening): void {
       if (roadData !== 'complete') return;
       unsubscribe();
       const { preferences } = extra.services;
-      const linkId = await preferences.getItem(PINNED_LINK_KEY);
+      const linkId = await loadPinnedLinkId(preferences);
       if (linkId === null) return;
 
       const link = (await extra.storage.nearbyLinks.getLinkIndex(fix)).getLink(linkId);
-      if (link === undefined) await preferences.removeItem(PINNED_LINK_KEY);
+      if (link === undefined) await savePinnedLinkId(preferences, null);
       else dispatch(roadPinned(link));
     },
   });
