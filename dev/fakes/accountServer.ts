@@ -1,3 +1,5 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import { getEmailDomain } from '@/domain/license/emailDomain';
 import { TRIAL_DAYS } from '@/domain/license/license';
 import type { Clock } from '@/services/clock';
@@ -11,7 +13,6 @@ import type {
   QuoteReceipt,
   QuoteRequest,
 } from '@/store/api/generatedApi';
-import { millisecondsInDay } from 'date-fns/constants';
 
 import {
   createUser,
@@ -26,11 +27,9 @@ import {
   handleOrganizationRequest,
   revokeAdministrator,
 } from './organizationRoutes';
+import { DEV_EMAILS, DEV_PASSWORD } from '../logins';
 
-export const WORKER_LOGIN: LoginRequest = {
-  email: 'worker@example.com',
-  password: 'rodestein-dev',
-};
+export const WORKER_LOGIN: LoginRequest = { email: DEV_EMAILS.trial, password: DEV_PASSWORD };
 
 /** The tables and their records may be changed between requests. */
 interface AccountServer extends AccountTables, Pick<HttpService, 'fetch'> {

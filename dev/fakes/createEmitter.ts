@@ -1,6 +1,6 @@
 import type { Unsubscribe } from '@/services/subscription';
 
-export interface Emitter<Value> {
+interface Emitter<Value> {
   emit(value: Value): void;
   subscribe(listener: (value: Value) => void): Unsubscribe;
 }

@@ -1,13 +1,12 @@
 import { type ReactElement, useEffect, useEffectEvent, useImperativeHandle, useState } from 'react';
 
-import type { SkiaResources } from '@/device/skiaStamp';
+import { JPEG_FORMAT, type SkiaResources } from '@/device/skiaStamp';
 import type { ImageSize } from '@/domain/stamp/bandLayout';
 import type { CameraPreviewProps, CameraService, FlashMode } from '@/services/camera';
 import type { FileService } from '@/services/files';
 
 import { drawRoadPhoto } from './roadPhoto';
 
-const JPEG_FORMAT = 3;
 const JPEG_QUALITY = 90;
 const PREVIEW_SIZE = { width: 600, height: 800 };
 const PREVIEW_STYLE = {

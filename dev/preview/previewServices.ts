@@ -2,12 +2,12 @@ import { createSkiaStamp } from '@/device/skiaStamp';
 import type { Services } from '@/services/services';
 
 import { createBrowserDatabaseService } from './browserDatabase';
+import { createBrowserFiles } from './browserFiles';
+import { loadBrowserSkia } from './browserSkia';
 import { createBrowserKeyValueStore } from './browserStorage';
 import type { LaunchOptions } from './launchOptions';
 import { SvgMapView } from './map/SvgMapView';
 import { createTaskTracker } from './taskTracker';
-import { createBrowserFiles } from '../fakes/browserFiles';
-import { loadBrowserSkia } from '../fakes/browserSkia';
 import { createFakeCamera, type FakeCamera } from '../fakes/fakeCamera';
 import { createFakeLocation, type FakeLocation } from '../fakes/fakeLocation';
 import { createFakeNetwork, type FakeNetwork } from '../fakes/fakeNetwork';

@@ -1,9 +1,8 @@
-import { createSkiaStamp } from './skiaStamp';
+import { createSkiaStamp, JPEG_FORMAT } from './skiaStamp';
 import { loadNodeSkia } from '../../dev/fakes/nodeSkia';
 import { drawRoadPhoto } from '../../dev/fakes/roadPhoto';
 import { inspectStamp } from '../../test/support/inspectStamp';
 
-const JPEG_FORMAT = 3;
 const LINES = [{ kind: 'reference', text: 'EV6 S78D1 m1234' }];
 
 /** An APP1 segment with orientation 6: the picture is upright after a quarter turn clockwise. */

@@ -21,7 +21,7 @@ import type { StampLine } from '@/domain/stamp/stampLines';
 import type { PhotoStampService, StampedImages } from '@/services/photoStamp';
 
 // Importing Skia's enums would load its native module, and this file also runs on CanvasKit.
-const JPEG_FORMAT: ImageFormat.JPEG = 3;
+export const JPEG_FORMAT: ImageFormat.JPEG = 3;
 const LINEAR_FILTER: FilterMode.Linear = 1;
 const NEAREST_MIPMAP: MipmapMode.Nearest = 1;
 

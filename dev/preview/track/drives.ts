@@ -1,8 +1,9 @@
+import { normalizeBearing } from '@/domain/geometry/bearing';
 import { offsetPoint } from '@/domain/geometry/point';
 import { getLengthMeters, getPointAtFraction, type Polyline } from '@/domain/geometry/polyline';
 import type { PositionFix } from '@/domain/position/positionFix';
 
-import { createRandom, type Random } from '../../../test/fixtures/random';
+import { createRandom, type Random, sampleNormal } from '../../../test/fixtures/random';
 
 /** The share of the position error that remains after one second; it persists for about a minute. */
 const ERROR_CORRELATION = 0.98;
@@ -15,7 +16,7 @@ const HEADING_ERROR_DEGREES = 2;
 const RANDOM_SEED = 1;
 
 /** A route from the dev server's `/dev/drives`. */
-export interface SimulatedDrive {
+interface SimulatedDrive {
   id: string;
   name: string;
   speedMetersPerSecond: number;
@@ -39,15 +40,8 @@ export interface DriveConditions {
 /** What the receiver measures in each successive second: null while it has no signal. */
 export type Track = Generator<Omit<PositionFix, 'time'> | null, undefined>;
 
-/** Box-Muller transform. */
-function getStandardNormal(random: Random): number {
-  return Math.sqrt(-2 * Math.log(1 - random())) * Math.cos(2 * Math.PI * random());
-}
-
 function getNextError(error: number, random: Random): number {
-  return (
-    error * ERROR_CORRELATION + getStandardNormal(random) * Math.sqrt(1 - ERROR_CORRELATION ** 2)
-  );
+  return error * ERROR_CORRELATION + sampleNormal(random) * Math.sqrt(1 - ERROR_CORRELATION ** 2);
 }
 
 /** Reads `conditions` at every step, so they can change during the drive. */
@@ -67,15 +61,15 @@ export function* simulateDrive(
     const errorMeters = conditions.accuracyMeters / ACCURACY_IN_STANDARD_DEVIATIONS;
     const speed = drive.speedMetersPerSecond * conditions.speedFactor;
     const { point, bearingDegrees } = getPointAtFraction(drive.path, meters / lengthMeters);
-    const heading = bearingDegrees + getStandardNormal(random) * HEADING_ERROR_DEGREES;
+    const heading = bearingDegrees + sampleNormal(random) * HEADING_ERROR_DEGREES;
     const isInTunnel = drive.tunnelRanges.some(([from, to]) => meters > from && meters < to);
     yield isInTunnel
       ? null
       : {
           ...offsetPoint(point, eastError * errorMeters, northError * errorMeters),
           accuracy: conditions.accuracyMeters,
-          speed: speed * (1 + getStandardNormal(random) * RELATIVE_SPEED_ERROR),
-          heading: speed === 0 ? null : (heading + 360) % 360,
+          speed: speed * (1 + sampleNormal(random) * RELATIVE_SPEED_ERROR),
+          heading: speed === 0 ? null : normalizeBearing(heading),
         };
     meters += speed;
   }

@@ -12,7 +12,7 @@ const INVALID_XML_CHARACTERS = /[^\t\n\r\u0020-\uD7FF\uE000-\uFFFD\u{10000}-\u{1
 
 const builder = new XmlBuilder({ ignoreAttributes: false, format: true });
 
-export interface KmlChunk {
+interface KmlChunk {
   text: string;
   placemarkCount: number;
 }

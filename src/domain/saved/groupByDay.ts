@@ -2,7 +2,7 @@ import { startOfDay } from 'date-fns/startOfDay';
 
 import type { SavedReference } from './savedReference';
 
-export interface DayGroup {
+interface DayGroup {
   /** Midnight in the phone's time zone, in ISO 8601. */
   dayStart: string;
   references: SavedReference[];

@@ -11,7 +11,7 @@ export interface ConfirmRequest {
 }
 
 /** Resolves to false when the user cancels, taps the scrim or presses Back. */
-export type RequestConfirmation = (request: ConfirmRequest) => Promise<boolean>;
+type RequestConfirmation = (request: ConfirmRequest) => Promise<boolean>;
 
 export const ConfirmContext = createContext<RequestConfirmation | null>(null);
 

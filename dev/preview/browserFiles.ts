@@ -1,6 +1,6 @@
 import type { FilePath } from '@/services/files';
 
-import { createMemoryFiles, type MemoryFiles } from './memoryFiles';
+import { createMemoryFiles, type MemoryFiles } from '../fakes/memoryFiles';
 
 /** Files in memory. The documents are copied to the browser's Cache Storage, to survive a reload. */
 export async function createBrowserFiles(): Promise<MemoryFiles> {
