@@ -1,17 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
-import { millisecondsInDay } from 'date-fns/constants';
 
 import { createFix } from '../../test/fixtures/drives';
 import { JUNCTION_LINKS } from '../../test/fixtures/junction';
-import { suspendApp } from '../../test/support/accountSetup';
+import { lockApp } from '../../test/support/lockApp';
 import { renderApp } from '../../test/support/renderApp';
 import { renderSettingsPage } from '../../test/support/renderSettingsPage';
-
-async function lockApp(app) {
-  act(() => app.services.network.setCondition('offline'));
-  await act(() => suspendApp(app.services, 8 * millisecondsInDay));
-  await app.waitForIdle();
-}
 
 async function unlockApp(app) {
   act(() => app.services.network.setCondition('online'));

@@ -7,13 +7,7 @@ test('the reference stays on the road at 25 m/s under an overpass', async () => 
   const shownRoads = new Set();
 
   // With this error, the fix at 500 m lies on the overpass and 6 m from the driven road.
-  for (const fix of createDrive(
-    [
-      [250, 0],
-      [750, 0],
-    ],
-    { speed: 25, error: [0, -6] },
-  )) {
+  for (const fix of createDrive('250,0 750,0', { speed: 25, error: [0, -6] })) {
     await app.playFixes([fix]);
     shownRoads.add(getLiveReference().split(' m')[0]);
   }

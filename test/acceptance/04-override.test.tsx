@@ -5,13 +5,7 @@ import { JUNCTION_LINKS } from '../fixtures/junction';
 import { getLiveReference, renderApp } from '../support/renderApp';
 
 /** The fix at index n is 25 n metres along EV6. */
-const DRIVE = createDrive(
-  [
-    [0, 0],
-    [2000, 0],
-  ],
-  { speed: 25 },
-);
+const DRIVE = createDrive('0,0 2000,0', { speed: 25 });
 
 async function renderWithParallelRoadPinned() {
   const app = await renderApp({ cachedLinks: JUNCTION_LINKS });

@@ -5,8 +5,7 @@ import { getLinkMeter } from '@/domain/reference/roadReference';
 import type { RoadLink } from '@/domain/road/roadLink';
 
 import { createDrive, type DriveOptions, getFixTime } from '../fixtures/drives';
-import { createLink } from '../fixtures/links';
-import { parseOffsets } from '../fixtures/routing';
+import { createLink, parseOffsets } from '../fixtures/links';
 
 /** About the median length of an NVDB segment in a town. */
 const LINK_METERS = 20;

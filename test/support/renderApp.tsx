@@ -5,6 +5,8 @@ import type { PositionFix } from '@/domain/position/positionFix';
 
 import { launchApp, type LaunchOptions } from './launchApp';
 
+export type RenderedApp = Awaited<ReturnType<typeof renderApp>>;
+
 /** Renders the whole app on stand-ins. Each returned function waits until the app is idle. */
 export async function renderApp(options?: LaunchOptions) {
   const app = await launchApp(options);

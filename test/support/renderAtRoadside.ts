@@ -7,13 +7,7 @@ import { createDrive } from '../fixtures/drives';
 import { JUNCTION_LINKS } from '../fixtures/junction';
 
 /** The fix at index n is at EV6 S78D1 m(1000 + 25 n). */
-export const DRIVE = createDrive(
-  [
-    [0, 0],
-    [2000, 0],
-  ],
-  { speed: 25 },
-);
+export const DRIVE = createDrive('0,0 2000,0', { speed: 25 });
 
 /** The app on Live Position at EV6 S78D1 m1100, after the first five fixes of `DRIVE`. */
 export async function renderAtRoadside(options?: LaunchOptions) {

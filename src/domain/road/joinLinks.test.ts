@@ -1,14 +1,8 @@
 import { joinLinks } from './joinLinks';
 import { createLink } from '../../../test/fixtures/links';
 
-const first = createLink('first', [
-  [0, 0],
-  [10, 0],
-]);
-const second = createLink('second', [
-  [10, 0],
-  [20, 0],
-]);
+const first = createLink('first', '0,0 10,0');
+const second = createLink('second', '10,0 20,0');
 
 function getVertexCounts(links) {
   return joinLinks(links).map(({ polyline }) => polyline.length);
@@ -21,28 +15,9 @@ test('joins consecutive links in any order', () => {
 });
 
 test('a branch becomes a line of its own', () => {
-  expect(
-    getVertexCounts([
-      first,
-      second,
-      createLink('branch', [
-        [10, 0],
-        [10, 10],
-      ]),
-    ]),
-  ).toEqual([3, 2]);
+  expect(getVertexCounts([first, second, createLink('branch', '10,0 10,10')])).toEqual([3, 2]);
 });
 
 test('a ring becomes one closed line', () => {
-  expect(
-    getVertexCounts([
-      first,
-      second,
-      createLink('return', [
-        [20, 0],
-        [10, 10],
-        [0, 0],
-      ]),
-    ]),
-  ).toEqual([5]);
+  expect(getVertexCounts([first, second, createLink('return', '20,0 10,10 0,0')])).toEqual([5]);
 });

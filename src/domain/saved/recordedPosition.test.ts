@@ -2,14 +2,12 @@ import { createPositionSnapshot } from './recordedPosition';
 import { createFix } from '../../../test/fixtures/drives';
 import { createLink, getGridPoint } from '../../../test/fixtures/links';
 
-const LINK = createLink(
-  'link-1',
-  [
-    [0, 0],
-    [100, 0],
-  ],
-  { fromMeter: 1000, sequenceId: 77, startPos: 0.75, endPos: 0.25 },
-);
+const LINK = createLink('link-1', '0,0 100,0', {
+  fromMeter: 1000,
+  sequenceId: 77,
+  startPos: 0.75,
+  endPos: 0.25,
+});
 const FIX = createFix([25, 4], { speed: 20, heading: 90 });
 const MATCH = {
   link: LINK,
@@ -22,7 +20,7 @@ const MATCH = {
   direction: 'ascending',
 };
 
-function snapshotMatched(fields = {}, ageMs = 0) {
+function createMatchedSnapshot(fields = {}, ageMs = 0) {
   const position = {
     status: 'matched',
     fix: FIX,
@@ -38,7 +36,7 @@ test.each(['waiting', 'outsideNorway'])('nothing is recorded in the state %s', (
 });
 
 test('a match records the fix and not the point on the road', () => {
-  expect(snapshotMatched().position).toMatchObject({
+  expect(createMatchedSnapshot().position).toMatchObject({
     quality: 'measured',
     point: getGridPoint(25, 4),
     fix: FIX,
@@ -46,7 +44,7 @@ test('a match records the fix and not the point on the road', () => {
 });
 
 test('a match records the reference, the side and the permanent address', () => {
-  expect(snapshotMatched().position.road).toMatchObject({
+  expect(createMatchedSnapshot().position.road).toMatchObject({
     referenceText: 'EV6 S78D1 m1025',
     side: 'right',
     isPinned: false,
@@ -56,9 +54,9 @@ test('a match records the reference, the side and the permanent address', () => 
 });
 
 test('a pinned road is recorded as pinned', () => {
-  expect(snapshotMatched({ match: { ...MATCH, mode: 'manual' } }).position.road.isPinned).toBe(
-    true,
-  );
+  expect(
+    createMatchedSnapshot({ match: { ...MATCH, mode: 'manual' } }).position.road.isPinned,
+  ).toBe(true);
 });
 
 test.each([
@@ -66,11 +64,11 @@ test.each([
   [30.1, 'uncertain'],
   [null, 'uncertain'],
 ])('an accuracy of %s m is recorded as %s', (accuracy, quality) => {
-  expect(snapshotMatched({ fix: { ...FIX, accuracy } }).position.quality).toBe(quality);
+  expect(createMatchedSnapshot({ fix: { ...FIX, accuracy } }).position.quality).toBe(quality);
 });
 
 test('an equally probable other road makes the record uncertain', () => {
-  expect(snapshotMatched({ alternative: MATCH }).position.quality).toBe('uncertain');
+  expect(createMatchedSnapshot({ alternative: MATCH }).position.quality).toBe('uncertain');
 });
 
 test.each([
@@ -79,14 +77,14 @@ test.each([
   [20, 4999, 'uncertain'],
   [0, 29_999, 'measured'],
 ])('at %d m/s a fix that is %d ms old is recorded as %s', (speed, ageMs, quality) => {
-  expect(snapshotMatched({ fix: { ...FIX, speed } }, ageMs).position.quality).toBe(quality);
+  expect(createMatchedSnapshot({ fix: { ...FIX, speed } }, ageMs).position.quality).toBe(quality);
 });
 
 test.each([
   [20, 5000],
   [0, 30_000],
 ])('at %d m/s a fix that is %d ms old needs confirmation', (speed, ageMs) => {
-  expect(snapshotMatched({ fix: { ...FIX, speed } }, ageMs).status).toBe('unconfirmed');
+  expect(createMatchedSnapshot({ fix: { ...FIX, speed } }, ageMs).status).toBe('unconfirmed');
 });
 
 test.each(['noRoad', 'noData'])('the state %s records coordinates only', (status) => {

@@ -3,12 +3,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import type { MapLine } from '@/services/map';
 
 import { createDrive, createFix, type DriveOptions } from '../../../test/fixtures/drives';
-import {
-  BRIDGE_LOOP_LINKS,
-  createRoad,
-  DISTANT_LINKS,
-  parseOffsets,
-} from '../../../test/fixtures/routing';
+import { parseOffsets } from '../../../test/fixtures/links';
+import { BRIDGE_LOOP_LINKS, createRoad, DISTANT_LINKS } from '../../../test/fixtures/routing';
 import { renderApp } from '../../../test/support/renderApp';
 import { startNavigation } from '../../../test/support/startNavigation';
 

@@ -8,13 +8,7 @@ import { createLink } from '../../../test/fixtures/links';
 import { createTestServices } from '../../../test/support/createTestServices';
 import { getLiveReference, renderApp } from '../../../test/support/renderApp';
 
-const EASTBOUND_DRIVE = createDrive(
-  [
-    [0, 0],
-    [100, 0],
-  ],
-  { speed: 25 },
-);
+const EASTBOUND_DRIVE = createDrive('0,0 100,0', { speed: 25 });
 
 async function renderAfterFixes(fixes, cachedLinks = JUNCTION_LINKS) {
   const app = await renderApp({ cachedLinks });
@@ -88,19 +82,7 @@ test('a partial reference has no invented metre', async () => {
     fromMeter: null,
     toMeter: null,
   };
-  await renderAfterFixes(
-    [createFix([50, 0])],
-    [
-      createLink(
-        'partial',
-        [
-          [0, 0],
-          [100, 0],
-        ],
-        fields,
-      ),
-    ],
-  );
+  await renderAfterFixes([createFix([50, 0])], [createLink('partial', '0,0 100,0', fields)]);
 
   expect(getLiveReference()).toBe('FV6502');
 });
@@ -122,13 +104,7 @@ test('keeps the last reference, with its age, when the signal is lost', async ()
 
 test('one tap pins the other of two equally probable roads', async () => {
   const app = await renderAfterFixes(
-    createDrive(
-      [
-        [0, 9.9],
-        [100, 9.9],
-      ],
-      { speed: 10, fields: { accuracy: 15 } },
-    ),
+    createDrive('0,9.9 100,9.9', { speed: 10, fields: { accuracy: 15 } }),
   );
   const otherReference = getLiveReference().startsWith('EV6')
     ? 'FV120 S1D1 m100'
@@ -231,13 +207,7 @@ describe('Choose road', () => {
   });
 
   test('keeps its order while the distances change', async () => {
-    const drive = createDrive(
-      [
-        [100, 2],
-        [200, 18],
-      ],
-      { speed: 10 },
-    );
+    const drive = createDrive('100,2 200,18', { speed: 10 });
     const app = await renderAfterFixes(drive.slice(0, 1));
     await app.pressControl('Choose road');
 

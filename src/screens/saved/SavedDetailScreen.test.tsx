@@ -1,9 +1,8 @@
-import { act, screen } from '@testing-library/react-native';
-import { millisecondsInDay } from 'date-fns/constants';
+import { screen } from '@testing-library/react-native';
 
 import { selectTarget } from '@/store/slices/navigationSlice';
 
-import { suspendApp } from '../../../test/support/accountSetup';
+import { lockApp } from '../../../test/support/lockApp';
 import { renderAtRoadside } from '../../../test/support/renderAtRoadside';
 
 async function renderDetail() {
@@ -146,9 +145,7 @@ test('Add photo attaches the photo to this reference', async () => {
 test('an edit that began before the app locked can still be saved', async () => {
   const app = await renderDetail();
   await app.typeText('Note', 'Loose railing');
-  act(() => app.services.network.setCondition('offline'));
-  await act(() => suspendApp(app.services, 8 * millisecondsInDay));
-  await app.waitForIdle();
+  await lockApp(app);
 
   await app.pressControl('Save changes');
 

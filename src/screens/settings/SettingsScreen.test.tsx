@@ -9,13 +9,7 @@ import { getLiveReference, renderApp } from '../../../test/support/renderApp';
 import { renderSettingsPage } from '../../../test/support/renderSettingsPage';
 
 /** Ends at EV6 S78D1 m1100. */
-const DRIVE = createDrive(
-  [
-    [0, 0],
-    [100, 0],
-  ],
-  { speed: 25 },
-);
+const DRIVE = createDrive('0,0 100,0', { speed: 25 });
 
 async function renderSettings() {
   const app = await renderApp({ cachedLinks: JUNCTION_LINKS });

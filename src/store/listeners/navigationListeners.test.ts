@@ -4,13 +4,8 @@ import { createPointTarget } from '@/domain/routing/target';
 import { waitForDelay } from '@/services/clock';
 
 import { createDrive, type DriveOptions } from '../../../test/fixtures/drives';
-import { getGridPoint } from '../../../test/fixtures/links';
-import {
-  BRIDGE_LOOP_LINKS,
-  COUNTY_ROAD,
-  createRoad,
-  parseOffsets,
-} from '../../../test/fixtures/routing';
+import { getGridPoint, parseOffsets } from '../../../test/fixtures/links';
+import { BRIDGE_LOOP_LINKS, COUNTY_ROAD, createRoad } from '../../../test/fixtures/routing';
 import { launchApp } from '../../../test/support/launchApp';
 import { killApp } from '../../../test/support/roadDataApp';
 import {

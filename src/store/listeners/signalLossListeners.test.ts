@@ -6,50 +6,14 @@ import { launchApp } from '../../../test/support/launchApp';
 import { selectPosition, selectPositionStatus } from '../slices/positionSlice';
 
 const LINKS = [
-  createLink('approach', [
-    [0, 0],
-    [1000, 0],
-  ]),
-  createLink(
-    'tunnel-1',
-    [
-      [1000, 0],
-      [2000, 0],
-    ],
-    { fromMeter: 1000, structureType: 'tunnel' },
-  ),
-  createLink(
-    'tunnel-2',
-    [
-      [2000, 0],
-      [3000, 0],
-    ],
-    { fromMeter: 2000, structureType: 'tunnel' },
-  ),
-  createLink(
-    'exit',
-    [
-      [3000, 0],
-      [4000, 0],
-    ],
-    { fromMeter: 3000 },
-  ),
+  createLink('approach', '0,0 1000,0'),
+  createLink('tunnel-1', '1000,0 2000,0', { fromMeter: 1000, structureType: 'tunnel' }),
+  createLink('tunnel-2', '2000,0 3000,0', { fromMeter: 2000, structureType: 'tunnel' }),
+  createLink('exit', '3000,0 4000,0', { fromMeter: 3000 }),
 ];
 
-const DRIVE_IN_THE_OPEN = createDrive(
-  [
-    [0, 0],
-    [100, 0],
-  ],
-  { speed: 20 },
-);
-const DRIVE_TO_THE_PORTAL = createDrive(
-  [
-    [890, 0],
-    [990, 0],
-  ],
-  { speed: 20 },
-);
+const DRIVE_IN_THE_OPEN = createDrive('0,0 100,0', { speed: 20 });
+const DRIVE_TO_THE_PORTAL = createDrive('890,0 990,0', { speed: 20 });
 
 async function launchWithSignalGap(fixes, gapMs) {
   const app = await launchApp({ cachedLinks: LINKS });

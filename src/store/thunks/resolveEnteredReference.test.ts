@@ -20,22 +20,8 @@ async function resolveLinkId(text, launchOptions, lastLink = null) {
 }
 
 test('a corrected metre stays in its own tube, though the other is nearer', async () => {
-  const ownTube = createLink(
-    'own',
-    [
-      [0, 0],
-      [400, 60],
-    ],
-    { travelDirection: 'forward' },
-  );
-  const otherTube = createLink(
-    'other',
-    [
-      [-30, -10],
-      [370, 20],
-    ],
-    { travelDirection: 'backward' },
-  );
+  const ownTube = createLink('own', '0,0 400,60', { travelDirection: 'forward' });
+  const otherTube = createLink('other', '-30,-10 370,20', { travelDirection: 'backward' });
 
   expect(
     await resolveLinkId('EV6 S78D1 m300', { cachedLinks: [otherTube, ownTube] }, ownTube),
@@ -44,22 +30,8 @@ test('a corrected metre stays in its own tube, though the other is nearer', asyn
 
 test('a municipal road without its municipality is the nearest of that number', async () => {
   const links = [
-    createLink(
-      'far',
-      [
-        [0, 3000],
-        [400, 3000],
-      ],
-      { roadCategory: 'K', municipalityNumber: 3201 },
-    ),
-    createLink(
-      'near',
-      [
-        [0, 100],
-        [400, 100],
-      ],
-      { roadCategory: 'K' },
-    ),
+    createLink('far', '0,3000 400,3000', { roadCategory: 'K', municipalityNumber: 3201 }),
+    createLink('near', '0,100 400,100', { roadCategory: 'K' }),
   ];
 
   expect(await resolveLinkId('KV6 S78D1 m300', { cachedLinks: links })).toBe('near');
