@@ -8,7 +8,7 @@ from fastapi import FastAPI
 from pydantic.alias_generators import to_camel
 from starlette.middleware.gzip import GZipMiddleware
 
-from app.accounts.jobs import LINK_MAIL_JOB
+from app.accounts.jobs import SEND_PASSWORD_LINKS_JOB
 from app.accounts.password_page import router as password_page_router
 from app.accounts.router import router as accounts_router
 from app.body_limit import BodyLimitMiddleware
@@ -21,9 +21,9 @@ from app.jobs import schedule_jobs
 from app.licenses.router import router as licenses_router
 from app.logs import configure_logging
 from app.organizations.router import router as organizations_router
-from app.quotes.jobs import QUOTE_MAIL_JOB
+from app.quotes.jobs import SEND_QUOTES_JOB
 from app.quotes.router import router as quotes_router
-from app.rate_limits import COUNTER_CLEANUP_JOB
+from app.rate_limits import DELETE_EXPIRED_COUNTERS_JOB
 from app.roads.jobs import EXPIRE_TOMBSTONES_JOB, UPDATE_MIRROR_JOB
 from app.roads.router import router as roads_router
 from app.settings import load_settings
@@ -41,9 +41,9 @@ ROUTERS = (
     health_router,
 )
 JOBS = (
-    LINK_MAIL_JOB,
-    QUOTE_MAIL_JOB,
-    COUNTER_CLEANUP_JOB,
+    SEND_PASSWORD_LINKS_JOB,
+    SEND_QUOTES_JOB,
+    DELETE_EXPIRED_COUNTERS_JOB,
     UPDATE_MIRROR_JOB,
     EXPIRE_TOMBSTONES_JOB,
 )

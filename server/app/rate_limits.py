@@ -78,4 +78,6 @@ def delete_expired_counters(context: Context) -> None:
         connection.execute(delete(RateLimitCounter).where(RateLimitCounter.expires_at <= now))
 
 
-COUNTER_CLEANUP_JOB = Job("delete-expired-counters", timedelta(hours=1), delete_expired_counters)
+DELETE_EXPIRED_COUNTERS_JOB = Job(
+    "delete-expired-counters", timedelta(hours=1), delete_expired_counters
+)

@@ -7,7 +7,7 @@ import pytest
 from sqlalchemy import text
 
 from app.jobs import Job, run_job, schedule_jobs, try_advisory_lock
-from app.quotes.jobs import QUOTE_MAIL_JOB
+from app.quotes.jobs import SEND_QUOTES_JOB
 from tests.api import request_quote
 
 
@@ -38,7 +38,7 @@ def test_scheduler_sends_a_stored_quote(context, trial_client):
     request_quote(trial_client)
     messages = Queue()
 
-    with schedule_jobs(replace(context, send_mail=messages.put), [QUOTE_MAIL_JOB]):
+    with schedule_jobs(replace(context, send_mail=messages.put), [SEND_QUOTES_JOB]):
         message = messages.get(timeout=30)
 
     assert message["Subject"] == "Quote request from worker@example.com"

@@ -47,4 +47,4 @@ def _get_purpose(session: Session, link: PasswordLink) -> LinkPurpose:
     return "registration" if user is None or user.password_hash is None else "reset"
 
 
-LINK_MAIL_JOB = Job("send-password-links", OUTBOX_POLL_INTERVAL, send_password_links)
+SEND_PASSWORD_LINKS_JOB = Job("send-password-links", OUTBOX_POLL_INTERVAL, send_password_links)

@@ -24,4 +24,4 @@ def _compose_message(_: Session, context: Context, quote: Quote) -> EmailMessage
     )
 
 
-QUOTE_MAIL_JOB = Job("send-quotes", OUTBOX_POLL_INTERVAL, send_quotes)
+SEND_QUOTES_JOB = Job("send-quotes", OUTBOX_POLL_INTERVAL, send_quotes)
