@@ -30,7 +30,7 @@ function createPersistentConnection(
 
   function recordStatement(sql: string): void {
     const [keyword] = sql.trim().split(/\s/, 1);
-    if (keyword === 'SELECT' || keyword === 'WITH') return;
+    if (['SELECT', 'WITH', 'PRAGMA'].includes(keyword)) return;
     if (keyword === 'BEGIN') isInTransaction = true;
     if (keyword === 'COMMIT' || keyword === 'ROLLBACK') isInTransaction = false;
     hasUnsavedChanges = true;
