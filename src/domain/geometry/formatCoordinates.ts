@@ -46,3 +46,8 @@ export function formatCoordinates(point: GeoPoint, format: CoordinateFormat): st
     }
   }
 }
+
+/** For a view that shows UTM33 beside it, so that format gives decimal degrees. */
+export function formatWgs84(point: GeoPoint, format: CoordinateFormat): string {
+  return formatCoordinates(point, format === 'utm33' ? 'decimal' : format);
+}

@@ -1,9 +1,7 @@
-import { useIsFocused } from '@react-navigation/native';
-
-import { selectIsForeground } from '@/store/slices/systemSlice';
 import type { RootState } from '@/store/storeTypes';
 
 import { useAppSelector } from './useAppStore';
+import { useIsVisible } from './useIsVisible';
 
 /**
  * `useAppSelector` for a value that changes with each fix. A hidden screen stays mounted, so this
@@ -13,7 +11,6 @@ export function useVisibleSelector<Value>(
   selectValue: (state: RootState) => Value,
   isEqual: (previous: Value, next: Value) => boolean = Object.is,
 ): Value {
-  const isFocused = useIsFocused();
-  const isForeground = useAppSelector(selectIsForeground);
-  return useAppSelector(selectValue, isFocused && isForeground ? isEqual : () => true);
+  const isVisible = useIsVisible();
+  return useAppSelector(selectValue, isVisible ? isEqual : () => true);
 }

@@ -1,13 +1,12 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { formatApiError } from '@/formatters/formatApiError';
-import { selectIsForeground } from '@/store/slices/systemSlice';
 import { checkLicense } from '@/store/thunks/sessionThunks';
 
 import { showToast } from '../common/showToast';
-import { useAppDispatch, useAppSelector } from '../common/useAppStore';
+import { useAppDispatch } from '../common/useAppStore';
+import { useIsVisible } from '../common/useIsVisible';
 
 interface ManualLicenseCheck {
   isChecking: boolean;
@@ -17,11 +16,10 @@ interface ManualLicenseCheck {
 /** Checks whenever the screen becomes visible. After a failure, the stored license stays shown. */
 export function useAutomaticLicenseCheck(): void {
   const dispatch = useAppDispatch();
-  const isFocused = useIsFocused();
-  const isForeground = useAppSelector(selectIsForeground);
+  const isVisible = useIsVisible();
   useEffect(() => {
-    if (isFocused && isForeground) void dispatch(checkLicense());
-  }, [dispatch, isFocused, isForeground]);
+    if (isVisible) void dispatch(checkLicense());
+  }, [dispatch, isVisible]);
 }
 
 export function useManualLicenseCheck(): ManualLicenseCheck {

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { formatCoordinates } from '@/domain/geometry/formatCoordinates';
+import { formatCoordinates, formatWgs84 } from '@/domain/geometry/formatCoordinates';
 import { isMoving } from '@/domain/position/fixTiming';
 import { convertSpeed } from '@/domain/settings/units';
 import { selectPositionStatus, selectReading } from '@/store/slices/positionSlice';
@@ -30,8 +30,7 @@ export function useMeasurements(): Measurements {
         ? convertSpeed(isMoving(fix) ? fix.speed : 0, unitSystem)
         : null,
     speedUnit: t(`speedUnit.${unitSystem}`),
-    wgs84:
-      fix && formatCoordinates(fix, coordinateFormat === 'utm33' ? 'decimal' : coordinateFormat),
+    wgs84: fix && formatWgs84(fix, coordinateFormat),
     utm33: fix && formatCoordinates(fix, 'utm33'),
     isCurrent,
   };

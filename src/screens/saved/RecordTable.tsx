@@ -5,10 +5,12 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { SectionLabel } from '@/components/ui/SectionLabel';
-import { formatCoordinates } from '@/domain/geometry/formatCoordinates';
+import { formatCoordinates, formatWgs84 } from '@/domain/geometry/formatCoordinates';
 import { formatSequencePosition } from '@/domain/saved/describePosition';
 import { formatTimestamp, type SavedReference } from '@/domain/saved/savedReference';
+import { useAppSelector } from '@/hooks/common/useAppStore';
 import { useDescribePosition } from '@/hooks/saved/useDescribePosition';
+import { selectSettings } from '@/store/slices/settingsSlice';
 import { SPACING } from '@/theme/metrics';
 
 function RecordRow({ label, value }: { label: string; value: string }): ReactElement {
@@ -26,17 +28,16 @@ function RecordRow({ label, value }: { label: string; value: string }): ReactEle
 export function RecordTable({ reference }: { reference: SavedReference }): ReactElement {
   const { t } = useTranslation();
   const describePosition = useDescribePosition();
+  const { coordinateFormat } = useAppSelector(selectSettings);
   const { point, road } = reference.position;
-  const { coordinates, accuracy } = describePosition(reference.position);
-  const utm33 = formatCoordinates(point, 'utm33');
-  const wgs84 = coordinates === utm33 ? formatCoordinates(point, 'decimal') : coordinates;
+  const { accuracy } = describePosition(reference.position);
   return (
     <>
       <SectionLabel>{t('savedDetail.record')}</SectionLabel>
       <ListGroup>
         <RecordRow label={t('savedDetail.time')} value={formatTimestamp(reference.createdAt)} />
-        <RecordRow label='WGS84' value={wgs84} />
-        <RecordRow label='UTM33' value={utm33} />
+        <RecordRow label='WGS84' value={formatWgs84(point, coordinateFormat)} />
+        <RecordRow label='UTM33' value={formatCoordinates(point, 'utm33')} />
         {accuracy !== null && <RecordRow label={t('savedDetail.accuracy')} value={accuracy} />}
         {road && (
           <RecordRow
