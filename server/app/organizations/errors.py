@@ -7,7 +7,7 @@ class NotAdministratorError(ApiError):
 
 
 class SeatLimitReachedError(ApiError):
-    """The only error with status 409, which the app shows as "seat limit reached"."""
+    """The only organization error with status 409, which the app shows as "seat limit reached"."""
 
     status_code = 409
     code = "seat_limit_reached"

@@ -64,7 +64,7 @@ def test_control_characters_become_spaces(trial_client, deliver_mail):
         ({"message": "x" * 2001}, 422),
     ],
 )
-def test_field_limits(trial_client, fields, expected_status):
+def test_enforces_the_field_limits(trial_client, fields, expected_status):
     assert request_quote(trial_client, **fields).status_code == expected_status
 
 
