@@ -1,5 +1,6 @@
-import { App } from '@/App';
 import { registerRootComponent } from 'expo';
+
+import { App } from '@/App';
 
 
 import { getLaunchOptions } from './preview/launchOptions';

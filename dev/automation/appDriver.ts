@@ -1,6 +1,7 @@
-import type { TabParamList } from '@/navigators/routes';
 import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
+
+import type { TabParamList } from '@/navigators/routes';
 
 
 import type { NetworkCondition } from '../fakes/fakeNetwork';

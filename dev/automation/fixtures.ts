@@ -1,7 +1,8 @@
-import { I18N_INSTANCES } from '@/i18n/i18n';
 import { type APIRequestContext, test as base, expect } from '@playwright/test';
 import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
+
+import { I18N_INSTANCES } from '@/i18n/i18n';
 
 
 import { type AppDriver, createAppDriver } from './appDriver';

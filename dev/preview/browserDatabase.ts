@@ -1,7 +1,8 @@
-import type { DatabaseService, SqlConnection } from '@/services/database';
 import { Mutex } from 'async-mutex';
 import initSqlJs, { type Database } from 'sql.js';
 import sqlWasmUrl from 'sql.js/dist/sql-wasm-browser.wasm';
+
+import type { DatabaseService, SqlConnection } from '@/services/database';
 
 
 import { readStoredBytes, writeStoredBytes } from './browserStorage';

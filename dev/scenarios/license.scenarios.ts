@@ -1,6 +1,7 @@
-import type { LicenseStatus, OrganizationSeats } from '@/store/api/generatedApi';
 import type { Page } from '@playwright/test';
 import { millisecondsInDay } from 'date-fns/constants';
+
+import type { LicenseStatus, OrganizationSeats } from '@/store/api/generatedApi';
 
 import { DEV_EMAILS } from '../logins';
 import { scrollToText } from './scrollToText';

@@ -1,7 +1,8 @@
-import type { MapPoint } from '@/device/map/mercator';
 import type { ReactElement, WheelEvent } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+
+import type { MapPoint } from '@/device/map/mercator';
 
 
 const WHEEL_PIXELS_PER_ZOOM_LEVEL = 300;

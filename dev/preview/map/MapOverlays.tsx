@@ -1,8 +1,9 @@
 
+import type { ReactElement } from 'react';
+
 import { offsetPoint } from '@/domain/geometry/point';
 import { toPoint } from '@/domain/geometry/polyline';
 import type { MapCircle, MapLine, MapMarker, MapViewProps } from '@/services/map';
-import type { ReactElement } from 'react';
 
 import { projectPoint, type Viewport } from './viewport';
 

@@ -1,8 +1,9 @@
 
+import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
+
 import { MapContainer } from '@/device/map/MapContainer';
 import type { MapSize } from '@/device/map/mercator';
 import type { MapViewProps } from '@/services/map';
-import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 
 import { MapGestures } from './MapGestures';
 import { MapOverlays } from './MapOverlays';

@@ -1,5 +1,6 @@
-import type { GeoPoint } from '@/domain/geometry/point';
 import { type ChangeEvent, type ReactElement, use, useState } from 'react';
+
+import type { GeoPoint } from '@/domain/geometry/point';
 
 
 import { PanelSelect, PropertySelect } from './PanelSelect';
