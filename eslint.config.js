@@ -7,6 +7,7 @@ const LAYERS = [
   'screens',
   'components',
   'hooks',
+  'formatters',
   'store',
   'storage',
   'services',
@@ -59,7 +60,7 @@ const zones = [
   forbidImports('theme', [...LAYERS, 'device', 'i18n']),
   forbidImports('i18n', [...LAYERS, 'device', 'theme']),
   forbidImports('device', [...LAYERS.slice(0, LAYERS.indexOf('services')), 'i18n']),
-  forbidImports('components/ui', ['hooks', 'store', 'storage', 'services', 'domain']),
+  forbidImports('components/ui', LAYERS.slice(LAYERS.indexOf('hooks'))),
   { target: 'src/components/ui', from: 'src/components', except: ['./ui'] },
   { target: ['src', 'index.ts'], from: ['dev', 'test', 'benchmarks', 'scripts'] },
 ];
