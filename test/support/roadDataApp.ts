@@ -1,6 +1,6 @@
 import type { RoadLink } from '@/domain/road/roadLink';
 import { openRoadStore } from '@/storage/roads/roadStore';
-import { selectCountyStatus } from '@/store/roadDataSelectors';
+import { selectCountyStatus } from '@/store/selectors/roadDataSelectors';
 import { countySyncRequested } from '@/store/slices/roadDataSlice';
 
 import { createTestServices, type TestServices } from './createTestServices';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { useCountyActions } from '@/hooks/offline/useCountyActions';
-import type { CountyStatus } from '@/store/roadDataSelectors';
+import type { CountyStatus } from '@/store/selectors/roadDataSelectors';
 import { MIN_TARGET_SIZE, SPACING } from '@/theme/metrics';
 import { usePalette } from '@/theme/usePalette';
 
@@ -30,7 +30,7 @@ interface CountyControlProps {
 export function CountyControl({ status, onOpenMenu }: CountyControlProps): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
-  const { downloadCounty, syncCounty, cancelSync } = useCountyActions(status.county);
+  const { handleDownload, handleSync, handleCancel } = useCountyActions(status.county);
   const county = status.county.name;
 
   if (status.state === 'deleting') {
@@ -43,17 +43,17 @@ export function CountyControl({ status, onOpenMenu }: CountyControlProps): React
         isCompact
         label={t('county.update')}
         accessibilityLabel={t('county.updateLabel', { county })}
-        onPress={syncCounty}
+        onPress={handleSync}
         style={styles.button}
       />
     );
   }
   const { icon, color, labelKey } = ICON_BUTTONS[status.state];
   const handlers = {
-    none: downloadCounty,
-    downloading: cancelSync,
+    none: handleDownload,
+    downloading: handleCancel,
     ready: onOpenMenu,
-    error: syncCounty,
+    error: handleSync,
   };
   return (
     <IconButton

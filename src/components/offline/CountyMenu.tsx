@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useCountyActions } from '@/hooks/offline/useCountyActions';
-import type { CountyStatus } from '@/store/roadDataSelectors';
+import type { CountyStatus } from '@/store/selectors/roadDataSelectors';
 
 import { ActionMenu, type MenuAction } from '../ui/ActionMenu';
 
@@ -15,7 +15,7 @@ interface CountyMenuProps {
 
 export function CountyMenu({ status, isOpen, onDismiss }: CountyMenuProps): ReactElement {
   const { t } = useTranslation();
-  const { syncCounty, deleteCounty } = useCountyActions(status.county);
+  const { handleSync, handleDelete } = useCountyActions(status.county);
   const lastSyncAt = status.countyPackage?.lastSyncAt;
 
   const actions: MenuAction[] = [
@@ -25,13 +25,13 @@ export function CountyMenu({ status, isOpen, onDismiss }: CountyMenuProps): Reac
       caption: lastSyncAt
         ? t('county.lastUpdated', { date: format(lastSyncAt, 'yyyy-MM-dd HH:mm') })
         : undefined,
-      onPress: syncCounty,
+      onPress: handleSync,
     },
     {
       icon: 'trash-outline',
       label: t('common.delete'),
       isDestructive: true,
-      onPress: deleteCounty,
+      onPress: handleDelete,
     },
   ];
   return (

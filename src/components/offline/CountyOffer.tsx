@@ -6,7 +6,7 @@ import { isUsable } from '@/domain/coverage/county';
 import { formatBytes } from '@/domain/coverage/formatBytes';
 import { joinDetails } from '@/hooks/common/joinDetails';
 import { useCountyActions } from '@/hooks/offline/useCountyActions';
-import type { CountyStatus } from '@/store/roadDataSelectors';
+import type { CountyStatus } from '@/store/selectors/roadDataSelectors';
 import { SPACING } from '@/theme/metrics';
 
 import { CountyRow } from './CountyRow';
@@ -25,7 +25,7 @@ interface CountyOfferProps {
 export function CountyOffer({ status, message, onDismiss }: CountyOfferProps): ReactElement | null {
   const { t, i18n } = useTranslation();
   const { county, countyPackage, state } = status;
-  const { downloadCounty } = useCountyActions(county);
+  const { handleDownload } = useCountyActions(county);
 
   if (county.changeToken === null || isUsable(countyPackage)) return null;
   if (state !== 'none') {
@@ -41,7 +41,7 @@ export function CountyOffer({ status, message, onDismiss }: CountyOfferProps): R
         icon='cloud-download-outline'
         color='primary'
         label={t('county.downloadLabel', { county: county.name })}
-        onPress={downloadCounty}
+        onPress={handleDownload}
       />
       {onDismiss && (
         <IconButton

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { CountyState } from '@/domain/coverage/county';
+import { describeCounty } from '@/formatters/describeCounty';
 import { joinDetails } from '@/hooks/common/joinDetails';
 import { useAppSelector } from '@/hooks/common/useAppStore';
-import { describeCounty } from '@/hooks/offline/describeCounty';
-import { type CountyStatus, selectCurrentCountyNumber } from '@/store/roadDataSelectors';
+import { type CountyStatus, selectCurrentCountyNumber } from '@/store/selectors/roadDataSelectors';
 import { SPACING } from '@/theme/metrics';
 import type { Tone } from '@/theme/palettes';
 

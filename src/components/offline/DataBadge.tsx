@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useAppSelector } from '@/hooks/common/useAppStore';
-import { type DataStatus, selectDataStatus } from '@/store/roadDataSelectors';
+import { type DataStatus, selectDataStatus } from '@/store/selectors/roadDataSelectors';
 import type { Tone } from '@/theme/palettes';
 
 import { Chip } from '../ui/Chip';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAppDispatch, useAppSelector } from '@/hooks/common/useAppStore';
-import { selectOfferedCounty } from '@/store/roadDataSelectors';
+import { selectOfferedCounty } from '@/store/selectors/roadDataSelectors';
 import { closeCountyOffer } from '@/store/thunks/catalogThunks';
 
 import { CountyOffer } from './CountyOffer';

@@ -4,7 +4,7 @@ import { formatTileKey, getTile } from '@/domain/coverage/tile';
 import type { GeoPoint } from '@/domain/geometry/point';
 import { useAppSelector } from '@/hooks/common/useAppStore';
 import { useListCountiesQuery } from '@/store/api/generatedApi';
-import { selectCountyStatus } from '@/store/roadDataSelectors';
+import { selectCountyStatus } from '@/store/selectors/roadDataSelectors';
 
 import { CountyOffer } from './CountyOffer';
 

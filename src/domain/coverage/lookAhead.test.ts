@@ -1,4 +1,4 @@
-import { getLookAheadTileKeys, selectTilesToRequest } from './lookAhead';
+import { getLookAheadTileKeys, getTilesToRequest } from './lookAhead';
 import { createFix } from '../../../test/fixtures/drives';
 import { getGridPoint } from '../../../test/fixtures/links';
 
@@ -38,7 +38,7 @@ test.each([
   ['is over 24 h old is requested', DAY + 1, ['1:1']],
   ['was fetched while the clock was days ahead is requested', -2 * DAY, ['1:1']],
 ])('a tile that %s', (_, now, expectedTileKeys) => {
-  expect(selectTilesToRequest([{ tileKey: '1:1', fetchedAtMs: 0 }], now)).toEqual(expectedTileKeys);
+  expect(getTilesToRequest([{ tileKey: '1:1', fetchedAtMs: 0 }], now)).toEqual(expectedTileKeys);
 });
 
 test('missing tiles are requested before expired ones', () => {
@@ -47,5 +47,5 @@ test('missing tiles are requested before expired ones', () => {
     { tileKey: '1:2', fetchedAtMs: null },
   ];
 
-  expect(selectTilesToRequest(tiles, 2 * DAY)).toEqual(['1:2']);
+  expect(getTilesToRequest(tiles, 2 * DAY)).toEqual(['1:2']);
 });

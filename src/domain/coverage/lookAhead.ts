@@ -75,7 +75,7 @@ export interface UncoveredTile {
  * The missing tiles, or the expired ones when none is missing. One request cannot hold both,
  * because its change token applies to all of its tiles.
  */
-export function selectTilesToRequest(tiles: UncoveredTile[], nowMs: number): TileKey[] {
+export function getTilesToRequest(tiles: UncoveredTile[], nowMs: number): TileKey[] {
   const missingTiles = tiles.filter(({ fetchedAtMs }) => fetchedAtMs === null);
   const expiredTiles = tiles.filter(
     ({ fetchedAtMs }) => fetchedAtMs !== null && Math.abs(nowMs - fetchedAtMs) > TILE_LIFETIME_MS,

@@ -15,12 +15,12 @@ import { useConfirm } from '../common/useConfirm';
 
 interface CountyActions {
   /** Warns first if storage is low. */
-  downloadCounty(): Promise<void>;
+  handleDownload(): Promise<void>;
   /** Updates the county, or resumes a sync that failed. */
-  syncCounty(): void;
-  cancelSync(): void;
+  handleSync(): void;
+  handleCancel(): void;
   /** Asks for confirmation first. */
-  deleteCounty(): Promise<void>;
+  handleDelete(): Promise<void>;
 }
 
 export function useCountyActions(county: County): CountyActions {
@@ -44,16 +44,16 @@ export function useCountyActions(county: County): CountyActions {
   }
 
   return {
-    async downloadCounty() {
+    async handleDownload() {
       const freeBytes = files.getFreeBytes();
       if (isStorageLow(freeBytes, county) && !(await confirmLowStorage(freeBytes))) return;
       dispatch(countySyncRequested(county.number));
       // The county's row moves to the top of the list, which can be out of view.
       showToast({ tone: 'primary', title: t('county.startedNotice', { county: county.name }) });
     },
-    syncCounty: () => dispatch(countySyncRequested(county.number)),
-    cancelSync: () => dispatch(countySyncCancelled(county.number)),
-    async deleteCounty() {
+    handleSync: () => dispatch(countySyncRequested(county.number)),
+    handleCancel: () => dispatch(countySyncCancelled(county.number)),
+    async handleDelete() {
       const isConfirmed = await requestConfirmation({
         icon: 'trash-outline',
         tone: 'danger',

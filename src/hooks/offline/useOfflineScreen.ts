@@ -6,13 +6,13 @@ import {
   selectCountyStatuses,
   selectCurrentCountyNumber,
   selectIsOnline,
-} from '@/store/roadDataSelectors';
+} from '@/store/selectors/roadDataSelectors';
 import { selectRoadStorage } from '@/store/slices/roadDataSlice';
 import { refreshCatalog } from '@/store/thunks/catalogThunks';
 
 import { useAppDispatch, useAppSelector } from '../common/useAppStore';
 
-interface OfflineScreenModel {
+interface OfflineScreenState {
   storedCounties: CountyStatus[];
   /** Starts with the county that the user is in. */
   availableCounties: CountyStatus[];
@@ -20,10 +20,10 @@ interface OfflineScreenModel {
   freeBytes: number;
   isOnline: boolean;
   isRefreshing: boolean;
-  refreshCounties(): Promise<void>;
+  handleRefresh(): Promise<void>;
 }
 
-export function useOfflineScreen(): OfflineScreenModel {
+export function useOfflineScreen(): OfflineScreenState {
   const dispatch = useAppDispatch();
   const isFocused = useIsFocused();
   const statuses = useAppSelector(selectCountyStatuses);
@@ -47,7 +47,7 @@ export function useOfflineScreen(): OfflineScreenModel {
     freeBytes,
     isOnline,
     isRefreshing,
-    async refreshCounties() {
+    async handleRefresh() {
       setIsRefreshing(true);
       await dispatch(refreshCatalog());
       setIsRefreshing(false);

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { CountyRow } from '@/components/offline/CountyRow';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { SectionLabel } from '@/components/ui/SectionLabel';
-import type { CountyStatus } from '@/store/roadDataSelectors';
+import type { CountyStatus } from '@/store/selectors/roadDataSelectors';
 
 interface CountySectionProps {
   label: string;

@@ -23,7 +23,7 @@ export function OfflineScreen(): ReactElement {
     freeBytes,
     isOnline,
     isRefreshing,
-    refreshCounties,
+    handleRefresh,
   } = useOfflineScreen();
   const title = t('offlineAreas.title');
   const subtitle = joinDetails([
@@ -46,7 +46,7 @@ export function OfflineScreen(): ReactElement {
               isCompact
               label={t('common.retry')}
               isBusy={isRefreshing}
-              onPress={refreshCounties}
+              onPress={handleRefresh}
             />
           </ScreenState>
         )}
@@ -57,7 +57,7 @@ export function OfflineScreen(): ReactElement {
   return (
     <TabScreen title={title} subtitle={subtitle}>
       <ScrollContent
-        refreshControl={<RefreshControl refreshing={isRefreshing} onRefresh={refreshCounties} />}
+        refreshControl={<RefreshControl refreshing={isRefreshing} onRefresh={handleRefresh} />}
       >
         {!isOnline && (
           <Banner

@@ -10,7 +10,7 @@ import type { IconName } from '@/components/ui/Icon';
 import { IconCircle } from '@/components/ui/IconCircle';
 import { formatAge } from '@/formatters/formatAge';
 import { useVisibleSelector } from '@/hooks/common/useVisibleSelector';
-import { selectIsLoadingRoads } from '@/store/roadDataSelectors';
+import { selectIsLoadingRoads } from '@/store/selectors/roadDataSelectors';
 import { selectPosition } from '@/store/slices/positionSlice';
 import type { RootState } from '@/store/storeTypes';
 import { createStylesHook } from '@/theme/createStylesHook';

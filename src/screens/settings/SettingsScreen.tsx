@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ScreenOffLookAheadRow } from '@/components/offline/ScreenOffLookAheadRow';
 import { ChoiceRow } from '@/components/ui/ChoiceRow';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
@@ -18,6 +17,7 @@ import { THEME_MODES } from '@/storage/settingsStorage';
 import { CoordinateFormatRow } from './CoordinateFormatRow';
 import { LicenseRow } from './LicenseRow';
 import { LookAheadRow } from './LookAheadRow';
+import { ScreenOffLookAheadRow } from './ScreenOffLookAheadRow';
 
 /** Not translated, so that users can find their language from any other. */
 const LANGUAGE_NAMES: Record<Language, string> = { en: 'English', nb: 'Norsk bokmål' };

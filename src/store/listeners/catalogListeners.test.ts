@@ -6,7 +6,7 @@ import {
   selectCurrentCountyNumber,
   selectDataStatus,
   selectOfferedCounty,
-} from '../roadDataSelectors';
+} from '../selectors/roadDataSelectors';
 import { selectCounties, selectIsDiskFull, selectMunicipalityName } from '../slices/roadDataSlice';
 import { saveCatalog } from '../thunks/catalogThunks';
 

@@ -3,7 +3,7 @@ import { formatTileKey, getTile, type TileKey } from '@/domain/coverage/tile';
 import { waitForDelay } from '@/services/clock';
 
 import { createChangePredicate } from './createChangePredicate';
-import { selectCanSyncRoads, selectIsOnline } from '../roadDataSelectors';
+import { selectCanSyncRoads, selectIsOnline } from '../selectors/roadDataSelectors';
 import { selectReading } from '../slices/positionSlice';
 import {
   catalogRestored,

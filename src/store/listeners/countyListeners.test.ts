@@ -12,7 +12,7 @@ import {
   OSLO,
   requestCountySync,
 } from '../../../test/support/roadDataApp';
-import { selectCountyStatus, selectDataStatus } from '../roadDataSelectors';
+import { selectCountyStatus, selectDataStatus } from '../selectors/roadDataSelectors';
 import { countySyncCancelled } from '../slices/roadDataSlice';
 import { signedOut } from '../slices/sessionSlice';
 

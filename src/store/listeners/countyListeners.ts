@@ -3,7 +3,7 @@ import { Mutex } from 'async-mutex';
 import { isUsable } from '@/domain/coverage/county';
 
 import { createChangePredicate } from './createChangePredicate';
-import { selectCanSyncRoads } from '../roadDataSelectors';
+import { selectCanSyncRoads } from '../selectors/roadDataSelectors';
 import {
   countyActivityChanged,
   countyActivityEnded,

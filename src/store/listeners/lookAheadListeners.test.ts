@@ -8,7 +8,7 @@ import {
   getRoadRequests,
   limitLinkRequests,
 } from '../../../test/support/roadDataApp';
-import { selectDataStatus } from '../roadDataSelectors';
+import { selectDataStatus } from '../selectors/roadDataSelectors';
 import { selectPositionStatus, selectReading } from '../slices/positionSlice';
 import { downloadTiles } from '../thunks/lookAheadThunks';
 

@@ -1,4 +1,4 @@
-import { getLookAheadTileKeys, selectTilesToRequest } from '@/domain/coverage/lookAhead';
+import { getLookAheadTileKeys, getTilesToRequest } from '@/domain/coverage/lookAhead';
 import type { TileKey } from '@/domain/coverage/tile';
 import type { PositionReading } from '@/domain/position/position';
 import { getRoadPointsAhead } from '@/storage/roads/roadAhead';
@@ -15,7 +15,7 @@ export function planTileRequest(tileKeys: TileKey[]): AppThunk<Promise<TileKey[]
     const uncoveredTiles = await storage.roads.getUncoveredTiles(
       tileKeys.filter((tileKey) => !unavailableTileKeys.has(tileKey)),
     );
-    return selectTilesToRequest(uncoveredTiles, services.clock.getTimeMs());
+    return getTilesToRequest(uncoveredTiles, services.clock.getTimeMs());
   };
 }
 

@@ -10,7 +10,7 @@ import { useConfirm } from '../common/useConfirm';
 interface ScreenOffLookAhead {
   isEnabled: boolean;
   /** Enabling explains and requests background location first. */
-  setEnabled(isEnabled: boolean): void;
+  handleChange(isEnabled: boolean): void;
 }
 
 export function useScreenOffLookAhead(): ScreenOffLookAhead {
@@ -46,7 +46,7 @@ export function useScreenOffLookAhead(): ScreenOffLookAhead {
 
   return {
     isEnabled: isScreenOffLookAheadEnabled,
-    setEnabled(isEnabled) {
+    handleChange(isEnabled) {
       if (isEnabled)
         enableWithPermission().catch((error) => dispatch(reportUnexpectedError(error)));
       else dispatch(settingsChanged({ isScreenOffLookAheadEnabled: false }));

@@ -1,20 +1,19 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useScreenOffLookAhead } from '@/hooks/offline/useScreenOffLookAhead';
-
-import { SwitchRow } from '../ui/SwitchRow';
+import { SwitchRow } from '@/components/ui/SwitchRow';
+import { useScreenOffLookAhead } from '@/hooks/settings/useScreenOffLookAhead';
 
 export function ScreenOffLookAheadRow(): ReactElement {
   const { t } = useTranslation();
-  const { isEnabled, setEnabled } = useScreenOffLookAhead();
+  const { isEnabled, handleChange } = useScreenOffLookAhead();
   return (
     <SwitchRow
       icon='moon-outline'
       title={t('lookAhead.screenOffTitle')}
       caption={t('lookAhead.screenOffCaption')}
       isOn={isEnabled}
-      onChange={setEnabled}
+      onChange={handleChange}
     />
   );
 }

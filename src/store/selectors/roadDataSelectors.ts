@@ -9,7 +9,7 @@ import {
 } from '@/domain/coverage/county';
 import { getPositionTileKeys } from '@/domain/coverage/lookAhead';
 
-import { selectReading } from './slices/positionSlice';
+import { selectReading } from '../slices/positionSlice';
 import {
   selectCounties,
   selectCountyActivities,
@@ -20,10 +20,10 @@ import {
   selectRoadStorage,
   selectTileCountyNumber,
   selectUnavailableTileKeys,
-} from './slices/roadDataSlice';
-import { selectHasAccess } from './slices/sessionSlice';
-import { selectIsConnected } from './slices/systemSlice';
-import type { RootState } from './storeTypes';
+} from '../slices/roadDataSlice';
+import { selectHasAccess } from '../slices/sessionSlice';
+import { selectIsConnected } from '../slices/systemSlice';
+import type { RootState } from '../storeTypes';
 
 export type DataStatus = 'online' | 'offlineCached' | 'noData';
 

@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 
 import { isUsable } from '@/domain/coverage/county';
 import { formatBytes } from '@/domain/coverage/formatBytes';
-import type { CountyStatus } from '@/store/roadDataSelectors';
+import type { CountyStatus } from '@/store/selectors/roadDataSelectors';
 
 function describeSync(
   { county, countyPackage, activity }: CountyStatus,
