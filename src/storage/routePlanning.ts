@@ -1,4 +1,4 @@
-import { formatTileKey, getTile } from '@/domain/coverage/tile';
+import { getTileKey } from '@/domain/coverage/tile';
 import { isInNorway } from '@/domain/geometry/norway';
 import type { GeoPoint } from '@/domain/geometry/point';
 import { toPoint } from '@/domain/geometry/polyline';
@@ -66,7 +66,7 @@ async function findMissingPoint(
       lat: to.lat + (from.lat - to.lat) * share,
       lon: to.lon + (from.lon - to.lon) * share,
     };
-    return { point, tileKey: formatTileKey(getTile(point)) };
+    return { point, tileKey: getTileKey(point) };
   });
   const uncoveredTiles = await roads.getUncoveredTiles(samples.map(({ tileKey }) => tileKey));
   const missingTileKeys = uncoveredTiles

@@ -1,9 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { createFix } from '../fixtures/drives';
+import { OSLO } from '../fixtures/links';
 import { createLinkAt } from '../support/directRoadSync';
 import { getLiveReference, renderApp } from '../support/renderApp';
-import { createPhoneWithAkershus, getCountyState, OSLO } from '../support/roadDataApp';
+import { createPhoneWithAkershus, getCountyState } from '../support/roadDataApp';
 
 const IN_AKERSHUS = [10, 0];
 const IN_OSLO = [-19_990, 0];

@@ -3,9 +3,10 @@ import { screen } from '@testing-library/react-native';
 import { ROAD_DATABASE_NAME } from '@/storage/roads/schema';
 import { selectCountyPackage } from '@/store/slices/roadDataSlice';
 
+import { AKERSHUS } from '../fixtures/links';
 import { createLinkAt } from '../support/directRoadSync';
 import { renderApp } from '../support/renderApp';
-import { AKERSHUS, createPhoneWithAkershus, getPhoneLinks } from '../support/roadDataApp';
+import { createPhoneWithAkershus, getPhoneLinks } from '../support/roadDataApp';
 
 const LINKS = ['a', 'b', 'c', 'd'].map((id, index) => createLinkAt(id, index * 20));
 

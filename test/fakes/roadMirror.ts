@@ -5,7 +5,7 @@ import type { RoadLink } from '@/domain/road/roadLink';
 import { getLinkTileKeys } from '../fixtures/coverage';
 
 /** A county number or a tile key. */
-export type Scope = number | TileKey;
+type Scope = number | TileKey;
 
 /** The last revision in which a link entered, changed in or left a scope. */
 export interface ScopeEntry {

@@ -41,14 +41,14 @@ const MUNICIPALITIES: Municipality[] = [
 /** The fake has no county polygons: a county is the ground this close to its links. */
 const COUNTY_MARGIN_METERS = 1500;
 
-export interface RoadServerOptions {
+interface RoadServerOptions {
   pageSize: number;
   /** A corridor response ends with the tile that reaches this many links. */
   corridorLinkLimit: number;
   unimportedCounties: number[];
 }
 
-export interface RoadServer extends Pick<RoadMirror, 'upsertLinks' | 'deleteLinks' | 'getLinks'> {
+interface RoadServer extends Pick<RoadMirror, 'upsertLinks' | 'deleteLinks' | 'getLinks'> {
   /** Answers the routes under /roads. */
   fetch(request: Request): Promise<Response>;
   /** The address of every request so far. */

@@ -7,27 +7,25 @@ import { createTestServices, type TestServices } from './createTestServices';
 import { getStoredLinks } from './directRoadSync';
 import { launchApp } from './launchApp';
 import { createFakeNetwork } from '../../dev/fakes/fakeNetwork';
+import { AKERSHUS } from '../fixtures/links';
 
-type App = Awaited<ReturnType<typeof launchApp>>;
+type LaunchedApp = Awaited<ReturnType<typeof launchApp>>;
 
-export const AKERSHUS = 32;
-export const OSLO = 3;
-
-export async function requestCountySync(app: App, countyNumber: number) {
+export async function requestCountySync(app: LaunchedApp, countyNumber: number) {
   app.store.dispatch(countySyncRequested(countyNumber));
   await app.advanceClock(0);
 }
 
-export function getCountyState(app: App, countyNumber: number) {
+export function getCountyState(app: LaunchedApp, countyNumber: number) {
   return selectCountyStatus(app.store.getState(), countyNumber)?.state;
 }
 
-export function getPhoneLinks(app: App) {
+export function getPhoneLinks(app: LaunchedApp) {
   return getStoredLinks(openRoadStore(app.services.database));
 }
 
 /** The query parameters of each request that reached a path under `/roads/${route}`. */
-export function getRoadRequests(app: App, route: 'corridor' | 'county') {
+export function getRoadRequests(app: LaunchedApp, route: 'corridor' | 'county') {
   return app.services.roadServer.requests
     .filter((url) => url.pathname.split('/')[2] === route)
     .map((url) => Object.fromEntries(url.searchParams));

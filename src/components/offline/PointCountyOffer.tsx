@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { formatTileKey, getTile } from '@/domain/coverage/tile';
+import { getTileKey } from '@/domain/coverage/tile';
 import type { GeoPoint } from '@/domain/geometry/point';
 import { useAppSelector } from '@/hooks/common/useAppStore';
 import { useListCountiesQuery } from '@/store/api/generatedApi';
@@ -16,7 +16,7 @@ interface PointCountyOfferProps {
 
 /** Offers the county that contains `point`, once the server has named it. */
 export function PointCountyOffer({ point, message }: PointCountyOfferProps): ReactElement | null {
-  const { data } = useListCountiesQuery({ tile: formatTileKey(getTile(point)) });
+  const { data } = useListCountiesQuery({ tile: getTileKey(point) });
   const status = useAppSelector((state) => selectCountyStatus(state, data?.tileCounty ?? null));
   return status ? <CountyOffer status={status} message={message} /> : null;
 }

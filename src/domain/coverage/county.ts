@@ -1,4 +1,6 @@
-const STALE_AFTER_MS = 7 * 24 * 3600 * 1000;
+import { millisecondsInDay } from 'date-fns/constants';
+
+const STALE_AFTER_MS = 7 * millisecondsInDay;
 export const RETRY_DELAYS_MS = [5000, 15_000, 45_000];
 const LOW_STORAGE_BYTES = 200e6;
 

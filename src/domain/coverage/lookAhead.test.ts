@@ -1,3 +1,5 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import { getLookAheadTileKeys, getTilesToRequest } from './lookAhead';
 import { createFix } from '../../../test/fixtures/drives';
 import { getGridPoint } from '../../../test/fixtures/links';
@@ -5,7 +7,6 @@ import { getGridPoint } from '../../../test/fixtures/links';
 // The grid origin is the centre of tile 6000:552, and a tile is 1,115 m square there.
 const STANDING = createFix([0, 0], { speed: 0, heading: null });
 const EASTBOUND = createFix([0, 0], { speed: 25, heading: 90 });
-const DAY = 86_400_000;
 
 test('standing still needs only the surrounding tiles', () => {
   expect(getLookAheadTileKeys(STANDING, [], 5000)).toHaveLength(9);
@@ -34,9 +35,9 @@ test('a road that bends away from the heading is included', () => {
 });
 
 test.each([
-  ['is exactly 24 h old is not requested', DAY, []],
-  ['is over 24 h old is requested', DAY + 1, ['1:1']],
-  ['was fetched while the clock was days ahead is requested', -2 * DAY, ['1:1']],
+  ['is exactly 24 h old is not requested', millisecondsInDay, []],
+  ['is over 24 h old is requested', millisecondsInDay + 1, ['1:1']],
+  ['was fetched while the clock was days ahead is requested', -2 * millisecondsInDay, ['1:1']],
 ])('a tile that %s', (_, now, expectedTileKeys) => {
   expect(getTilesToRequest([{ tileKey: '1:1', fetchedAtMs: 0 }], now)).toEqual(expectedTileKeys);
 });
@@ -47,5 +48,5 @@ test('missing tiles are requested before expired ones', () => {
     { tileKey: '1:2', fetchedAtMs: null },
   ];
 
-  expect(getTilesToRequest(tiles, 2 * DAY)).toEqual(['1:2']);
+  expect(getTilesToRequest(tiles, 2 * millisecondsInDay)).toEqual(['1:2']);
 });

@@ -1,3 +1,5 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import {
   getRequestBatch,
   getTileBounds,
@@ -10,7 +12,7 @@ import { CANDIDATE_RADIUS_METERS } from '../matching/candidates';
 import type { PositionFix } from '../position/positionFix';
 
 export const LOOK_AHEAD_INTERVAL_MS = 10_000;
-const TILE_LIFETIME_MS = 24 * 3600 * 1000;
+const TILE_LIFETIME_MS = millisecondsInDay;
 
 /** Fetched in every direction, also when standing still. */
 const SURROUNDINGS_RADIUS_METERS = 1000;

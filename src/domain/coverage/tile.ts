@@ -27,6 +27,10 @@ export function formatTileKey({ row, column }: Tile): TileKey {
   return `${row}:${column}`;
 }
 
+export function getTileKey(point: GeoPoint): TileKey {
+  return formatTileKey(getTile(point));
+}
+
 export function parseTileKey(tileKey: TileKey): Tile {
   const [row, column] = tileKey.split(':').map(Number);
   return { row, column };

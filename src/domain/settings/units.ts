@@ -1,3 +1,5 @@
+import { secondsInHour } from 'date-fns/constants';
+
 export const UNIT_SYSTEMS = ['metric', 'imperial'] as const;
 
 export type UnitSystem = (typeof UNIT_SYSTEMS)[number];
@@ -6,8 +8,6 @@ const UNITS = {
   metric: { short: { symbol: 'm', meters: 1 }, long: { symbol: 'km', meters: 1000 } },
   imperial: { short: { symbol: 'ft', meters: 0.3048 }, long: { symbol: 'mi', meters: 1609.344 } },
 };
-
-const SECONDS_PER_HOUR = 3600;
 
 /** `87 m`, `870 m`, `8.7 km` or `187 km`. The metres of a reference are never converted. */
 export function formatDistance(meters: number, unitSystem: UnitSystem, locale: string): string {
@@ -25,5 +25,5 @@ export function formatDistance(meters: number, unitSystem: UnitSystem, locale: s
 
 /** Whole kilometres or miles per hour. */
 export function convertSpeed(metersPerSecond: number, unitSystem: UnitSystem): number {
-  return Math.round((metersPerSecond * SECONDS_PER_HOUR) / UNITS[unitSystem].long.meters);
+  return Math.round((metersPerSecond * secondsInHour) / UNITS[unitSystem].long.meters);
 }

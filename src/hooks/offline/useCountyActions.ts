@@ -12,6 +12,7 @@ import {
 import { showToast } from '../common/showToast';
 import { useAppDispatch } from '../common/useAppStore';
 import { useConfirm } from '../common/useConfirm';
+import { useConfirmDeletion } from '../common/useConfirmDeletion';
 
 interface CountyActions {
   /** Warns first if storage is low. */
@@ -27,6 +28,7 @@ export function useCountyActions(county: County): CountyActions {
   const { t, i18n } = useTranslation();
   const dispatch = useAppDispatch();
   const requestConfirmation = useConfirm();
+  const confirmDeletion = useConfirmDeletion();
   const { files } = useServices();
 
   function confirmLowStorage(freeBytes: number): Promise<boolean> {
@@ -54,12 +56,9 @@ export function useCountyActions(county: County): CountyActions {
     handleSync: () => dispatch(countySyncRequested(county.number)),
     handleCancel: () => dispatch(countySyncCancelled(county.number)),
     async handleDelete() {
-      const isConfirmed = await requestConfirmation({
-        icon: 'trash-outline',
-        tone: 'danger',
+      const isConfirmed = await confirmDeletion({
         title: t('county.deleteTitle', { county: county.name }),
         message: t('county.deleteMessage'),
-        confirmLabel: t('common.delete'),
       });
       if (isConfirmed) dispatch(countyDeletionRequested(county.number));
     },

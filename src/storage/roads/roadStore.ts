@@ -5,6 +5,7 @@ import type { Bounds, GeoPoint } from '@/domain/geometry/point';
 import type { RoadLink } from '@/domain/road/roadLink';
 import type { RoadEdge } from '@/domain/routing/roadGraph';
 import type { DatabaseService } from '@/services/database';
+import type { Unsubscribe } from '@/services/subscription';
 
 import { type Catalog, getCatalog, updateCatalog } from './catalog';
 import { getCountyPackages, getDatabaseBytes } from './countyPackages';
@@ -51,8 +52,8 @@ export interface RoadStore extends RoadSync {
   getUsedBytes(): Promise<number>;
   getCatalog(): Promise<Catalog>;
   updateCatalog(entries: Partial<Catalog>): Promise<void>;
-  /** Calls `listener` after links or their completeness changed. Returns the unsubscriber. */
-  subscribe(listener: () => void): () => void;
+  /** Calls `listener` after links or their completeness changed. */
+  subscribe(listener: () => void): Unsubscribe;
 }
 
 export function openRoadStore(service: DatabaseService): RoadStore {

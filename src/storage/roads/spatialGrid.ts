@@ -18,7 +18,7 @@ const CELLS_PER_LEVEL = CELLS_PER_ROW ** 2;
 /** Inclusive bounds in whole grid units. */
 export type GridBounds = Bounds;
 
-export type CellRange = [firstCell: number, lastCell: number];
+type CellRange = [firstCell: number, lastCell: number];
 
 export function toGridBounds(bounds: Bounds): GridBounds {
   return {

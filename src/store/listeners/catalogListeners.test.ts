@@ -1,7 +1,8 @@
 import { createFix } from '../../../test/fixtures/drives';
+import { OSLO } from '../../../test/fixtures/links';
 import { createLinkAt, fillDisk } from '../../../test/support/directRoadSync';
 import { launchApp } from '../../../test/support/launchApp';
-import { createPhoneWithAkershus, killApp, OSLO } from '../../../test/support/roadDataApp';
+import { createPhoneWithAkershus, killApp } from '../../../test/support/roadDataApp';
 import {
   selectCurrentCountyNumber,
   selectDataStatus,

@@ -1,5 +1,5 @@
 import { isAwaitingConnection } from '@/domain/coverage/county';
-import { formatTileKey, getTile, type TileKey } from '@/domain/coverage/tile';
+import { getTileKey, type TileKey } from '@/domain/coverage/tile';
 import { waitForDelay } from '@/services/clock';
 
 import { createChangePredicate } from './createChangePredicate';
@@ -36,7 +36,7 @@ function selectIsAwaitingServer(state: RootState): boolean {
 
 function selectCurrentTileKey(state: RootState): TileKey | null {
   const reading = selectReading(state);
-  return reading && formatTileKey(getTile(reading.fix));
+  return reading && getTileKey(reading.fix);
 }
 
 function selectIsDataMissing(state: RootState): boolean {

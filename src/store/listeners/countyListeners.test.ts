@@ -1,15 +1,16 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import { createFix } from '../../../test/fixtures/drives';
+import { AKERSHUS, OSLO } from '../../../test/fixtures/links';
 import { createLinkAt, fillDisk } from '../../../test/support/directRoadSync';
 import { launchApp } from '../../../test/support/launchApp';
 import {
-  AKERSHUS,
   createPhoneWithAkershus,
   getCountyState,
   getPhoneLinks,
   getRoadRequests,
   killApp,
   limitLinkRequests,
-  OSLO,
   requestCountySync,
 } from '../../../test/support/roadDataApp';
 import { selectCountyStatus, selectDataStatus } from '../selectors/roadDataSelectors';
@@ -18,7 +19,6 @@ import { signedOut } from '../slices/sessionSlice';
 
 const LINKS = [createLinkAt('a', 0), createLinkAt('b', 100), createLinkAt('c', 200)];
 const OSLO_LINK = createLinkAt('d', 300, { county: OSLO });
-const DAY_MS = 86_400_000;
 
 /** Starts a download of three pages, of which only the first arrives. */
 async function launchWithInterruptedDownload() {
@@ -163,8 +163,8 @@ test('a full disk fails at once, without retries', async () => {
 });
 
 test.each([
-  [7 * DAY_MS, 'stale', 3],
-  [7 * DAY_MS + 1, 'ready', 2],
+  [7 * millisecondsInDay, 'stale', 3],
+  [7 * millisecondsInDay + 1, 'ready', 2],
 ])(
   '%i ms after its sync, a county with a deletion is %s',
   async (ageMs, expectedState, linkCount) => {

@@ -1,3 +1,5 @@
+import { secondsInDay } from 'date-fns/constants';
+
 import { createDrive, createFix, getFixTime } from '../../../test/fixtures/drives';
 import { createLink } from '../../../test/fixtures/links';
 import { createLinkAt, fillDisk } from '../../../test/support/directRoadSync';
@@ -12,7 +14,6 @@ import { selectDataStatus } from '../selectors/roadDataSelectors';
 import { selectPositionStatus, selectReading } from '../slices/positionSlice';
 import { downloadTiles } from '../thunks/lookAheadThunks';
 
-const DAY_SECONDS = 86_400;
 const ROAD = createLink('road', [
   [0, 0],
   [20_000, 0],
@@ -152,7 +153,7 @@ test('an expired tile is refreshed by its changes only', async () => {
   const app = await launchAtRest([ROAD, createLinkAt('closed', 100)]);
   app.services.roadServer.deleteLinks(['closed']);
 
-  await playFixAt(app, DAY_SECONDS + 1);
+  await playFixAt(app, secondsInDay + 1);
 
   expect(getRoadRequests(app, 'corridor').map(({ since }) => since)).toEqual([undefined, '1.2']);
   expect(await getPhoneLinks(app)).toEqual([ROAD]);
@@ -162,7 +163,7 @@ test('an expired tile is still used offline', async () => {
   const app = await launchAtRest();
   app.services.network.setCondition('offline');
 
-  await playFixAt(app, 3 * DAY_SECONDS);
+  await playFixAt(app, 3 * secondsInDay);
 
   expect(selectDataStatus(app.store.getState())).toBe('offlineCached');
 });

@@ -1,7 +1,7 @@
 import { Mutex } from 'async-mutex';
 
 import { getPositionTileKeys, LOOK_AHEAD_INTERVAL_MS } from '@/domain/coverage/lookAhead';
-import { formatTileKey, getTile, type TileKey } from '@/domain/coverage/tile';
+import { getTileKey, type TileKey } from '@/domain/coverage/tile';
 import { isMoving } from '@/domain/position/fixTiming';
 import type { PositionReading } from '@/domain/position/position';
 import { waitForDelay } from '@/services/clock';
@@ -57,7 +57,7 @@ function selectTileKeyMissingAtRest(state: RootState): TileKey | null {
   const reading = selectReading(state);
   if (reading?.roadData !== 'missing' || !selectIsConnected(state)) return null;
   const { fix } = reading;
-  return fix.speed === null || !isMoving(fix) ? formatTileKey(getTile(fix)) : null;
+  return fix.speed === null || !isMoving(fix) ? getTileKey(fix) : null;
 }
 
 async function requestPositionTiles(api: ListenerApi): Promise<void> {
