@@ -1,8 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { createFix } from '../fixtures/drives';
-import { OSLO } from '../fixtures/links';
-import { createLinkAt } from '../support/directRoadSync';
+import { createLinkAt, OSLO } from '../fixtures/links';
 import { getLiveReference, renderApp } from '../support/renderApp';
 import { createPhoneWithAkershus, getCountyState } from '../support/roadDataApp';
 

@@ -3,8 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { ROAD_DATABASE_NAME } from '@/storage/roads/schema';
 import { selectCountyPackage } from '@/store/slices/roadDataSlice';
 
-import { AKERSHUS } from '../fixtures/links';
-import { createLinkAt } from '../support/directRoadSync';
+import { AKERSHUS, createLinkAt } from '../fixtures/links';
 import { renderApp } from '../support/renderApp';
 import { createPhoneWithAkershus, getPhoneLinks } from '../support/roadDataApp';
 

@@ -52,3 +52,12 @@ export function createTestServices() {
     system: createFakeSystem(),
   };
 }
+
+/** The same phone after its app was killed: no timer or event reaches the old store any more. */
+export function killApp(services: TestServices): TestServices {
+  const { clock, location, system } = createTestServices();
+  const network = createFakeNetwork(services.accountServer.fetch);
+  clock.setTime(services.clock.getTimeMs());
+  const http = { baseUrl: services.http.baseUrl, fetch: network.fetch };
+  return { ...services, clock, http, location, network, system };
+}

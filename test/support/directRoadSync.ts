@@ -7,19 +7,7 @@ import { ROAD_DATABASE_NAME } from '@/storage/roads/schema';
 
 import { createMemoryDatabaseService } from '../../dev/fakes/memoryDatabase';
 import { createRoadServer } from '../fakes/roadServer';
-import { createLink, getGridPoint, GRID_ORIGIN } from '../fixtures/links';
-
-/** A link of 20 m that starts `eastMeters` east of the grid origin. */
-export function createLinkAt(id: string, eastMeters: number, fields: Partial<RoadLink> = {}) {
-  return createLink(
-    id,
-    [
-      [eastMeters, 0],
-      [eastMeters + 20, 0],
-    ],
-    fields,
-  );
-}
+import { getGridPoint, GRID_ORIGIN } from '../fixtures/links';
 
 export function sortById(links: RoadLink[]) {
   return [...links].sort((a, b) => a.id.localeCompare(b.id));

@@ -3,10 +3,9 @@ import { openRoadStore } from '@/storage/roads/roadStore';
 import { selectCountyStatus } from '@/store/selectors/roadDataSelectors';
 import { countySyncRequested } from '@/store/slices/roadDataSlice';
 
-import { createTestServices, type TestServices } from './createTestServices';
+import { killApp, type TestServices } from './createTestServices';
 import { getStoredLinks } from './directRoadSync';
 import { launchApp } from './launchApp';
-import { createFakeNetwork } from '../../dev/fakes/fakeNetwork';
 import { AKERSHUS } from '../fixtures/links';
 
 type LaunchedApp = Awaited<ReturnType<typeof launchApp>>;
@@ -43,15 +42,6 @@ export function limitLinkRequests({ clock, http, network }: TestServices, remain
     return network.fetch(request);
   };
   return limit;
-}
-
-/** The same phone after its app was killed: no timer or event reaches the old store any more. */
-export function killApp(services: TestServices): TestServices {
-  const { clock, location, system } = createTestServices();
-  const network = createFakeNetwork(services.accountServer.fetch);
-  clock.setTime(services.clock.getTimeMs());
-  const http = { baseUrl: services.http.baseUrl, fetch: network.fetch };
-  return { ...services, clock, http, location, network, system };
 }
 
 /** A phone that downloaded Akershus from a server with `serverLinks`, in an earlier launch. */

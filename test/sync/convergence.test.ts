@@ -12,12 +12,13 @@ import {
 import { downloadTiles } from '@/store/thunks/lookAheadThunks';
 
 import { getLinkTileKeys } from '../fixtures/coverage';
-import { createLinkAt, sortById } from '../support/directRoadSync';
+import { createLinkAt } from '../fixtures/links';
+import { killApp } from '../support/createTestServices';
+import { sortById } from '../support/directRoadSync';
 import { launchApp } from '../support/launchApp';
 import {
   getCountyState,
   getPhoneLinks,
-  killApp,
   limitLinkRequests,
   requestCountySync,
 } from '../support/roadDataApp';

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { JUNCTION_LINKS } from '../../../test/fixtures/junction';
+import { killApp } from '../../../test/support/createTestServices';
 import { renderApp } from '../../../test/support/renderApp';
 import { DRIVE, renderAtRoadside } from '../../../test/support/renderAtRoadside';
-import { killApp } from '../../../test/support/roadDataApp';
 
 async function tapSaveInTunnel() {
   const app = await renderAtRoadside({

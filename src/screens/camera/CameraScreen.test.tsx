@@ -1,8 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { killApp } from '../../../test/support/createTestServices';
 import { renderApp } from '../../../test/support/renderApp';
 import { DRIVE, renderAtRoadside } from '../../../test/support/renderAtRoadside';
-import { killApp } from '../../../test/support/roadDataApp';
 
 async function renderCamera() {
   const app = await renderAtRoadside();

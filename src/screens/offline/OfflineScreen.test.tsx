@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { createFix } from '../../../test/fixtures/drives';
-import { createLinkAt, fillDisk } from '../../../test/support/directRoadSync';
+import { createLinkAt } from '../../../test/fixtures/links';
+import { fillDisk } from '../../../test/support/directRoadSync';
 import { renderApp } from '../../../test/support/renderApp';
 import {
   createPhoneWithAkershus,

@@ -1,5 +1,5 @@
-import { AKERSHUS, OSLO } from '../../../test/fixtures/links';
-import { createDirectRoadSync, createLinkAt, fillDisk } from '../../../test/support/directRoadSync';
+import { AKERSHUS, createLinkAt, OSLO } from '../../../test/fixtures/links';
+import { createDirectRoadSync, fillDisk } from '../../../test/support/directRoadSync';
 
 const THREE_LINKS = [createLinkAt('a', 0), createLinkAt('b', 100), createLinkAt('c', 3000)];
 const MANY_LINKS = Array.from({ length: 4500 }, (_, index) => createLinkAt(`${index}`, index));

@@ -1,4 +1,5 @@
-import { createDirectRoadSync, createLinkAt } from '../../../test/support/directRoadSync';
+import { createLinkAt } from '../../../test/fixtures/links';
+import { createDirectRoadSync } from '../../../test/support/directRoadSync';
 
 // The two tiles meet 558 m east of the grid origin.
 const WEST_TILE = '6000:552';

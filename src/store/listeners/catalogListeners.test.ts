@@ -1,8 +1,9 @@
 import { createFix } from '../../../test/fixtures/drives';
-import { OSLO } from '../../../test/fixtures/links';
-import { createLinkAt, fillDisk } from '../../../test/support/directRoadSync';
+import { createLinkAt, OSLO } from '../../../test/fixtures/links';
+import { killApp } from '../../../test/support/createTestServices';
+import { fillDisk } from '../../../test/support/directRoadSync';
 import { launchApp } from '../../../test/support/launchApp';
-import { createPhoneWithAkershus, killApp } from '../../../test/support/roadDataApp';
+import { createPhoneWithAkershus } from '../../../test/support/roadDataApp';
 import {
   selectCurrentCountyNumber,
   selectDataStatus,

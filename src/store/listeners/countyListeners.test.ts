@@ -1,15 +1,15 @@
 import { millisecondsInDay } from 'date-fns/constants';
 
 import { createFix } from '../../../test/fixtures/drives';
-import { AKERSHUS, OSLO } from '../../../test/fixtures/links';
-import { createLinkAt, fillDisk } from '../../../test/support/directRoadSync';
+import { AKERSHUS, createLinkAt, OSLO } from '../../../test/fixtures/links';
+import { killApp } from '../../../test/support/createTestServices';
+import { fillDisk } from '../../../test/support/directRoadSync';
 import { launchApp } from '../../../test/support/launchApp';
 import {
   createPhoneWithAkershus,
   getCountyState,
   getPhoneLinks,
   getRoadRequests,
-  killApp,
   limitLinkRequests,
   requestCountySync,
 } from '../../../test/support/roadDataApp';

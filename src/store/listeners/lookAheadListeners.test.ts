@@ -1,8 +1,8 @@
 import { secondsInDay } from 'date-fns/constants';
 
 import { createDrive, createFix, getFixTime } from '../../../test/fixtures/drives';
-import { createLink } from '../../../test/fixtures/links';
-import { createLinkAt, fillDisk } from '../../../test/support/directRoadSync';
+import { createLink, createLinkAt } from '../../../test/fixtures/links';
+import { fillDisk } from '../../../test/support/directRoadSync';
 import { launchApp } from '../../../test/support/launchApp';
 import {
   createPhoneWithAkershus,

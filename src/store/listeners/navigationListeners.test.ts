@@ -6,8 +6,8 @@ import { waitForDelay } from '@/services/clock';
 import { createDrive, type DriveOptions } from '../../../test/fixtures/drives';
 import { getGridPoint, parseOffsets } from '../../../test/fixtures/links';
 import { BRIDGE_LOOP_LINKS, COUNTY_ROAD, createRoad } from '../../../test/fixtures/routing';
+import { killApp } from '../../../test/support/createTestServices';
 import { launchApp } from '../../../test/support/launchApp';
-import { killApp } from '../../../test/support/roadDataApp';
 import {
   guidanceEnded,
   guidanceStarted,

@@ -1,7 +1,8 @@
 import { createFix } from '../../../test/fixtures/drives';
-import { createLinkAt } from '../../../test/support/directRoadSync';
+import { createLinkAt } from '../../../test/fixtures/links';
+import { killApp } from '../../../test/support/createTestServices';
 import { launchApp } from '../../../test/support/launchApp';
-import { getPhoneLinks, killApp } from '../../../test/support/roadDataApp';
+import { getPhoneLinks } from '../../../test/support/roadDataApp';
 import { fixReceived } from '../slices/positionSlice';
 import { signedOut } from '../slices/sessionSlice';
 import { settingsChanged } from '../slices/settingsSlice';
