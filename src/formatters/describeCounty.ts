@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 
 import { isUsable } from '@/domain/coverage/county';
-import { formatBytes } from '@/domain/coverage/formatBytes';
+import { formatBytes } from '@/domain/text/formatBytes';
 import type { CountyStatus } from '@/store/selectors/roadDataSelectors';
 
 function describeSync(

@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 
 import { getPhotos, type SavedReference } from '@/domain/saved/savedReference';
-import { joinDetails } from '@/hooks/common/joinDetails';
+import { joinDetails } from '@/domain/text/joinDetails';
 
 /** `4 references · 6 photos` */
 export function formatCounts(references: SavedReference[], t: TFunction): string {

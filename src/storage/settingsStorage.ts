@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { COORDINATE_FORMATS } from '@/domain/geometry/formatCoordinates';
-import { UNIT_SYSTEMS } from '@/domain/settings/units';
+import { UNIT_SYSTEMS } from '@/domain/text/units';
 import { LANGUAGES } from '@/i18n/language';
 import type { KeyValueStore } from '@/services/keyValueStore';
 

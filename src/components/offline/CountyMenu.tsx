@@ -1,7 +1,7 @@
-import { format } from 'date-fns/format';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { formatTimestamp } from '@/domain/text/formatTimestamp';
 import { useCountyActions } from '@/hooks/offline/useCountyActions';
 import type { CountyStatus } from '@/store/selectors/roadDataSelectors';
 
@@ -23,7 +23,7 @@ export function CountyMenu({ status, isOpen, onDismiss }: CountyMenuProps): Reac
       icon: 'refresh',
       label: lastSyncAt ? t('county.update') : t('county.retry'),
       caption: lastSyncAt
-        ? t('county.lastUpdated', { date: format(lastSyncAt, 'yyyy-MM-dd HH:mm') })
+        ? t('county.lastUpdated', { date: formatTimestamp(lastSyncAt) })
         : undefined,
       onPress: handleSync,
     },

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { isUsable } from '@/domain/coverage/county';
-import { formatBytes } from '@/domain/coverage/formatBytes';
-import { joinDetails } from '@/hooks/common/joinDetails';
+import { formatBytes } from '@/domain/text/formatBytes';
+import { joinDetails } from '@/domain/text/joinDetails';
 import { useCountyActions } from '@/hooks/offline/useCountyActions';
 import type { CountyStatus } from '@/store/selectors/roadDataSelectors';
 import { SPACING } from '@/theme/metrics';

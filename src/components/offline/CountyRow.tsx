@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { CountyState } from '@/domain/coverage/county';
+import { joinDetails } from '@/domain/text/joinDetails';
 import { describeCounty } from '@/formatters/describeCounty';
-import { joinDetails } from '@/hooks/common/joinDetails';
 import { useAppSelector } from '@/hooks/common/useAppStore';
 import { type CountyStatus, selectCurrentCountyNumber } from '@/store/selectors/roadDataSelectors';
 import { SPACING } from '@/theme/metrics';

@@ -1,9 +1,9 @@
 import { type CoordinatePair, getDigitDifference, readCoordinatePairs } from './coordinatePair';
 import { NORTHING, tokenizeCoordinates } from './coordinateTokens';
-import { MAX_INPUT_LENGTH, normalizeInput } from './normalizeInput';
 import { isInNorway } from './norway';
 import type { GeoPoint } from './point';
 import { convertFromUtm, type UtmZone } from './utm';
+import { MAX_INPUT_LENGTH, normalizeInput } from '../text/normalizeInput';
 
 export type CoordinateParseError = 'unrecognized' | 'outside_norway' | 'ambiguous';
 

@@ -29,9 +29,13 @@ export function formatShortReference(reference: PartialReference): string {
   return meter === null ? prefix : `${prefix} m${meter}`;
 }
 
+export function formatMunicipalityNumber(municipalityNumber: number): string {
+  return String(municipalityNumber).padStart(4, '0');
+}
+
 /** `3201 KV1794 S2D1 m48`: unique nationally, for copied, stamped and exported text. */
 export function formatReference(reference: PartialReference): string {
   const text = formatShortReference(reference);
   if (reference.municipalityNumber === null) return text;
-  return `${String(reference.municipalityNumber).padStart(4, '0')} ${text}`;
+  return `${formatMunicipalityNumber(reference.municipalityNumber)} ${text}`;
 }

@@ -1,3 +1,4 @@
+import { formatMunicipalityNumber } from './formatReference';
 import type { Municipality } from '../coverage/county';
 
 /** The name, with the number where another municipality has the same name (Herøy, Våler). */
@@ -5,7 +6,7 @@ export function formatMunicipality(
   municipalityNumber: number,
   municipalities: Municipality[],
 ): string {
-  const digits = String(municipalityNumber).padStart(4, '0');
+  const digits = formatMunicipalityNumber(municipalityNumber);
   const name = municipalities.find(({ number }) => number === municipalityNumber)?.name;
   if (name === undefined) return digits;
   const isUnique = municipalities.filter((other) => other.name === name).length === 1;

@@ -1,4 +1,4 @@
-import { normalizeInput } from '../geometry/normalizeInput';
+import { normalizeInput } from '../text/normalizeInput';
 
 export const MAX_METER = 999_999;
 

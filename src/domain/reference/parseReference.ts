@@ -1,7 +1,7 @@
 import { readMeter } from './parseMeter';
 import { isNumberedPerMunicipality, type RoadReference } from './roadReference';
-import { MAX_INPUT_LENGTH, normalizeInput } from '../geometry/normalizeInput';
 import type { ReferencePartKind, RoadCategory, RoadPhase } from '../road/roadLink';
+import { MAX_INPUT_LENGTH, normalizeInput } from '../text/normalizeInput';
 
 export const MAX_ROAD_NUMBER = 99_999;
 

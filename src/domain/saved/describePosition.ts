@@ -1,7 +1,7 @@
 import type { RecordedPosition, RecordedRoad } from './recordedPosition';
-import { formatTimestamp } from './savedReference';
 import { type CoordinateFormat, formatCoordinates } from '../geometry/formatCoordinates';
 import type { LaneSide } from '../matching/roadMatch';
+import { formatTimestamp } from '../text/formatTimestamp';
 
 /** What a reader must know before relying on a position. */
 type PositionMark = 'uncertain' | 'manual' | 'lastKnown' | 'pinned';

@@ -1,5 +1,3 @@
-import { lightFormat } from 'date-fns/lightFormat';
-
 import type { PositionSnapshot, RecordedPosition } from './recordedPosition';
 
 export const MAX_NAME_LENGTH = 80;
@@ -65,9 +63,4 @@ export function getPhotoPaths(
     filePath: `photos/${photoId}.jpg`,
     thumbnailPath: `thumbnails/${photoId}.jpg`,
   };
-}
-
-/** `2027-01-09 09:12` in the phone's time zone, the same in every language. */
-export function formatTimestamp(isoTime: string): string {
-  return lightFormat(isoTime, 'yyyy-MM-dd HH:mm');
 }

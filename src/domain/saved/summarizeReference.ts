@@ -1,5 +1,7 @@
 import { describePosition, type PositionWording } from './describePosition';
-import { formatTimestamp, type SavedReference } from './savedReference';
+import type { SavedReference } from './savedReference';
+import { formatTimestamp } from '../text/formatTimestamp';
+import { joinDetails } from '../text/joinDetails';
 
 /** The lines that say what was recorded: reference, marks, note, coordinates and time. */
 export function summarizeReference(
@@ -8,6 +10,6 @@ export function summarizeReference(
 ): string[] {
   const { reference, side, marks, coordinates, accuracy } = describePosition(position, wording);
   return [[reference, side], marks, [note], [coordinates, accuracy], [formatTimestamp(createdAt)]]
-    .flatMap((parts) => parts.filter(Boolean).join(' · ').split(/\r?\n/))
+    .flatMap((parts) => joinDetails(parts).split(/\r?\n/))
     .filter(Boolean);
 }

@@ -1,5 +1,7 @@
 import { describePosition, type PositionWording } from '../saved/describePosition';
-import { formatTimestamp, type Photo } from '../saved/savedReference';
+import type { Photo } from '../saved/savedReference';
+import { formatTimestamp } from '../text/formatTimestamp';
+import { joinDetails } from '../text/joinDetails';
 
 /** One paragraph of the band. It wraps if it is wider than the photo. */
 export interface StampLine {
@@ -13,7 +15,7 @@ export function normalizeComment(comment: string): string {
 }
 
 function createLine(kind: StampLine['kind'], parts: (string | null)[]): StampLine {
-  return { kind, text: parts.filter(Boolean).join(' · ') };
+  return { kind, text: joinDetails(parts) };
 }
 
 export function getStampLines(

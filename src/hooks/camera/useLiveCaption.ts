@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
 import { createPositionSnapshot } from '@/domain/saved/recordedPosition';
+import { joinDetails } from '@/domain/text/joinDetails';
 import { useServices } from '@/services/ServicesContext';
 import { selectPosition } from '@/store/slices/positionSlice';
 
-import { joinDetails } from '../common/joinDetails';
 import { useAppSelector } from '../common/useAppStore';
 import { useDescribePosition } from '../saved/useDescribePosition';
 

@@ -1,6 +1,6 @@
 import { formatCoordinates } from '@/domain/geometry/formatCoordinates';
 import type { GeoPoint } from '@/domain/geometry/point';
-import { formatDistance } from '@/domain/settings/units';
+import { formatDistance } from '@/domain/text/units';
 import { selectLanguage, selectSettings } from '@/store/slices/settingsSlice';
 
 import { useAppSelector } from './useAppStore';

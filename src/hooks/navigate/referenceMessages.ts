@@ -1,9 +1,9 @@
 import type { TFunction } from 'i18next';
 
-import { MAX_INPUT_LENGTH } from '@/domain/geometry/normalizeInput';
 import { splitReference } from '@/domain/reference/formatReference';
 import type { ReferenceParseError } from '@/domain/reference/parseReference';
 import type { RoadReference } from '@/domain/reference/roadReference';
+import { MAX_INPUT_LENGTH } from '@/domain/text/normalizeInput';
 import type { ReferenceLookup } from '@/store/thunks/lookUpReference';
 
 export interface LookupFailureMessage {

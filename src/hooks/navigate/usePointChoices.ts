@@ -6,9 +6,9 @@ import { getPointAtFraction } from '@/domain/geometry/polyline';
 import { getTrafficDirection, orientBearing } from '@/domain/matching/directedLink';
 import { formatMunicipality } from '@/domain/reference/municipalitySearch';
 import type { ReferencePoint } from '@/domain/reference/resolveReference';
+import { joinDetails } from '@/domain/text/joinDetails';
 import { selectMunicipalities } from '@/store/slices/roadDataSlice';
 
-import { joinDetails } from '../common/joinDetails';
 import { useAppSelector } from '../common/useAppStore';
 import { useFormatters } from '../common/useFormatters';
 import { useMapPosition } from '../map/useMapPosition';

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { MAX_INPUT_LENGTH } from '@/domain/geometry/normalizeInput';
 import { isInNorway } from '@/domain/geometry/norway';
 import { parseCoordinates } from '@/domain/geometry/parseCoordinates';
 import type { GeoPoint } from '@/domain/geometry/point';
@@ -11,6 +10,7 @@ import {
   type NavigationTarget,
 } from '@/domain/routing/target';
 import type { SavedReference } from '@/domain/saved/savedReference';
+import { MAX_INPUT_LENGTH } from '@/domain/text/normalizeInput';
 
 import { useStartGuidance } from './useStartGuidance';
 import { useFormatters } from '../common/useFormatters';

@@ -3,9 +3,9 @@ import { formatMunicipality } from '@/domain/reference/municipalitySearch';
 import { parseReference } from '@/domain/reference/parseReference';
 import type { RoadReference } from '@/domain/reference/roadReference';
 import type { NavigationTarget } from '@/domain/routing/target';
+import { joinDetails } from '@/domain/text/joinDetails';
 import { selectMunicipalities } from '@/store/slices/roadDataSlice';
 
-import { joinDetails } from '../common/joinDetails';
 import { useAppSelector } from '../common/useAppStore';
 import { useFormatters } from '../common/useFormatters';
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { type County, isStorageLow } from '@/domain/coverage/county';
-import { formatBytes } from '@/domain/coverage/formatBytes';
+import { formatBytes } from '@/domain/text/formatBytes';
 import { useServices } from '@/services/ServicesContext';
 import {
   countyDeletionRequested,

@@ -6,6 +6,7 @@ import type { RoadOption } from '@/domain/matching/roadMatch';
 import { formatShortReference } from '@/domain/reference/formatReference';
 import { getReference } from '@/domain/reference/roadReference';
 import type { RoadLink } from '@/domain/road/roadLink';
+import { joinDetails } from '@/domain/text/joinDetails';
 import {
   roadOptionsDismissed,
   roadPinned,
@@ -15,7 +16,6 @@ import {
   selectShownMatch,
 } from '@/store/slices/positionSlice';
 
-import { joinDetails } from '../common/joinDetails';
 import { useAppDispatch, useAppSelector } from '../common/useAppStore';
 import { useFormatters } from '../common/useFormatters';
 import { getRoadName, getRoadTypeLabels } from '../reference/roadLabels';

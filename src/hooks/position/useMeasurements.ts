@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { formatCoordinates, formatWgs84 } from '@/domain/geometry/formatCoordinates';
 import { isMoving } from '@/domain/position/fixTiming';
-import { convertSpeed } from '@/domain/settings/units';
+import { convertSpeed } from '@/domain/text/units';
 import { selectPositionStatus, selectReading } from '@/store/slices/positionSlice';
 import { selectSettings } from '@/store/slices/settingsSlice';
 

@@ -11,12 +11,12 @@ import {
 } from '@/domain/reference/formatReference';
 import { getReference } from '@/domain/reference/roadReference';
 import type { RoadLink } from '@/domain/road/roadLink';
+import { joinDetails } from '@/domain/text/joinDetails';
 import { formatAge } from '@/formatters/formatAge';
 import { selectPosition } from '@/store/slices/positionSlice';
 import { selectMunicipalityName } from '@/store/slices/roadDataSlice';
 import type { RootState } from '@/store/storeTypes';
 
-import { joinDetails } from '../common/joinDetails';
 import { useVisibleSelector } from '../common/useVisibleSelector';
 import { getRoadName } from '../reference/roadLabels';
 

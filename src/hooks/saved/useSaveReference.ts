@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { PositionSnapshot, RecordedPosition } from '@/domain/saved/recordedPosition';
 import type { Observation, SavedReference } from '@/domain/saved/savedReference';
+import { joinDetails } from '@/domain/text/joinDetails';
 import { useServices } from '@/services/ServicesContext';
 import {
   addReference,
@@ -14,7 +15,6 @@ import {
 
 import { useDescribePosition } from './useDescribePosition';
 import { useFailureReport } from './useFailureReport';
-import { joinDetails } from '../common/joinDetails';
 import { showToast } from '../common/showToast';
 import { useAppDispatch } from '../common/useAppStore';
 

@@ -11,7 +11,7 @@ import { SelectableCard } from '@/components/ui/SelectableCard';
 import type { GeoPoint } from '@/domain/geometry/point';
 import { findNearestReferences } from '@/domain/saved/findNearestReferences';
 import { searchReferences } from '@/domain/saved/searchReferences';
-import { joinDetails } from '@/hooks/common/joinDetails';
+import { joinDetails } from '@/domain/text/joinDetails';
 import { useAppSelector } from '@/hooks/common/useAppStore';
 import { useFormatters } from '@/hooks/common/useFormatters';
 import { selectSavedReferences } from '@/store/slices/savedSlice';

@@ -14,8 +14,8 @@ import {
   type Photo,
   type PhotoDraft,
 } from '@/domain/saved/savedReference';
+import { joinDetails } from '@/domain/text/joinDetails';
 import { usePhotoReview } from '@/hooks/camera/usePhotoReview';
-import { joinDetails } from '@/hooks/common/joinDetails';
 import { SPACING } from '@/theme/metrics';
 
 import { AttachmentPicker } from './AttachmentPicker';

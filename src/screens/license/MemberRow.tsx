@@ -6,7 +6,7 @@ import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowSpinner } from '@/components/ui/RowSpinner';
-import { joinDetails } from '@/hooks/common/joinDetails';
+import { joinDetails } from '@/domain/text/joinDetails';
 import { useOrganizationActions } from '@/hooks/license/useOrganizationActions';
 import type { Member } from '@/store/api/generatedApi';
 

@@ -8,8 +8,8 @@ import { Button } from '@/components/ui/Button';
 import { ScreenState } from '@/components/ui/ScreenState';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { TabScreen } from '@/components/ui/TabScreen';
-import { formatBytes } from '@/domain/coverage/formatBytes';
-import { joinDetails } from '@/hooks/common/joinDetails';
+import { formatBytes } from '@/domain/text/formatBytes';
+import { joinDetails } from '@/domain/text/joinDetails';
 import { useOfflineScreen } from '@/hooks/offline/useOfflineScreen';
 
 import { CountySection } from './CountySection';

@@ -9,7 +9,7 @@ import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
 import { IconButton } from '@/components/ui/IconButton';
 import type { RecordedPosition } from '@/domain/saved/recordedPosition';
-import { joinDetails } from '@/hooks/common/joinDetails';
+import { joinDetails } from '@/domain/text/joinDetails';
 import { useCopyText } from '@/hooks/common/useCopyText';
 import { getRoadName } from '@/hooks/reference/roadLabels';
 import { useDescribePosition } from '@/hooks/saved/useDescribePosition';

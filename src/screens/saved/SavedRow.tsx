@@ -9,7 +9,7 @@ import { Icon } from '@/components/ui/Icon';
 import { SelectableCard } from '@/components/ui/SelectableCard';
 import { Touchable } from '@/components/ui/Touchable';
 import type { SavedReference } from '@/domain/saved/savedReference';
-import { joinDetails } from '@/hooks/common/joinDetails';
+import { joinDetails } from '@/domain/text/joinDetails';
 import { useDescribePosition } from '@/hooks/saved/useDescribePosition';
 import { MAIN_ACTION_HEIGHT, SPACING } from '@/theme/metrics';
 

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/components/ui/ListRow';
+import { joinDetails } from '@/domain/text/joinDetails';
 import { describeLicense } from '@/formatters/describeLicense';
-import { joinDetails } from '@/hooks/common/joinDetails';
 import { useAppSelector } from '@/hooks/common/useAppStore';
 import { selectSession } from '@/store/slices/sessionSlice';
 import { selectLanguage } from '@/store/slices/settingsSlice';

@@ -9,7 +9,7 @@ import { ScrollContent } from '@/components/ui/ScrollContent';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { TabScreen } from '@/components/ui/TabScreen';
-import { UNIT_SYSTEMS } from '@/domain/settings/units';
+import { UNIT_SYSTEMS } from '@/domain/text/units';
 import { useSettings } from '@/hooks/settings/useSettings';
 import { type Language, LANGUAGES } from '@/i18n/language';
 import { THEME_MODES } from '@/storage/settingsStorage';
