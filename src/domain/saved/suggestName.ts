@@ -9,7 +9,7 @@ function truncateName(text: string): string {
   return `${start.trimEnd()}…`;
 }
 
-function getRoadName({ road }: RecordedPosition): string {
+function formatRoadAndMeter({ road }: RecordedPosition): string {
   if (road === null) return '';
   const { prefix, meter } = splitReference(road.reference);
   const roadName = road.streetName ?? prefix.split(' ')[0];
@@ -18,5 +18,5 @@ function getRoadName({ road }: RecordedPosition): string {
 
 /** `comment`, or else the road and metre, as in `Drammensveien m1660`. Null without either. */
 export function suggestName(position: RecordedPosition, comment: string): string | null {
-  return truncateName(comment || getRoadName(position)) || null;
+  return truncateName(comment || formatRoadAndMeter(position)) || null;
 }

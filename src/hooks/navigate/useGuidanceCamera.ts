@@ -39,11 +39,11 @@ export function useGuidanceCamera(target: GeoPoint, userPoint: GeoPoint | null):
   const [startPoint, setStartPoint] = useState(userPoint);
   if (startPoint === null && userPoint !== null) setStartPoint(userPoint);
 
-  const hasSetOff =
+  const hasLeftStart =
     startPoint !== null &&
     userPoint !== null &&
     getDistanceMeters(startPoint, userPoint) > OVERVIEW_END_METERS;
-  const mode = chosenMode ?? (hasSetOff ? 'following' : 'overview');
+  const mode = chosenMode ?? (hasLeftStart ? 'following' : 'overview');
   const center = userPoint ?? target;
   const { south, west, north, east } = getRouteBounds(route, target);
   const bounds = getPolylineBounds([[south, west], [north, east], toVertex(center)]);

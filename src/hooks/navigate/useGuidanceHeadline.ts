@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { getBearingDegrees } from '@/domain/geometry/bearing';
 import { ARRIVAL_RADIUS_METERS } from '@/domain/routing/arrival';
 import type { Instruction } from '@/domain/routing/progress';
+import { describeInstruction } from '@/formatters/describeInstruction';
 import { selectLocationAccess, selectPositionStatus } from '@/store/slices/positionSlice';
 
-import { describeInstruction } from './describeInstruction';
 import type { Guidance } from './useGuidance';
 import { useAppSelector } from '../common/useAppStore';
 import { useFormatters } from '../common/useFormatters';

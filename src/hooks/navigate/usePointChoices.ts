@@ -7,12 +7,12 @@ import { getTrafficDirection, orientBearing } from '@/domain/matching/directedLi
 import { formatMunicipality } from '@/domain/reference/municipalitySearch';
 import type { ReferencePoint } from '@/domain/reference/resolveReference';
 import { joinDetails } from '@/domain/text/joinDetails';
+import { getRoadName, getRoadTypeLabels } from '@/formatters/describeRoad';
 import { selectMunicipalities } from '@/store/slices/roadDataSlice';
 
 import { useAppSelector } from '../common/useAppStore';
 import { useFormatters } from '../common/useFormatters';
 import { useMapPosition } from '../map/useMapPosition';
-import { getRoadName, getRoadTypeLabels } from '../reference/roadLabels';
 
 interface PointChoice {
   point: ReferencePoint;

@@ -11,17 +11,17 @@ import {
   type RoadReference,
 } from '@/domain/reference/roadReference';
 import type { ReferencePartKind, RoadCategory } from '@/domain/road/roadLink';
+import { describeReferenceError } from '@/formatters/describeReferenceError';
 import { selectShownMatch } from '@/store/slices/positionSlice';
 import { selectMunicipalities } from '@/store/slices/roadDataSlice';
 
-import { describeReferenceError } from './referenceMessages';
+import { useAppSelector } from '../common/useAppStore';
 import {
   createReferenceSchema,
   type NumberFieldName,
   type ReferenceFormValues,
   toFormValues,
-} from './referenceSchema';
-import { useAppSelector } from '../common/useAppStore';
+} from '../forms/referenceSchema';
 
 interface ReferenceFormOptions {
   onChange(): void;

@@ -6,10 +6,13 @@ import { Keyboard } from 'react-native';
 import type { ReferencePoint } from '@/domain/reference/resolveReference';
 import type { RoadReference } from '@/domain/reference/roadReference';
 import { createReferenceTarget } from '@/domain/routing/target';
+import {
+  describeLookupFailure,
+  type LookupFailureMessage,
+} from '@/formatters/describeReferenceError';
 import { lookUpReference, type ReferenceLookup } from '@/store/thunks/lookUpReference';
 import { reportUnexpectedError } from '@/store/thunks/reportUnexpectedError';
 
-import { describeLookupFailure, type LookupFailureMessage } from './referenceMessages';
 import { useStartGuidance } from './useStartGuidance';
 import { useAppDispatch } from '../common/useAppStore';
 

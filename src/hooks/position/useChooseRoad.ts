@@ -1,12 +1,8 @@
-import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 
-import { getCompassDirection } from '@/domain/geometry/bearing';
 import type { RoadOption } from '@/domain/matching/roadMatch';
-import { formatShortReference } from '@/domain/reference/formatReference';
-import { getReference } from '@/domain/reference/roadReference';
 import type { RoadLink } from '@/domain/road/roadLink';
-import { joinDetails } from '@/domain/text/joinDetails';
+import { describeRoadOption, type RoadDescription } from '@/formatters/describeRoad';
 import {
   roadOptionsDismissed,
   roadPinned,
@@ -18,12 +14,6 @@ import {
 
 import { useAppDispatch, useAppSelector } from '../common/useAppStore';
 import { useFormatters } from '../common/useFormatters';
-import { getRoadName, getRoadTypeLabels } from '../reference/roadLabels';
-
-interface RoadDescription {
-  reference: string;
-  details: string;
-}
 
 export interface RoadRow extends RoadDescription {
   key: string;
@@ -40,22 +30,6 @@ interface ChooseRoad {
   handlePin(link: RoadLink): void;
   handleRelease(): void;
   handleDismiss(): void;
-}
-
-export function describeRoadOption(option: RoadOption, t: TFunction): RoadDescription {
-  const { link, travelBearingDegrees } = option;
-  return {
-    reference: formatShortReference(getReference(option)) || t('road.unnumbered'),
-    details: joinDetails([
-      ...getRoadTypeLabels(link, t),
-      t(
-        travelBearingDegrees === null
-          ? 'override.twoWay'
-          : `override.${getCompassDirection(travelBearingDegrees)}`,
-      ),
-      getRoadName(link, t),
-    ]),
-  };
 }
 
 export function useChooseRoad(): ChooseRoad {

@@ -12,13 +12,13 @@ import {
 import { getReference } from '@/domain/reference/roadReference';
 import type { RoadLink } from '@/domain/road/roadLink';
 import { joinDetails } from '@/domain/text/joinDetails';
+import { getRoadName } from '@/formatters/describeRoad';
 import { formatAge } from '@/formatters/formatAge';
 import { selectPosition } from '@/store/slices/positionSlice';
 import { selectMunicipalityName } from '@/store/slices/roadDataSlice';
 import type { RootState } from '@/store/storeTypes';
 
 import { useVisibleSelector } from '../common/useVisibleSelector';
-import { getRoadName } from '../reference/roadLabels';
 
 export interface ReferenceCardContent {
   link: RoadLink;

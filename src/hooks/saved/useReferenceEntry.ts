@@ -7,11 +7,11 @@ import {
   type PositionSnapshot,
   type RecordedPosition,
 } from '@/domain/saved/recordedPosition';
+import { describeLookupFailure, describeReferenceError } from '@/formatters/describeReferenceError';
 import { resolveEnteredReference } from '@/store/thunks/resolveEnteredReference';
 
 import { useFailureReport } from './useFailureReport';
 import { useAppDispatch } from '../common/useAppStore';
-import { describeLookupFailure, describeReferenceError } from '../navigate/referenceMessages';
 
 interface ReferenceEntry {
   suggestedText: string;

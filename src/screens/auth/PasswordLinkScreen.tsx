@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { FormCard } from '@/components/forms/FormCard';
 import { FormMessage } from '@/components/forms/FormMessage';
 import { FormScrollContent } from '@/components/forms/FormScrollContent';
+import { FormTextField } from '@/components/forms/FormTextField';
 import { EMAIL_INPUT_PROPS } from '@/components/forms/inputProps';
 import { RequestErrorBanner } from '@/components/forms/RequestErrorBanner';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
-import { FormTextField } from '@/components/ui/FormTextField';
 import { PushedScreen } from '@/components/ui/PushedScreen';
 import { usePasswordLink } from '@/hooks/auth/usePasswordLink';
 

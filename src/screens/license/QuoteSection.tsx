@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { FormCard } from '@/components/forms/FormCard';
 import { FormMessage } from '@/components/forms/FormMessage';
+import { FormTextField } from '@/components/forms/FormTextField';
 import { RequestErrorBanner } from '@/components/forms/RequestErrorBanner';
 import { Button } from '@/components/ui/Button';
-import { FormTextField } from '@/components/ui/FormTextField';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { useQuoteForm } from '@/hooks/license/useQuoteForm';
 import type { Account } from '@/storage/sessionStorage';

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { FormCard } from '@/components/forms/FormCard';
+import { FormTextField } from '@/components/forms/FormTextField';
 import { EMAIL_INPUT_PROPS } from '@/components/forms/inputProps';
 import { RequestErrorBanner } from '@/components/forms/RequestErrorBanner';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
-import { FormTextField } from '@/components/ui/FormTextField';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { useAddMemberForm } from '@/hooks/license/useAddMemberForm';
 import { SPACING } from '@/theme/metrics';

@@ -3,8 +3,8 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { FormTextField } from '@/components/forms/FormTextField';
 import { Button } from '@/components/ui/Button';
-import { FormTextField } from '@/components/ui/FormTextField';
 import { formatMunicipality, searchMunicipalities } from '@/domain/reference/municipalitySearch';
 import { useAppSelector } from '@/hooks/common/useAppStore';
 import type { ReferenceFields } from '@/hooks/navigate/useReferenceForm';

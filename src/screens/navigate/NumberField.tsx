@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, useWindowDimensions, View } from 'react-native';
 
+import { FormTextField } from '@/components/forms/FormTextField';
 import { AppText } from '@/components/ui/AppText';
-import { FormTextField } from '@/components/ui/FormTextField';
-import type { NumberFieldName } from '@/hooks/navigate/referenceSchema';
+import type { NumberFieldName } from '@/hooks/forms/referenceSchema';
 import type { ReferenceFields } from '@/hooks/navigate/useReferenceForm';
 import { SPACING } from '@/theme/metrics';
 import { FONT_FAMILIES, MAX_FONT_SCALE } from '@/theme/typography';

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { TextInput } from 'react-native-paper';
 
 import { TextField, type TextFieldProps } from '@/components/ui/TextField';
-import { usePaste } from '@/hooks/navigate/usePaste';
+import { usePaste } from '@/hooks/common/usePaste';
 import { MIN_TARGET_SIZE } from '@/theme/metrics';
 import { usePalette } from '@/theme/usePalette';
 

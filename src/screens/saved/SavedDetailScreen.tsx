@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { FormScrollContent } from '@/components/forms/FormScrollContent';
+import { FormTextField } from '@/components/forms/FormTextField';
 import { ActionBar } from '@/components/ui/ActionBar';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { FormTextField } from '@/components/ui/FormTextField';
 import { IconButton } from '@/components/ui/IconButton';
 import { PushedScreen } from '@/components/ui/PushedScreen';
 import type { SavedReference } from '@/domain/saved/savedReference';

@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 
 import { FormCard } from '@/components/forms/FormCard';
 import { FormScrollContent } from '@/components/forms/FormScrollContent';
+import { FormTextField } from '@/components/forms/FormTextField';
 import { PASSWORD_INPUT_PROPS } from '@/components/forms/inputProps';
 import { RequestErrorBanner } from '@/components/forms/RequestErrorBanner';
 import { ExportAllButton } from '@/components/saved/ExportAllButton';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { FormTextField } from '@/components/ui/FormTextField';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { PushedScreen } from '@/components/ui/PushedScreen';

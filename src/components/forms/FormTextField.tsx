@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { type Control, Controller, type FieldPathByValue, type FieldValues } from 'react-hook-form';
 
-import { TextField, type TextFieldProps } from './TextField';
+import { TextField, type TextFieldProps } from '../ui/TextField';
 
 interface FormTextFieldProps<Values extends FieldValues, Output> extends TextFieldProps {
   control: Control<Values, unknown, Output>;

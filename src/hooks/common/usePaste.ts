@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { useServices } from '@/services/ServicesContext';
 import { reportUnexpectedError } from '@/store/thunks/reportUnexpectedError';
 
-import { showToast } from '../common/showToast';
-import { useAppDispatch } from '../common/useAppStore';
+import { showToast } from './showToast';
+import { useAppDispatch } from './useAppStore';
 
 /** A function that passes the clipboard's text to `onText`. */
 export function usePaste(onText: (text: string) => void): () => void {
