@@ -19,10 +19,11 @@ export function loadTarget(preferences: KeyValueStore): Promise<NavigationTarget
   return readStoredValue(preferences, TARGET_KEY, targetSchema);
 }
 
-export function saveTarget(preferences: KeyValueStore, target: NavigationTarget): Promise<void> {
-  return preferences.setItem(TARGET_KEY, JSON.stringify(targetSchema.parse(target)));
-}
-
-export function removeTarget(preferences: KeyValueStore): Promise<void> {
-  return preferences.removeItem(TARGET_KEY);
+export function saveTarget(
+  preferences: KeyValueStore,
+  target: NavigationTarget | null,
+): Promise<void> {
+  return target === null
+    ? preferences.removeItem(TARGET_KEY)
+    : preferences.setItem(TARGET_KEY, JSON.stringify(targetSchema.parse(target)));
 }

@@ -5,11 +5,16 @@ import { createAppStorage } from '@/storage/appStorage';
 
 import { baseApi } from './api/baseApi';
 import { addApiListeners } from './listeners/apiListeners';
+import { addCatalogListeners } from './listeners/catalogListeners';
+import { addCountyListeners } from './listeners/countyListeners';
 import { addLocationListeners } from './listeners/locationListeners';
+import { addLookAheadListeners } from './listeners/lookAheadListeners';
 import { addMatchingListeners } from './listeners/matchingListeners';
 import { addNavigationListeners } from './listeners/navigationListeners';
-import { addRoadDataListeners } from './listeners/roadDataListeners';
+import { addOverrideListeners } from './listeners/overrideListeners';
+import { addRouteListeners } from './listeners/routeListeners';
 import { addSavedListeners } from './listeners/savedListeners';
+import { addScreenOffListeners } from './listeners/screenOffListeners';
 import { addSessionListeners } from './listeners/sessionListeners';
 import { addSettingsListeners } from './listeners/settingsListeners';
 import { addSignalLossListeners } from './listeners/signalLossListeners';
@@ -22,9 +27,14 @@ import { startApp } from './thunks/startApp';
 const LISTENER_GROUPS = [
   addApiListeners,
   addLocationListeners,
+  addOverrideListeners,
   addMatchingListeners,
+  addRouteListeners,
   addNavigationListeners,
-  addRoadDataListeners,
+  addCatalogListeners,
+  addCountyListeners,
+  addLookAheadListeners,
+  addScreenOffListeners,
   addSavedListeners,
   addSessionListeners,
   addSettingsListeners,

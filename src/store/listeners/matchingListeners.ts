@@ -17,7 +17,6 @@ import type { PositionFix } from '@/domain/position/positionFix';
 import { loadSurroundings, type Surroundings } from '@/storage/surroundings';
 
 import { createChangePredicate } from './createChangePredicate';
-import { addOverrideListeners } from './overrideListeners';
 import { noticeRaised } from '../notice';
 import {
   fixReceived,
@@ -130,7 +129,6 @@ export function addMatchingListeners(startListening: StartListening): void {
     return mutex.runExclusive(() => applyCommand(tracking, command, api));
   }
 
-  addOverrideListeners(startListening);
   startListening({
     actionCreator: fixReceived,
     async effect({ payload }, api) {

@@ -8,10 +8,9 @@ import {
 } from '@/domain/routing/arrival';
 import type { NavigationTarget } from '@/domain/routing/target';
 import { loadTargetLink } from '@/storage/routePlanning';
-import { loadTarget, removeTarget, saveTarget } from '@/storage/targetStorage';
+import { loadTarget, saveTarget } from '@/storage/targetStorage';
 
 import { createChangePredicate } from './createChangePredicate';
-import { addRouteListeners } from './routeListeners';
 import { noticeRaised } from '../notice';
 import {
   arrivalChanged,
@@ -68,8 +67,6 @@ async function detectArrival(previousFix: PositionFix | null, api: ListenerApi):
 }
 
 export function addNavigationListeners(startListening: StartListening): void {
-  addRouteListeners(startListening);
-
   startListening({
     predicate: createChangePredicate(selectTarget, selectReading),
     effect: (_action, api) =>
@@ -78,11 +75,8 @@ export function addNavigationListeners(startListening: StartListening): void {
 
   startListening({
     predicate: createChangePredicate(selectUnreachedTarget),
-    effect(_action, { getState, extra }) {
-      const { preferences } = extra.services;
-      const target = selectUnreachedTarget(getState());
-      return target === null ? removeTarget(preferences) : saveTarget(preferences, target);
-    },
+    effect: (_action, { extra, getState }) =>
+      saveTarget(extra.services.preferences, selectUnreachedTarget(getState())),
   });
 
   startListening({
