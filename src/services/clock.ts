@@ -1,4 +1,4 @@
-export type CancelTimer = () => void;
+type CancelTimer = () => void;
 
 export interface Clock {
   /** Milliseconds since the Unix epoch, as set on the phone. */

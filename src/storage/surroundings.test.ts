@@ -7,10 +7,7 @@ import { createLink, getGridPoint } from '../../test/fixtures/links';
 import { createTestServices } from '../../test/support/createTestServices';
 import { storeCompleteLinks } from '../../test/support/storeCompleteLinks';
 
-const LINK = createLink('road', [
-  [0, 0],
-  [100, 0],
-]);
+const LINK = createLink('road', '0,0 100,0');
 const POINT_IN_SWEDEN = { lat: 59.9, lon: 12.6 };
 
 async function createStorageWith(link) {

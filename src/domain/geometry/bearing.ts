@@ -2,7 +2,7 @@ import { type GeoPoint, getPlaneOffset, RADIANS_PER_DEGREE } from './point';
 
 const COMPASS_DIRECTIONS = ['north', 'east', 'south', 'west'] as const;
 
-export type CompassDirection = (typeof COMPASS_DIRECTIONS)[number];
+type CompassDirection = (typeof COMPASS_DIRECTIONS)[number];
 
 /** Maps any angle to [0, 360). */
 export function normalizeBearing(degrees: number): number {

@@ -5,9 +5,9 @@ import type { GeoPoint } from './point';
 import { convertFromUtm, type UtmZone } from './utm';
 import { MAX_INPUT_LENGTH, normalizeInput } from '../text/normalizeInput';
 
-export type CoordinateParseError = 'unrecognized' | 'outside_norway' | 'ambiguous';
+type CoordinateParseError = 'unrecognized' | 'outside_norway' | 'ambiguous';
 
-export type CoordinateParseResult = { point: GeoPoint } | { error: CoordinateParseError };
+type CoordinateParseResult = { point: GeoPoint } | { error: CoordinateParseError };
 
 const UTM_ZONES: UtmZone[] = [32, 33, 35];
 const DEFAULT_UTM_ZONE = 33;

@@ -4,7 +4,7 @@ import type { GeoPoint } from './point';
 
 export type UtmZone = 32 | 33 | 35;
 
-export interface UtmPoint {
+interface UtmPoint {
   easting: number;
   northing: number;
 }

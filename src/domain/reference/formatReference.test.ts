@@ -3,14 +3,7 @@ import { getReference } from './roadReference';
 import { createLink } from '../../../test/fixtures/links';
 
 function getReferenceAt(fraction, fields = {}) {
-  const link = createLink(
-    'link',
-    [
-      [0, 0],
-      [100, 0],
-    ],
-    { fromMeter: 1000, toMeter: 2200, ...fields },
-  );
+  const link = createLink('link', '0,0 100,0', { fromMeter: 1000, toMeter: 2200, ...fields });
   return getReference({ link, fraction });
 }
 

@@ -1,7 +1,7 @@
 import type { PartialReference } from './roadReference';
 
 /** A written reference, split before the metre that changes along the link. */
-export interface ReferenceParts {
+interface ReferenceParts {
   /** `EV6 S78D1`, or `EV18 S53D1 m7191 KD3` on a junction part; empty for an unnumbered road. */
   prefix: string;
   meter: number | null;

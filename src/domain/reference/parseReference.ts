@@ -17,7 +17,7 @@ export type ReferenceParseError =
 
 type Parsed<Value> = Value | { error: ReferenceParseError };
 
-export type ReferenceParseResult = Parsed<{ reference: RoadReference }>;
+type ReferenceParseResult = Parsed<{ reference: RoadReference }>;
 
 const ABBREVIATIONS: [word: RegExp, abbreviation: string][] = [
   [/europave[gi](en)?/g, 'ev'],

@@ -1,19 +1,18 @@
 import { parseReference } from './parseReference';
 import { resolveReference } from './resolveReference';
 import type { RoadReference } from './roadReference';
-import { getGridPoint } from '../../../test/fixtures/links';
-import { createRoad } from '../../../test/fixtures/routing';
+import { createLink, getGridPoint } from '../../../test/fixtures/links';
 import { getDistanceMeters } from '../geometry/point';
 import type { RoadLink } from '../road/roadLink';
 
-const FIRST = createRoad('first', '0,0 100,0', { fromMeter: 1000.4, toMeter: 1100.4 });
-const SECOND = createRoad('second', '100,0 300,0', { fromMeter: 1100.4, toMeter: 1299.6 });
-const RAMP = createRoad('ramp', '100,0 100,80', {
+const FIRST = createLink('first', '0,0 100,0', { fromMeter: 1000.4, toMeter: 1100.4 });
+const SECOND = createLink('second', '100,0 300,0', { fromMeter: 1100.4, toMeter: 1299.6 });
+const RAMP = createLink('ramp', '100,0 100,80', {
   referencePart: { kind: 'KD', number: 2, anchorMeter: 1100.4 },
 });
 const MUNICIPAL_ROADS = [
-  createRoad('here', '0,0 100,0', { roadCategory: 'K', municipalityNumber: 3205 }),
-  createRoad('there', '0,9000 100,9000', { roadCategory: 'K', municipalityNumber: 3201 }),
+  createLink('here', '0,0 100,0', { roadCategory: 'K', municipalityNumber: 3205 }),
+  createLink('there', '0,9000 100,9000', { roadCategory: 'K', municipalityNumber: 3201 }),
 ];
 
 function resolveText(text: string, links: RoadLink[]) {
@@ -50,8 +49,8 @@ test.each([
 
 test('each carriageway gives a point', () => {
   const links = [
-    createRoad('east', '0,0 100,0', { travelDirection: 'forward' }),
-    createRoad('west', '0,1 100,1', { travelDirection: 'backward' }),
+    createLink('east', '0,0 100,0', { travelDirection: 'forward' }),
+    createLink('west', '0,1 100,1', { travelDirection: 'backward' }),
   ];
 
   expect(findLinkIds('EV6 S78D1 m50', links)).toEqual(['east', 'west']);

@@ -14,7 +14,7 @@ export interface ReferencePoint extends LinkPosition {
   point: GeoPoint;
 }
 
-export interface MeterRange {
+interface MeterRange {
   fromMeter: number;
   toMeter: number;
 }

@@ -13,7 +13,7 @@ export type ReferencePartKind = 'KD' | 'SD';
 
 export type TravelDirection = 'both' | 'forward' | 'backward';
 export type RoadType = 'road' | 'ramp' | 'roundabout' | 'footCycle' | 'ferry';
-export type StructureType = 'tunnel' | 'bridge';
+type StructureType = 'tunnel' | 'bridge';
 
 /**
  * One NVDB segment. The geometry, positions and nodes are oriented so that metres ascend.

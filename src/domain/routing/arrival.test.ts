@@ -1,7 +1,7 @@
 import { classifyArrival, hasReachedTarget } from './arrival';
 import { createFix, getFixTime } from '../../../test/fixtures/drives';
-import { getGridPoint } from '../../../test/fixtures/links';
-import { COUNTY_ROAD, createRoad } from '../../../test/fixtures/routing';
+import { createLink, getGridPoint } from '../../../test/fixtures/links';
+import { COUNTY_ROAD } from '../../../test/fixtures/routing';
 import type { RoadLink } from '../road/roadLink';
 
 const TARGET = getGridPoint(0, 0);
@@ -30,7 +30,7 @@ test.each<[Partial<RoadLink>, string]>([
   [{ ...COUNTY_ROAD, structureType: 'bridge' }, 'offBridge'],
   [{ ...COUNTY_ROAD, structureType: 'tunnel' }, 'offTunnel'],
 ])("a target link that differs from the user's by %j gives %s", (fields, expected) => {
-  const userLink = createRoad('user', '0,0 100,0', { travelDirection: 'forward' });
+  const userLink = createLink('user', '0,0 100,0', { travelDirection: 'forward' });
 
   expect(classifyArrival(userLink, { ...userLink, ...fields })).toBe(expected);
 });

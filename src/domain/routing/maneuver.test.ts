@@ -1,9 +1,10 @@
-import { COUNTY_ROAD, createRoad } from '../../../test/fixtures/routing';
+import { createLink } from '../../../test/fixtures/links';
+import { COUNTY_ROAD } from '../../../test/fixtures/routing';
 import { findTestRoute } from '../../../test/support/findTestRoute';
 import type { RoadLink } from '../road/roadLink';
 
-const APPROACH = createRoad('approach', '0,-200 0,0');
-const STRAIGHT = createRoad('straight', '0,0 0,200');
+const APPROACH = createLink('approach', '0,-200 0,0');
+const STRAIGHT = createLink('straight', '0,0 0,200');
 const JUNCTION_PART = {
   referencePart: { kind: 'KD', number: 1, anchorMeter: 200 },
   travelDirection: 'forward',
@@ -19,27 +20,27 @@ test.each([
   ['left', '0,0 -200,0'],
   ['right', '200,0 0,0'],
 ])('a side road on the %s is a turn', async (side, path) => {
-  expect(await findActions([STRAIGHT, createRoad('side', path, COUNTY_ROAD)])).toEqual([
+  expect(await findActions([STRAIGHT, createLink('side', path, COUNTY_ROAD)])).toEqual([
     { kind: 'turn', side },
   ]);
 });
 
 test('passing a side road needs no manoeuvre', async () => {
-  expect(await findActions([createRoad('side', '0,0 200,0', COUNTY_ROAD), STRAIGHT])).toEqual([]);
+  expect(await findActions([createLink('side', '0,0 200,0', COUNTY_ROAD), STRAIGHT])).toEqual([]);
 });
 
 test('a bend without a junction needs no manoeuvre', async () => {
-  expect(await findActions([createRoad('bend', '0,0 200,0')])).toEqual([]);
+  expect(await findActions([createLink('bend', '0,0 200,0')])).toEqual([]);
 });
 
 test('following the road round a corner is a turn when another road goes straight on', async () => {
   expect(
-    await findActions([{ ...STRAIGHT, ...COUNTY_ROAD }, createRoad('corner', '0,0 200,0')]),
+    await findActions([{ ...STRAIGHT, ...COUNTY_ROAD }, createLink('corner', '0,0 200,0')]),
   ).toEqual([{ kind: 'turn', side: 'right' }]);
 });
 
 test('leaving by a ramp names its side', async () => {
-  expect(await findActions([STRAIGHT, createRoad('ramp', '0,0 30,200', RAMP)])).toEqual([
+  expect(await findActions([STRAIGHT, createLink('ramp', '0,0 30,200', RAMP)])).toEqual([
     { kind: 'ramp', side: 'right' },
   ]);
 });
@@ -47,19 +48,19 @@ test('leaving by a ramp names its side', async () => {
 test('a short connector at a right angle does not make a ramp a turn', async () => {
   const links = [
     STRAIGHT,
-    createRoad('connector', '0,0 5,0', RAMP),
-    createRoad('ramp', '5,0 30,200', RAMP),
+    createLink('connector', '0,0 5,0', RAMP),
+    createLink('ramp', '5,0 30,200', RAMP),
   ];
 
   expect(await findActions(links)).toEqual([{ kind: 'ramp', side: 'right' }]);
 });
 
 test('passing a ramp needs no manoeuvre', async () => {
-  expect(await findActions([createRoad('ramp', '0,0 30,200', RAMP), STRAIGHT])).toEqual([]);
+  expect(await findActions([createLink('ramp', '0,0 30,200', RAMP), STRAIGHT])).toEqual([]);
 });
 
 test('another road at a narrow angle is a fork', async () => {
-  expect(await findActions([STRAIGHT, createRoad('fork', '0,0 -60,200', COUNTY_ROAD)])).toEqual([
+  expect(await findActions([STRAIGHT, createLink('fork', '0,0 -60,200', COUNTY_ROAD)])).toEqual([
     { kind: 'fork', side: 'left' },
   ]);
 });
@@ -70,9 +71,9 @@ test.each([
 ])('two right turns %i m apart are %i manoeuvres', async (gapMeters, expectedCount) => {
   const links = [
     STRAIGHT,
-    createRoad('crossing', `0,0 ${gapMeters},0`, COUNTY_ROAD),
-    createRoad('onward', `${gapMeters},0 200,0`, COUNTY_ROAD),
-    createRoad('side', `${gapMeters},0 100,-200`, { roadCategory: 'K' }),
+    createLink('crossing', `0,0 ${gapMeters},0`, COUNTY_ROAD),
+    createLink('onward', `${gapMeters},0 200,0`, COUNTY_ROAD),
+    createLink('side', `${gapMeters},0 100,-200`, { roadCategory: 'K' }),
   ];
 
   expect(await findActions(links)).toHaveLength(expectedCount);
@@ -82,9 +83,9 @@ test('crossing the median onto the opposite carriageway is one U-turn', async ()
   const { maneuvers } = await findTestRoute([
     { ...APPROACH, travelDirection: 'forward' },
     STRAIGHT,
-    createRoad('median', '0,0 -10,0', COUNTY_ROAD),
-    createRoad('side', '-10,0 -200,0', COUNTY_ROAD),
-    createRoad('opposite', '-10,-200 -10,0', { travelDirection: 'backward' }),
+    createLink('median', '0,0 -10,0', COUNTY_ROAD),
+    createLink('side', '-10,0 -200,0', COUNTY_ROAD),
+    createLink('opposite', '-10,-200 -10,0', { travelDirection: 'backward' }),
   ]);
 
   expect(maneuvers.map(({ action }) => action)).toEqual([{ kind: 'turnAround' }]);
@@ -92,8 +93,8 @@ test('crossing the median onto the opposite carriageway is one U-turn', async ()
 
 test('a ferry of several links is boarded once', async () => {
   const links = [
-    createRoad('out', '0,0 0,900', { roadType: 'ferry' }),
-    createRoad('in', '0,900 0,1800', { roadType: 'ferry' }),
+    createLink('out', '0,0 0,900', { roadType: 'ferry' }),
+    createLink('in', '0,900 0,1800', { roadType: 'ferry' }),
   ];
 
   expect(await findActions(links)).toEqual([{ kind: 'ferry' }]);
@@ -101,11 +102,11 @@ test('a ferry of several links is boarded once', async () => {
 
 describe('in a roundabout', () => {
   const RING = ['0,0 20,20', '20,20 0,40', '0,40 -20,20', '-20,20 0,0'].map((path) =>
-    createRoad(path, path, { ...JUNCTION_PART, roadType: 'roundabout' }),
+    createLink(path, path, { ...JUNCTION_PART, roadType: 'roundabout' }),
   );
-  const EAST = createRoad('east', '20,20 200,20', COUNTY_ROAD);
-  const NORTH = createRoad('north', '0,40 0,200');
-  const WEST = createRoad('west', '-20,20 -200,20', COUNTY_ROAD);
+  const EAST = createLink('east', '20,20 200,20', COUNTY_ROAD);
+  const NORTH = createLink('north', '0,40 0,200');
+  const WEST = createLink('west', '-20,20 -200,20', COUNTY_ROAD);
 
   test('the exits are counted', async () => {
     expect(await findActions([...RING, EAST, NORTH, WEST])).toEqual([
@@ -124,8 +125,8 @@ describe('in a roundabout', () => {
   });
 
   test('the two-way connector of a one-way entry is not an exit', async () => {
-    const connector = createRoad('connector', '20,20 25,20', COUNTY_ROAD);
-    const entry = createRoad('entry', '200,20 25,20', {
+    const connector = createLink('connector', '20,20 25,20', COUNTY_ROAD);
+    const entry = createLink('entry', '200,20 25,20', {
       ...COUNTY_ROAD,
       travelDirection: 'forward',
     });

@@ -2,8 +2,8 @@ import fc from 'fast-check';
 
 import { getLinkCost } from './cost';
 import { searchPath } from './searchPath';
+import { createLink } from '../../../test/fixtures/links';
 import { createRandom, getRandomInteger } from '../../../test/fixtures/random';
-import { createRoad } from '../../../test/fixtures/routing';
 import { getDijkstraCost } from '../../../test/support/dijkstra';
 import {
   createRoadSource,
@@ -13,9 +13,9 @@ import {
 import { getPolylineBounds } from '../geometry/polyline';
 import { ROAD_CATEGORIES, type RoadLink } from '../road/roadLink';
 
-const START = createRoad('start', '-100,0 0,0');
-const END = createRoad('end', '400,0 500,0');
-const DETOUR = createRoad('detour', '0,0 200,100 400,0');
+const START = createLink('start', '-100,0 0,0');
+const END = createLink('end', '400,0 500,0');
+const DETOUR = createLink('detour', '0,0 200,100 400,0');
 
 async function findLinkIds(links: RoadLink[], options?: TestRouteOptions) {
   const { steps } = await findTestRoute(links, options);
@@ -23,7 +23,7 @@ async function findLinkIds(links: RoadLink[], options?: TestRouteOptions) {
 }
 
 test('takes the shorter of two equal roads', async () => {
-  expect(await findLinkIds([START, DETOUR, createRoad('direct', '0,0 400,0'), END])).toEqual([
+  expect(await findLinkIds([START, DETOUR, createLink('direct', '0,0 400,0'), END])).toEqual([
     'start',
     'direct',
     'end',
@@ -38,27 +38,27 @@ test.each<[string, Partial<RoadLink>]>([
   ['a private road', { roadCategory: 'P' }],
   ['a lay-by', { referencePart: { kind: 'SD', number: 1, anchorMeter: 0 } }],
 ])('makes a short detour around %s', async (_description, fields) => {
-  const links = [START, DETOUR, createRoad('direct', '0,0 400,0', fields), END];
+  const links = [START, DETOUR, createLink('direct', '0,0 400,0', fields), END];
 
   expect(await findLinkIds(links)).toEqual(['start', 'detour', 'end']);
 });
 
 test('uses a road without a reference', async () => {
-  const unnumbered = createRoad('unnumbered', '0,0 400,0', { roadCategory: null, phase: null });
+  const unnumbered = createLink('unnumbered', '0,0 400,0', { roadCategory: null, phase: null });
 
   expect(await findLinkIds([START, unnumbered, END])).toEqual(['start', 'unnumbered', 'end']);
 });
 
 test('links that cross without a node are not connected', async () => {
-  await expect(findLinkIds([START, createRoad('bridge', '-50,-50 -50,50')])).rejects.toThrow(
+  await expect(findLinkIds([START, createLink('bridge', '-50,-50 -50,50')])).rejects.toThrow(
     'unreachable',
   );
 });
 
 describe('with the destination behind the vehicle', () => {
-  const BEHIND = createRoad('behind', '-200,0 -100,0');
+  const BEHIND = createLink('behind', '-200,0 -100,0');
   const createLoop = (northMeters: number) =>
-    createRoad('loop', `0,0 0,${northMeters} -100,${northMeters} -100,0`);
+    createLink('loop', `0,0 0,${northMeters} -100,${northMeters} -100,0`);
 
   test('continues around a short loop', async () => {
     expect(await findLinkIds([START, createLoop(440), BEHIND], { direction: 'ascending' })).toEqual(
@@ -91,8 +91,8 @@ test.each([
   [449_000, 'found'],
   [451_000, 'tooFar'],
 ])('with %i nodes loaded before the last block, the result is %s', async (nodeCount, expected) => {
-  const distant = createRoad('distant', '9000,0 9100,0');
-  const source = await createRoadSource([START, createRoad('long', '0,0 9000,0'), distant]);
+  const distant = createLink('distant', '9000,0 9100,0');
+  const source = await createRoadSource([START, createLink('long', '0,0 9000,0'), distant]);
   const [edge] = await source.getEdgesInBounds(getPolylineBounds(distant.geometry));
   const sideRoads = Array.from({ length: nodeCount }, (_, index) => ({
     ...edge,
@@ -121,14 +121,14 @@ describe('on a lattice with random categories and one-way roads', () => {
     const east = (Math.floor(index / 2) % SIZE) * 700;
     const north = Math.floor(index / 2 / SIZE) * 700;
     const end = index % 2 === 0 ? [east + 700, north] : [east, north + 700];
-    return createRoad(`link-${index}`, `${east},${north} ${end}`, {
+    return createLink(`link-${index}`, `${east},${north} ${end}`, {
       roadCategory: ROAD_CATEGORIES[getRandomInteger(random, 0, 5)],
       travelDirection: (['both', 'both', 'both', 'forward', 'backward'] as const)[
         getRandomInteger(random, 0, 4)
       ],
     });
   });
-  const island = createRoad('island', '20300,20300 20400,20400', { startNodeId: 'quay' });
+  const island = createLink('island', '20300,20300 20400,20400', { startNodeId: 'quay' });
   const pendingSource = createRoadSource([...links, island]);
 
   test("the cost equals Dijkstra's", async () => {

@@ -2,7 +2,7 @@ import { secondsInHour } from 'date-fns/constants';
 
 export const UNIT_SYSTEMS = ['metric', 'imperial'] as const;
 
-export type UnitSystem = (typeof UNIT_SYSTEMS)[number];
+type UnitSystem = (typeof UNIT_SYSTEMS)[number];
 
 const UNITS = {
   metric: { short: { symbol: 'm', meters: 1 }, long: { symbol: 'km', meters: 1000 } },

@@ -22,7 +22,7 @@ const OVERVIEW_SCALE = 1.6;
 
 type CameraMode = 'overview' | 'following' | 'released';
 
-export interface GuidanceCamera {
+interface GuidanceCamera {
   camera: MapCamera;
   mode: CameraMode;
   setMode(mode: CameraMode): void;

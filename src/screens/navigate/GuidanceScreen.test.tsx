@@ -3,18 +3,18 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import type { MapLine } from '@/services/map';
 
 import { createDrive, createFix, type DriveOptions } from '../../../test/fixtures/drives';
-import { parseOffsets } from '../../../test/fixtures/links';
-import { BRIDGE_LOOP_LINKS, createRoad, DISTANT_LINKS } from '../../../test/fixtures/routing';
+import { createLink } from '../../../test/fixtures/links';
+import { BRIDGE_LOOP_LINKS, DISTANT_LINKS } from '../../../test/fixtures/routing';
 import { renderApp } from '../../../test/support/renderApp';
 import { startNavigation } from '../../../test/support/startNavigation';
 
-const CYCLE_PATH = createRoad('path', '1500,0 1500,-200', {
+const CYCLE_PATH = createLink('path', '1500,0 1500,-200', {
   subsection: 100,
   roadType: 'footCycle',
 });
 
 function createPathDrive(path: string, options?: DriveOptions) {
-  return createDrive(parseOffsets(path), { speed: 25, ...options });
+  return createDrive(path, { speed: 25, ...options });
 }
 
 /** Starts guidance at EV6 m400, driving east, 2 s after the start of the clock. */

@@ -1,16 +1,17 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { createFix } from '../../../test/fixtures/drives';
-import { BRIDGE_LOOP_LINKS, createRoad } from '../../../test/fixtures/routing';
+import { createLink } from '../../../test/fixtures/links';
+import { BRIDGE_LOOP_LINKS } from '../../../test/fixtures/routing';
 import { renderApp } from '../../../test/support/renderApp';
 import { startNavigation } from '../../../test/support/startNavigation';
 
 const LINKS = [
   ...BRIDGE_LOOP_LINKS,
-  createRoad('eastbound', '2000,0 3000,-10', { section: 79, travelDirection: 'forward' }),
-  createRoad('westbound', '2000,0 3000,10', { section: 79, travelDirection: 'backward' }),
-  createRoad('here', '0,0 0,400', { roadCategory: 'K' }),
-  createRoad('there', '0,5000 0,5400', { roadCategory: 'K', municipalityNumber: 3201 }),
+  createLink('eastbound', '2000,0 3000,-10', { section: 79, travelDirection: 'forward' }),
+  createLink('westbound', '2000,0 3000,10', { section: 79, travelDirection: 'backward' }),
+  createLink('here', '0,0 0,400', { roadCategory: 'K' }),
+  createLink('there', '0,5000 0,5400', { roadCategory: 'K', municipalityNumber: 3201 }),
 ];
 
 async function renderForm() {

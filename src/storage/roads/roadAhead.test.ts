@@ -4,22 +4,9 @@ import { getRoadPointsAhead } from './roadAhead';
 import { createLink, GRID_ORIGIN } from '../../../test/fixtures/links';
 import { createDirectRoadSync } from '../../../test/support/directRoadSync';
 
-const FIRST = createLink('first', [
-  [0, 0],
-  [500, 0],
-]);
-const BEND = createLink('bend', [
-  [500, 0],
-  [500, 1000],
-]);
-const SIDE_ROAD = createLink(
-  'side',
-  [
-    [500, 0],
-    [2000, 0],
-  ],
-  { roadCategory: 'F' },
-);
+const FIRST = createLink('first', '0,0 500,0');
+const BEND = createLink('bend', '500,0 500,1000');
+const SIDE_ROAD = createLink('side', '500,0 2000,0', { roadCategory: 'F' });
 
 async function getLastOffset(start, distanceMeters) {
   const sync = createDirectRoadSync([FIRST, BEND, SIDE_ROAD]);

@@ -14,17 +14,8 @@ import { selectDataStatus } from '../selectors/roadDataSelectors';
 import { selectPositionStatus, selectReading } from '../slices/positionSlice';
 import { downloadTiles } from '../thunks/lookAheadThunks';
 
-const ROAD = createLink('road', [
-  [0, 0],
-  [20_000, 0],
-]);
-const DRIVE = createDrive(
-  [
-    [0, 0],
-    [1000, 0],
-  ],
-  { speed: 25 },
-);
+const ROAD = createLink('road', '0,0 20000,0');
+const DRIVE = createDrive('0,0 1000,0', { speed: 25 });
 
 async function launchAtRest(serverLinks = [ROAD]) {
   const app = await launchApp({ serverLinks });
@@ -94,10 +85,7 @@ describe('at rest without data', () => {
   );
 
   test('the corner of four tiles that each fill a response is matched within 3 s', async () => {
-    const diagonal = createLink('diagonal', [
-      [0, 0],
-      [1000, 1000],
-    ]);
+    const diagonal = createLink('diagonal', '0,0 1000,1000');
     const app = await launchApp({ serverLinks: [diagonal] });
     app.services.roadServer.options.corridorLinkLimit = 1;
 

@@ -4,8 +4,8 @@ import { createPointTarget } from '@/domain/routing/target';
 import { waitForDelay } from '@/services/clock';
 
 import { createDrive, type DriveOptions } from '../../../test/fixtures/drives';
-import { getGridPoint, parseOffsets } from '../../../test/fixtures/links';
-import { BRIDGE_LOOP_LINKS, COUNTY_ROAD, createRoad } from '../../../test/fixtures/routing';
+import { createLink, getGridPoint } from '../../../test/fixtures/links';
+import { BRIDGE_LOOP_LINKS, COUNTY_ROAD } from '../../../test/fixtures/routing';
 import { killApp } from '../../../test/support/createTestServices';
 import { launchApp } from '../../../test/support/launchApp';
 import {
@@ -31,7 +31,7 @@ async function launchGuidance(target = BRIDGE_TARGET, cachedLinks: RoadLink[] = 
     getNavigation,
     roads: app.store.dispatch((_dispatch, _getState, { storage }) => storage.roads),
     drivePath: (path: string, options?: DriveOptions) =>
-      app.playFixes(createDrive(parseOffsets(path), { speed: 20, ...options })),
+      app.playFixes(createDrive(path, { speed: 20, ...options })),
     getRoadMeters() {
       const { route, progress } = getNavigation();
       return Math.round(getRemainingMeters(route!, progress!));
@@ -69,7 +69,7 @@ describe('the route', () => {
   test('takes a shorter road that a county update brings', async () => {
     const app = await launchGuidance();
     await app.drivePath('800,0 900,0');
-    app.services.roadServer.upsertLinks([createRoad('shortcut', '1000,0 500,50', COUNTY_ROAD)]);
+    app.services.roadServer.upsertLinks([createLink('shortcut', '1000,0 500,50', COUNTY_ROAD)]);
 
     app.store.dispatch(countySyncRequested(BRIDGE_LOOP_LINKS[0].county));
     await app.advanceClock(1000);
@@ -78,14 +78,14 @@ describe('the route', () => {
   });
 
   test('is recalculated after a missed turn', async () => {
-    const nextTurn = createRoad('next', '1200,0 1200,-50 500,-50', {
+    const nextTurn = createLink('next', '1200,0 1200,-50 500,-50', {
       ...COUNTY_ROAD,
       roadCategory: 'K',
     });
     const [west, , loop, bridge] = BRIDGE_LOOP_LINKS;
     const app = await launchGuidance(BRIDGE_TARGET, [
       west,
-      createRoad('east', '1000,0 1200,0'),
+      createLink('east', '1000,0 1200,0'),
       nextTurn,
       loop,
       bridge,
@@ -178,7 +178,7 @@ describe('arrival', () => {
   });
 
   test('is not claimed for an estimated position in a tunnel', async () => {
-    const tunnel = createRoad('east', '1000,0 2000,0', { structureType: 'tunnel' });
+    const tunnel = createLink('east', '1000,0 2000,0', { structureType: 'tunnel' });
     const app = await launchGuidance(EAST_TARGET, [BRIDGE_LOOP_LINKS[0], tunnel]);
     await app.drivePath('900,0 1040,0');
 

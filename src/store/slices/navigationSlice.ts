@@ -21,7 +21,7 @@ export interface RouteTracking {
   isOffRoute: boolean;
 }
 
-export interface NavigationState extends RouteTracking {
+interface NavigationState extends RouteTracking {
   target: NavigationTarget | null;
   arrival: Arrival | null;
   /** The result of the last search: at most one of `route` and `failure` is set. */

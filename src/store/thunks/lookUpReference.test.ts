@@ -3,15 +3,16 @@ import type { RoadReference } from '@/domain/reference/roadReference';
 
 import { lookUpReference } from './lookUpReference';
 import { createFix } from '../../../test/fixtures/drives';
-import { BRIDGE_LOOP_LINKS, createRoad, DISTANT_LINKS } from '../../../test/fixtures/routing';
+import { createLink } from '../../../test/fixtures/links';
+import { BRIDGE_LOOP_LINKS, DISTANT_LINKS } from '../../../test/fixtures/routing';
 import { launchApp } from '../../../test/support/launchApp';
 
 async function launchWithRoads() {
   const app = await launchApp({
-    cachedLinks: [...BRIDGE_LOOP_LINKS, createRoad('near', '0,100 100,100', { roadCategory: 'K' })],
+    cachedLinks: [...BRIDGE_LOOP_LINKS, createLink('near', '0,100 100,100', { roadCategory: 'K' })],
     serverLinks: [
       ...DISTANT_LINKS,
-      createRoad('far', '30000,100 30100,100', {
+      createLink('far', '30000,100 30100,100', {
         roadCategory: 'K',
         county: 33,
         municipalityNumber: 3312,
