@@ -98,6 +98,37 @@ test('a pin keeps its section inside a corner, where the next section is nearer'
   expect(getRoadName(state)).toBe('second');
 });
 
+describe('a pin on a section that starts beyond a roundabout', () => {
+  const links = [
+    ...createRoadLinks('before', '0,0 100,0'),
+    ...createRoadLinks('beyond', '130,0 300,0', { section: 79 }),
+  ];
+
+  test('shows that section while the user approaches it on the nearer one', () => {
+    const states = matchWithPin(links, 'beyond-0', drivePath('90,0 200,0', { speed: 5 }));
+
+    expect(getRoadSequence(states)).toEqual(['beyond']);
+  });
+
+  test('follows the road once the user has moved away by more than the accuracy', () => {
+    const states = matchWithPin(links, 'beyond-0', drivePath('90,0 82,0', { speed: 4 }));
+
+    expect(states.map(getRoadName)).toEqual(['beyond', 'beyond', 'before']);
+  });
+});
+
+test('a pin takes the carriageway of the travel direction where a road resumes divided', () => {
+  const links = [
+    ...createRoadLinks('two-way', '0,0 200,0'),
+    ...createRoadLinks('eastbound', '230,-6 600,-6', { travelDirection: 'forward' }),
+    ...createRoadLinks('westbound', '230,6 600,6', { travelDirection: 'backward' }),
+  ];
+
+  const states = matchWithPin(links, 'two-way-0', drivePath('0,2 600,2'));
+
+  expect(getRoadSequence(states)).toEqual(['two-way', 'eastbound']);
+});
+
 test('a pin moves to the links that a sync put in place of its road', () => {
   const [pinned] = matchWithPin(LINKS, 'parallel-2', createStop([50, 0], 1));
   const resurveyed = createRoadLinks('resurveyed', '0,21 200,21', { roadNumber: 7 });
@@ -138,9 +169,9 @@ describe('automatic release', () => {
   }
 
   test.each([
-    [101, 10, undefined],
-    [101, 9, 'manual'],
-    [99, 60, 'manual'],
+    [100.1, 10, undefined],
+    [100.1, 9, 'manual'],
+    [99.9, 60, 'manual'],
   ])('%d m away for %d s leaves the mode %s', (distanceMeters, seconds, expectedMode) => {
     const states = matchAfterPin(createDistantStop(distanceMeters, seconds));
 

@@ -4,10 +4,10 @@ import {
   projectOntoLink,
   projectOntoLinks,
 } from './candidates';
-import { getHeadingDirection, METER_DIRECTIONS } from './directedLink';
+import { getHeadingDirection, isAgainstTraffic, METER_DIRECTIONS } from './directedLink';
 import type { LinkIndex } from './linkIndex';
 import type { Motion } from './motion';
-import { isSameCarriageway, isSameSubsection } from './roadIdentity';
+import { isSameCarriageway, isSameStretch, isSameSubsection } from './roadIdentity';
 import type { MeterDirection } from './roadMatch';
 import { getRoadLinks } from './roadTrace';
 import type { RoadLink } from '../road/roadLink';
@@ -23,14 +23,19 @@ export interface Override {
   /** The point of that road that is nearest to the last fix. */
   candidate: Candidate;
   direction: MeterDirection | null;
+  /** Within this distance the pin waits at the end of a picked road. 0 once the pin has moved on. */
+  holdRadiusMeters: number;
   /** The time since which every fix has been beyond `RELEASE_DISTANCE_METERS`. */
   distantSinceSeconds: number | null;
 }
 
 export function createOverride(link: RoadLink, motion: Motion): Override {
+  const candidate = projectOntoLink(link, motion.point);
+  const pickedMeters = Math.min(candidate.distanceMeters, CANDIDATE_RADIUS_METERS);
   return {
-    candidate: projectOntoLink(link, motion.point),
+    candidate,
     direction: null,
+    holdRadiusMeters: pickedMeters + motion.accuracyMeters,
     distantSinceSeconds: null,
   };
 }
@@ -59,6 +64,36 @@ function isAtRoadEnd({ link, fraction }: Candidate, roadLinks: RoadLink[]): bool
   );
 }
 
+/**
+ * The end of a picked section or carriageway that the user has neither reached nor moved away from.
+ * Another part of the same road can be nearer, but the user chose this one.
+ */
+function findHeldEnd(override: Override, motion: Motion, linkIndex: LinkIndex): Candidate | null {
+  if (override.holdRadiusMeters === 0) return null;
+
+  const pickedLinks = getConnectedLinks(override, motion, linkIndex).filter((link) =>
+    isSameStretch(link, override.candidate.link),
+  );
+  const [nearest] = projectOntoLinks(pickedLinks, motion.point);
+  if (!nearest || nearest.distanceMeters > override.holdRadiusMeters) return null;
+  return isAtRoadEnd(nearest, pickedLinks) ? nearest : null;
+}
+
+/** The road resumes without a shared node after a roundabout, or after a sync replaced its links. */
+function getResumingLinks(
+  { candidate, direction }: Override,
+  motion: Motion,
+  linkIndex: LinkIndex,
+): RoadLink[] {
+  const isOncoming = (link: RoadLink): boolean =>
+    candidate.link.travelDirection === 'both' &&
+    direction !== null &&
+    isAgainstTraffic({ link, direction });
+  return linkIndex
+    .getLinksNear(motion.point, RELEASE_DISTANCE_METERS)
+    .filter((link) => isSameCarriageway(link, candidate.link) && !isOncoming(link));
+}
+
 function followRoad(override: Override, motion: Motion, linkIndex: LinkIndex): Candidate {
   const pinnedLink = override.candidate.link;
   const connectedLinks = getConnectedLinks(override, motion, linkIndex);
@@ -68,11 +103,7 @@ function followRoad(override: Override, motion: Motion, linkIndex: LinkIndex): C
   const isStanding = motion.travelledMeters === 0;
   if (nearest && (isStanding || !isAtRoadEnd(nearest, subsectionLinks))) return nearest;
 
-  // The road resumes without a shared node after a roundabout, or a sync replaced its links.
-  const resumingLinks = linkIndex
-    .getLinksNear(motion.point, RELEASE_DISTANCE_METERS)
-    .filter((link) => isSameCarriageway(link, pinnedLink));
-  const links = [...connectedLinks, ...resumingLinks];
+  const links = [...connectedLinks, ...getResumingLinks(override, motion, linkIndex)];
   return projectOntoLinks(links, motion.point)[0] ?? projectOntoLink(pinnedLink, motion.point);
 }
 
@@ -92,14 +123,19 @@ export function updateOverride(
   motion: Motion,
   linkIndex: LinkIndex,
 ): Override | null {
-  const candidate = followRoad(override, motion, linkIndex);
-  const direction = updateDirection(override.direction, candidate, motion);
+  const heldEnd = findHeldEnd(override, motion, linkIndex);
+  const candidate = heldEnd ?? followRoad(override, motion, linkIndex);
+  const moved = {
+    candidate,
+    direction: updateDirection(override.direction, candidate, motion),
+    holdRadiusMeters: heldEnd ? override.holdRadiusMeters : 0,
+  };
   const isDistant =
     candidate.distanceMeters > RELEASE_DISTANCE_METERS &&
     motion.accuracyMeters <= MAX_RELEASE_ACCURACY_METERS;
-  if (!isDistant) return { candidate, direction, distantSinceSeconds: null };
+  if (!isDistant) return { ...moved, distantSinceSeconds: null };
 
   const distantSinceSeconds = override.distantSinceSeconds ?? motion.point.timeSeconds;
   const isExpired = motion.point.timeSeconds - distantSinceSeconds >= RELEASE_DELAY_SECONDS;
-  return isExpired ? null : { candidate, direction, distantSinceSeconds };
+  return isExpired ? null : { ...moved, distantSinceSeconds };
 }

@@ -3,11 +3,12 @@ import type { RoadLink } from '../road/roadLink';
 
 /**
  * Whether two links belong to one road, in any section. Its ramps, roundabouts, lay-bys and cycle
- * paths share its number, but are roads of their own.
+ * paths share its number, but are roads of their own. A road without a number is one link sequence.
  */
 export function isSameRoad(a: RoadLink, b: RoadLink): boolean {
   return (
     a.roadNumber === b.roadNumber &&
+    (a.roadNumber !== null || a.sequenceId === b.sequenceId) &&
     a.roadCategory === b.roadCategory &&
     a.phase === b.phase &&
     (a.municipalityNumber === b.municipalityNumber || !isNumberedPerMunicipality(a.roadCategory)) &&
@@ -20,6 +21,11 @@ export function isSameRoad(a: RoadLink, b: RoadLink): boolean {
 
 export function isSameSubsection(a: RoadLink, b: RoadLink): boolean {
   return a.section === b.section && a.subsection === b.subsection && isSameRoad(a, b);
+}
+
+/** Whether two links of one subsection are both two-way, or both one-way in one direction. */
+export function isSameStretch(a: RoadLink, b: RoadLink): boolean {
+  return a.travelDirection === b.travelDirection && isSameSubsection(a, b);
 }
 
 /** Whether two links of one road are one-way in opposite directions. */

@@ -27,6 +27,13 @@ test('each road and carriageway within 50 m has one option, nearest first', () =
   expect(getNames(getOptionsAt([170, 0]))).toEqual(['eastbound', 'westbound', 'ramp', 'path']);
 });
 
+test.each([
+  [49.9, ['street']],
+  [50.1, []],
+])('a road %d m away gives the options %p', (distanceMeters, expectedNames) => {
+  expect(getNames(getOptionsAt([170, 60 + distanceMeters]))).toEqual(expectedNames);
+});
+
 test('only the option of the matched road is marked', () => {
   expect(getNames(getOptionsAt([170, 0]).filter(({ isMatched }) => isMatched))).toEqual([
     'eastbound',
@@ -82,6 +89,16 @@ test('municipal roads with one number in two municipalities have an option each'
   ];
 
   expect(getNames(getOptionsAt([90, 0], [], links))).toEqual(['west', 'east']);
+});
+
+test('two roads without a number have an option each', () => {
+  const unnumbered = { roadNumber: null, section: null, subsection: null };
+  const links = [
+    ...createRoadLinks('south', '0,0 100,0', { ...unnumbered, sequenceId: 1 }),
+    ...createRoadLinks('north', '0,20 100,20', { ...unnumbered, sequenceId: 2 }),
+  ];
+
+  expect(getNames(getOptionsAt([50, 0], [], links))).toEqual(['south', 'north']);
 });
 
 test('there are no options before the first fix', () => {

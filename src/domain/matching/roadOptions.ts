@@ -2,7 +2,7 @@ import { type Candidate, CANDIDATE_RADIUS_METERS, findCandidates } from './candi
 import { getTrafficDirection, METER_DIRECTIONS, orientBearing } from './directedLink';
 import type { LinkIndex } from './linkIndex';
 import type { MatcherState } from './matcher';
-import { isSameSubsection } from './roadIdentity';
+import { isSameStretch } from './roadIdentity';
 import type { RoadOption } from './roadMatch';
 import { getRoadLinks } from './roadTrace';
 import type { RoadLink } from '../road/roadLink';
@@ -26,9 +26,7 @@ function findGroup(
     getRoadLinks(candidate, direction, GROUPING_DISTANCE_METERS, linkIndex),
   );
   // A roundabout divides a road into parts that share no node.
-  const isInterruptedPart = (link: RoadLink): boolean =>
-    isSameSubsection(link, candidate.link) &&
-    link.travelDirection === candidate.link.travelDirection;
+  const isInterruptedPart = (link: RoadLink): boolean => isSameStretch(link, candidate.link);
   return groups.find(
     ({ nearest, links }) => connectedLinks.includes(nearest.link) || links.some(isInterruptedPart),
   );
