@@ -3,6 +3,9 @@ import type { MeterDirection } from './roadMatch';
 import { getTurnDegrees, normalizeBearing } from '../geometry/bearing';
 import type { RoadLink } from '../road/roadLink';
 
+/** Coordinates are rounded to about 0.1 m, so a shorter link has no meaningful bearing. */
+const MIN_BEARING_LENGTH_METERS = 0.3;
+
 /** A link and the direction in which it is travelled. */
 export interface DirectedLink {
   link: RoadLink;
@@ -60,8 +63,10 @@ export function getNextLinks(from: DirectedLink, linkIndex: LinkIndex): Directed
 
 /** The angle between the end of `from` and the start of `to`, from 0 (straight on) to 180. */
 export function getJunctionTurnDegrees(from: DirectedLink, to: DirectedLink): number {
-  const fromBearings = getLinkShape(from.link).bearingsDegrees;
-  const toBearings = getLinkShape(to.link).bearingsDegrees;
+  const { bearingsDegrees: fromBearings, lengthMeters: fromMeters } = getLinkShape(from.link);
+  const { bearingsDegrees: toBearings, lengthMeters: toMeters } = getLinkShape(to.link);
+  if (Math.min(fromMeters, toMeters) < MIN_BEARING_LENGTH_METERS) return 0;
+
   const exitBearing = fromBearings[from.direction === 'ascending' ? fromBearings.length - 1 : 0];
   const entryBearing = toBearings[to.direction === 'ascending' ? 0 : toBearings.length - 1];
   return Math.abs(

@@ -1,6 +1,6 @@
 import { createLinkIndex } from './linkIndex';
 import { getRoadPolyline } from './roadTrace';
-import { GRID_ORIGIN } from '../../../test/fixtures/links';
+import { createLink, GRID_ORIGIN, parseOffsets } from '../../../test/fixtures/links';
 import { createRoadLinks, drivePath, getFinalState } from '../../../test/support/matcherScenario';
 import { getPlaneOffset } from '../geometry/point';
 import { toPoint } from '../geometry/polyline';
@@ -25,6 +25,16 @@ test('the polyline follows the road round a bend where another road goes straigh
 
 test('the polyline is in the order of travel and stops where the road ends', () => {
   expect(getPolylineEnds(BEND, '150,0 100,0', 50, 500)).toBe('150,0 0,0');
+});
+
+test('the polyline continues through a link whose rounded ends coincide', () => {
+  const links = [
+    ...createRoadLinks('north', '0,200 0,0.01'),
+    createLink('point', parseOffsets('0,0 0,0'), { startNodeId: '0,0.01' }),
+    ...createRoadLinks('south', '0,0 5,-200'),
+  ];
+
+  expect(getPolylineEnds(links, '0,150 0,100', 50, 500)).toBe('0,150 5,-200');
 });
 
 test('behind a two-way road, the polyline takes the carriageway that leads into it', () => {
