@@ -50,14 +50,19 @@ export function getLengthMeters(polyline: Polyline): number {
 }
 
 export function getPolylineBounds(polyline: Polyline): Bounds {
-  const bounds = { south: Infinity, west: Infinity, north: -Infinity, east: -Infinity };
-  for (const vertex of polyline) {
-    bounds.south = Math.min(bounds.south, vertex[0]);
-    bounds.north = Math.max(bounds.north, vertex[0]);
-    bounds.west = Math.min(bounds.west, vertex[1]);
-    bounds.east = Math.max(bounds.east, vertex[1]);
+  let south = Infinity;
+  let west = Infinity;
+  let north = -Infinity;
+  let east = -Infinity;
+  for (let index = 0; index < polyline.length; index++) {
+    const lat = polyline[index][0];
+    const lon = polyline[index][1];
+    if (lat < south) south = lat;
+    if (lat > north) north = lat;
+    if (lon < west) west = lon;
+    if (lon > east) east = lon;
   }
-  return bounds;
+  return { south, west, north, east };
 }
 
 function getSegmentPoint(

@@ -44,11 +44,10 @@ function applyRankOneUpdate(
   const size = vector.length;
   const mean = prior.mean.slice();
   const covariance = prior.covariance.slice();
-  for (let row = 0; row < size; row++) {
+  for (let row = 0, index = 0; row < size; row++) {
     mean[row] += meanScale * vector[row];
-    for (let column = 0; column < size; column++) {
-      covariance[row * size + column] -= covarianceScale * vector[row] * vector[column];
-    }
+    const rowScale = covarianceScale * vector[row];
+    for (let column = 0; column < size; column++) covariance[index++] -= rowScale * vector[column];
   }
   return { mean, covariance, weight: prior.weight * likelihood };
 }
@@ -60,17 +59,16 @@ export function observeValue(
   value: number,
   noiseVariance: number,
 ): WeightedGaussian {
+  const { mean, covariance } = prior;
   const size = coefficients.length;
   const crossCovariance: number[] = [];
   let innovation = value;
   let variance = noiseVariance;
-  for (let row = 0; row < size; row++) {
+  for (let row = 0, index = 0; row < size; row++) {
     let sum = 0;
-    for (let column = 0; column < size; column++) {
-      sum += prior.covariance[row * size + column] * coefficients[column];
-    }
+    for (let column = 0; column < size; column++) sum += covariance[index++] * coefficients[column];
     crossCovariance.push(sum);
-    innovation -= coefficients[row] * prior.mean[row];
+    innovation -= coefficients[row] * mean[row];
     variance += coefficients[row] * sum;
   }
   const likelihood = getNormalDensity(innovation, variance);
