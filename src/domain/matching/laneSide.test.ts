@@ -21,6 +21,23 @@ test('a vehicle keeps its side when it stops', () => {
   expect(getSide(joinDrives(drivePath('200,0 110,0'), createStop([103, 0], 120)))).toBe('left');
 });
 
+describe('after parking on the right', () => {
+  const parking = [drivePath('10,-3 100,-3'), createStop([107, -3], 20)];
+
+  test('crossing the road on foot gives the left side', () => {
+    expect(getSide(joinDrives(...parking, drivePath('107,-3 107,6', { speed: 1 })))).toBe('left');
+  });
+
+  test.each([
+    [4, 'right'],
+    [6, null],
+  ])('%d m at walking pace near the centre line gives %s', (meters, expectedSide) => {
+    const walk = drivePath(`107,-3 ${107 + meters},-3`, { speed: 1 });
+
+    expect(getSide(joinDrives(...parking, walk))).toBe(expectedSide);
+  });
+});
+
 test('the side is unknown at rest on a two-way road before any movement', () => {
   expect(getSide(createStop([100, 0], 5))).toBeNull();
 });

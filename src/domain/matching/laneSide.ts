@@ -1,6 +1,6 @@
 import type { Candidate } from './candidates';
 import { getTrafficDirection } from './directedLink';
-import type { Motion } from './motion';
+import { mayBeStartingToWalk, type Motion } from './motion';
 import type { LaneSide, MeterDirection } from './roadMatch';
 import { getBearingDegrees, getTurnDegrees } from '../geometry/bearing';
 import { RADIANS_PER_DEGREE } from '../geometry/point';
@@ -28,7 +28,8 @@ export function getLaneSide(
 ): LaneSide | null {
   const { travelDirection, roadType } = candidate.link;
   const isCarriageway = travelDirection !== 'both' && roadType === 'road';
-  return motion.isOnFoot && !isCarriageway
+  const mayBeOnFoot = motion.isOnFoot || mayBeStartingToWalk(motion);
+  return mayBeOnFoot && !isCarriageway
     ? getWalkingSide(candidate, motion)
     : getDrivingSide(candidate.link, direction);
 }

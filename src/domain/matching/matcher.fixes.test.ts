@@ -8,6 +8,7 @@ import {
   getMeter,
   getRoadName,
   getRoadSequence,
+  joinDrives,
   matchFixes,
 } from '../../../test/support/matcherScenario';
 
@@ -95,6 +96,18 @@ test('speed and heading are derived where the receiver gives none', () => {
   );
 
   expect(fix).toMatchObject({ speed: expect.closeTo(15), heading: expect.closeTo(90) });
+});
+
+test('a zero speed and heading are replaced when the positions keep moving', () => {
+  const { fix } = getFinalState(MAIN, drivePath('0,0 45,0', { fields: { speed: 0, heading: 0 } }));
+
+  expect(fix).toMatchObject({ speed: expect.closeTo(15), heading: expect.closeTo(90) });
+});
+
+test('a zero speed is kept when the position jumps once', () => {
+  const fixes = joinDrives(createStop([100, 0], 5), createStop([120, 0], 1));
+
+  expect(getFinalState(MAIN, fixes).fix.speed).toBe(0);
 });
 
 test.each([0, 5, 30])(

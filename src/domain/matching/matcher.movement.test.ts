@@ -124,6 +124,28 @@ describe('beside a cycle path', () => {
     expect(getRoadSequence(matchFixes(links, fixes))).toEqual(['main', 'path']);
   });
 
+  test('a vehicle that slows to walking pace without stopping stays on the road', () => {
+    const fixes = joinDrives(drivePath('0,7 90,7'), drivePath('98,7 300,7', { speed: 1.8 }));
+
+    expect(getRoadSequence(matchFixes(links, fixes))).toEqual(['main']);
+  });
+
+  test('a driver who parks and walks over to the path gets the path within 15 m', () => {
+    const fixes = joinDrives(
+      drivePath('0,2 90,2'),
+      createStop([97, 2], 20),
+      drivePath('97,2 100,10 115,10', { speed: 1.4 }),
+    );
+
+    expect(getRoadSequence(matchFixes(links, fixes))).toEqual(['main', 'path']);
+  });
+
+  test('a plough that crosses to the path at 4.5 m/s keeps the path', () => {
+    const fixes = drivePath('0,0 100,0 125,10 900,10', { speed: 4.5 });
+
+    expect(getRoadSequence(matchFixes(links, fixes))).toEqual(['main', 'path']);
+  });
+
   test('a walker who keeps to the verge stays on the road', () => {
     const fixes = drivePath('0,3 500,3', { speed: 1.4 });
 

@@ -15,6 +15,18 @@ const SPEED_SMOOTHING_SECONDS = 3;
 /** A vehicle in a queue seldom creeps further than this without exceeding walking speed. */
 const MIN_WALKING_DISTANCE_METERS = 40;
 
+/** Enough to cross the road from a parked vehicle, but more than a vehicle needs to pull away. */
+const MIN_POSSIBLE_WALK_METERS = 5;
+
+/** A faster user is in a vehicle, and cannot leave it before it stops or the fixes pause. */
+const MIN_VEHICLE_SPEED_METERS_PER_SECOND = 5;
+const MIN_UNOBSERVED_STOP_SECONDS = 15;
+
+/** At rest, drift and multipath seldom move the position this fast and far in consecutive fixes. */
+const MIN_SUSTAINED_SPEED_METERS_PER_SECOND = 3;
+const MIN_SUSTAINED_DISTANCE_PER_ACCURACY = 3;
+const SUSTAINED_STEP_COUNT = 3;
+
 /** Assumed where the receiver reports no accuracy. */
 const DEFAULT_ACCURACY_METERS = 10;
 
@@ -52,8 +64,10 @@ export interface Motion {
   /** Since the previous fix; 0 while standing. */
   travelledMeters: number;
   isOnFoot: boolean;
+  /** Whether the user has reached a vehicle's speed since the last stop. */
+  isInMovingVehicle: boolean;
   smoothedSpeed: number;
-  /** Travelled since `smoothedSpeed` last exceeded walking speed. */
+  /** Travelled since the user was last too fast for a walker, or in a moving vehicle. */
   slowMeters: number;
   /** The latest positions, newest first. */
   track: TrackPoint[];
@@ -112,12 +126,35 @@ function getUsableHeading(headingDegrees: number | null, speed: number | null): 
   return speed !== null && speed >= MIN_HEADING_SPEED_METERS_PER_SECOND ? headingDegrees : null;
 }
 
-function createMotion(fix: PositionFix): Motion {
-  const point = { lat: fix.lat, lon: fix.lon, timeSeconds: Date.parse(fix.time) / 1000 };
+function getAccuracyMeters(fix: PositionFix): number {
+  return Math.max(MIN_ACCURACY_METERS, fix.accuracy ?? DEFAULT_ACCURACY_METERS);
+}
+
+function isMovementSustained(track: TrackPoint[], accuracyMeters: number): boolean {
+  const origin = track.at(SUSTAINED_STEP_COUNT);
+  // Between sparser fixes, a vehicle can have stopped after driving most of the interval.
+  if (!origin || track[0].timeSeconds - origin.timeSeconds > MAX_BASELINE_SECONDS) return false;
+
+  const distanceMeters = getDistanceMeters(origin, track[0]);
+  if (distanceMeters < MIN_SUSTAINED_DISTANCE_PER_ACCURACY * accuracyMeters) return false;
+  return track.slice(0, SUSTAINED_STEP_COUNT).every((point, index) => {
+    const { speed } = deriveVelocity([track[index + 1]], point);
+    return speed >= MIN_SUSTAINED_SPEED_METERS_PER_SECOND;
+  });
+}
+
+/** Android sends 0 for an unknown speed or heading, which only `track` can tell from rest. */
+function discardFalseZeros(fix: PositionFix, track: TrackPoint[]): PositionFix {
+  const hasZero = fix.speed === 0 || fix.heading === 0;
+  if (!hasZero || !isMovementSustained(track, getAccuracyMeters(fix))) return fix;
+  return { ...fix, speed: fix.speed || null, heading: fix.heading || null };
+}
+
+function createMotion(fix: PositionFix, point: TrackPoint): Motion {
   const isOnFoot = (fix.speed ?? 0) <= MAX_WALKING_SPEED_METERS_PER_SECOND;
   return {
     point,
-    accuracyMeters: Math.max(MIN_ACCURACY_METERS, fix.accuracy ?? DEFAULT_ACCURACY_METERS),
+    accuracyMeters: getAccuracyMeters(fix),
     multipathMeters: 0,
     speed: fix.speed,
     isSpeedReported: fix.speed !== null,
@@ -126,18 +163,22 @@ function createMotion(fix: PositionFix): Motion {
     elapsedSeconds: 0,
     travelledMeters: 0,
     isOnFoot,
+    isInMovingVehicle: false,
     smoothedSpeed: fix.speed ?? 0,
     slowMeters: isOnFoot ? MIN_WALKING_DISTANCE_METERS : 0,
     track: [point],
   };
 }
 
-/** `fix` must be later than the fix of `previous`. */
-export function updateMotion(previous: Motion | null, fix: PositionFix): Motion {
-  const motion = createMotion(fix);
-  if (previous === null) return motion;
+/** `reportedFix` must be later than the fix of `previous`. */
+export function updateMotion(previous: Motion | null, reportedFix: PositionFix): Motion {
+  const { lat, lon, time } = reportedFix;
+  const point = { lat, lon, timeSeconds: Date.parse(time) / 1000 };
+  if (previous === null) return createMotion(reportedFix, point);
 
-  const { point } = motion;
+  const track = [point, ...previous.track].slice(0, MAX_TRACK_POINT_COUNT);
+  const fix = discardFalseZeros(reportedFix, track);
+  const motion = createMotion(fix, point);
   const elapsedSeconds = point.timeSeconds - previous.point.timeSeconds;
   const derived = deriveVelocity(previous.track, point);
   const speed = fix.speed ?? derived.speed;
@@ -147,8 +188,12 @@ export function updateMotion(previous: Motion | null, fix: PositionFix): Motion 
     meanSpeed < MAX_STANDING_SPEED_METERS_PER_SECOND ? 0 : meanSpeed * elapsedSeconds;
   const smoothedSpeed =
     speed + (previous.smoothedSpeed - speed) * Math.exp(-elapsedSeconds / SPEED_SMOOTHING_SECONDS);
-  const slowMeters =
-    smoothedSpeed > MAX_WALKING_SPEED_METERS_PER_SECOND ? 0 : previous.slowMeters + travelledMeters;
+  const canHaveStopped = travelledMeters === 0 || elapsedSeconds >= MIN_UNOBSERVED_STOP_SECONDS;
+  const isInMovingVehicle =
+    smoothedSpeed > MIN_VEHICLE_SPEED_METERS_PER_SECOND ||
+    (previous.isInMovingVehicle && !canHaveStopped);
+  const canBeWalking = !isInMovingVehicle && smoothedSpeed <= MAX_WALKING_SPEED_METERS_PER_SECOND;
+  const slowMeters = canBeWalking ? previous.slowMeters + travelledMeters : 0;
   return {
     ...motion,
     multipathMeters: estimateMultipathMeters(previous, motion, elapsedSeconds),
@@ -157,8 +202,14 @@ export function updateMotion(previous: Motion | null, fix: PositionFix): Motion 
     elapsedSeconds,
     travelledMeters,
     isOnFoot: slowMeters >= MIN_WALKING_DISTANCE_METERS,
+    isInMovingVehicle,
     smoothedSpeed,
     slowMeters,
-    track: [point, ...previous.track].slice(0, MAX_TRACK_POINT_COUNT),
+    track,
   };
+}
+
+/** Whether the user has begun to move at walking pace, but not yet far enough to rule out a queue. */
+export function mayBeStartingToWalk({ isOnFoot, slowMeters, headingDegrees }: Motion): boolean {
+  return !isOnFoot && slowMeters >= MIN_POSSIBLE_WALK_METERS && headingDegrees === null;
 }

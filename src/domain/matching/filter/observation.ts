@@ -55,7 +55,7 @@ interface OpenEnds {
 }
 
 /** Relative to a heading that is unrelated to the road. */
-function getHeadingLikelihood(bearingDegrees: number, motion: Motion): number {
+export function getHeadingLikelihood(bearingDegrees: number, motion: Motion): number {
   const { headingDegrees, speed, isHeadingReported } = motion;
   // A derived heading repeats what the positions already say.
   if (headingDegrees === null || speed === null || !isHeadingReported) return 1;

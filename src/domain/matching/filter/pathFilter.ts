@@ -14,12 +14,12 @@ import {
 import { observeMotion, observeRest } from './observation';
 import { predictHypothesis } from './prediction';
 import { getLinkWeight, getTurns } from './routePrior';
-import { getUnconnectedMoveWeight, seedHypotheses } from './seeding';
+import { createMovePrior, seedHypotheses } from './seeding';
 import { getDistanceMeters } from '../../geometry/point';
 import { getLinkShape, type LinkIndex } from '../linkIndex';
 import type { Motion } from '../motion';
 
-const MAX_HYPOTHESIS_COUNT = 24;
+const MAX_HYPOTHESIS_COUNT = 16;
 const MIN_PROBABILITY = 1e-6;
 
 /** Bounds the work for one fix after a long gap in a dense network. */
@@ -158,13 +158,12 @@ function weighHypotheses(filter: PathFilter, motion: Motion, linkIndex: LinkInde
     return [...advanced, ...seedHypotheses(motion, linkIndex, () => REFUTED_SEED_WEIGHT)];
 
   const isSeedingDue = motion.point.timeSeconds % SEEDING_INTERVAL_SECONDS < motion.elapsedSeconds;
-  if (!isSeedingDue && sumWeights(advanced) >= MIN_EXPLAINED_LIKELIHOOD) return advanced;
+  const likelihood = sumWeights(advanced);
+  if (!isSeedingDue && likelihood >= MIN_EXPLAINED_LIKELIHOOD) return advanced;
 
-  const [{ link: previousLink }] = filter.hypotheses;
-  const seeds = seedHypotheses(motion, linkIndex, (link) =>
-    getUnconnectedMoveWeight(previousLink, link, motion),
-  );
-  return [...advanced, ...seeds];
+  const getMoveWeight = createMovePrior(filter.hypotheses[0].link, motion, linkIndex);
+  const minWeight = MIN_PROBABILITY * likelihood;
+  return [...advanced, ...seedHypotheses(motion, linkIndex, getMoveWeight, minWeight)];
 }
 
 export function updatePathFilter(

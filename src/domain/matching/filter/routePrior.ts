@@ -16,9 +16,16 @@ const CATEGORY_WEIGHTS: Record<RoadCategory, number> = { E: 1, R: 1, F: 1, K: 0.
 const OTHER_ROAD_WEIGHT = 0.8;
 const TURN_SCALE_DEGREES = 110;
 
-/** Work vehicles do use cycle paths and drive against one-ways, but seldom, and only slowly. */
-const CLOSED_LINK_WEIGHT = 0.01;
-const CLOSED_LINK_SPEED_SCALE_METERS_PER_SECOND = 15;
+/** Work vehicles do drive against one-ways, but seldom, and only slowly. */
+const WRONG_WAY_WEIGHT = 0.01;
+const WRONG_WAY_SPEED_SCALE_METERS_PER_SECOND = 15;
+
+/** Most work is on the road rather than on the path beside it, above all in a vehicle. */
+const WALKER_ON_PATH_WEIGHT = 0.8;
+const VEHICLE_ON_PATH_WEIGHT = 0.02;
+
+/** Ploughs and sweepers work on cycle paths at up to this speed. */
+const MAX_PATH_SPEED_METERS_PER_SECOND = 6;
 
 /** A receiver goes on reporting fixes for a moment inside a tunnel, but not for long. */
 const TUNNEL_FIX_LIKELIHOOD = 0.4;
@@ -32,15 +39,24 @@ export interface Turn extends DirectedLink {
   probability: number;
 }
 
-function isClosedLink(directedLink: DirectedLink, motion: Motion): boolean {
-  if (motion.isOnFoot) return false;
-  return directedLink.link.roadType === 'footCycle' || isAgainstTraffic(directedLink);
+function getAccessWeight(directedLink: DirectedLink, { isOnFoot }: Motion): number {
+  if (directedLink.link.roadType === 'footCycle')
+    return isOnFoot ? WALKER_ON_PATH_WEIGHT : VEHICLE_ON_PATH_WEIGHT;
+  return !isOnFoot && isAgainstTraffic(directedLink) ? WRONG_WAY_WEIGHT : 1;
 }
 
 /** How readily the user takes a link, from 0 to 1. */
 export function getLinkWeight(directedLink: DirectedLink, motion: Motion): number {
   const categoryWeight = CATEGORY_WEIGHTS[directedLink.link.roadCategory ?? 'P'];
-  return categoryWeight * (isClosedLink(directedLink, motion) ? CLOSED_LINK_WEIGHT : 1);
+  return categoryWeight * getAccessWeight(directedLink, motion);
+}
+
+/** By how much the user is too fast for a link that is closed to ordinary traffic; 0 if it is open. */
+function getExcessSpeedRatio(directedLink: DirectedLink, { speed, isOnFoot }: Motion): number {
+  if (speed === null || isOnFoot) return 0;
+  if (directedLink.link.roadType === 'footCycle')
+    return Math.max(0, speed / MAX_PATH_SPEED_METERS_PER_SECOND - 1);
+  return isAgainstTraffic(directedLink) ? speed / WRONG_WAY_SPEED_SCALE_METERS_PER_SECOND : 0;
 }
 
 function isBrakingFromSpeed({ speed, smoothedSpeed }: Motion): boolean {
@@ -51,11 +67,10 @@ function isBrakingFromSpeed({ speed, smoothedSpeed }: Motion): boolean {
 /** How well the kind of link agrees with the speed, and with receiving a fix at all. */
 export function getLinkLikelihood(directedLink: DirectedLink, motion: Motion): number {
   const { structureType, roadType } = directedLink.link;
-  const relativeSpeed = (motion.speed ?? 0) / CLOSED_LINK_SPEED_SCALE_METERS_PER_SECOND;
   const likelihoodPerSecond =
-    (structureType === 'tunnel' ? TUNNEL_FIX_LIKELIHOOD : 1) *
-    (roadType === 'ramp' && isBrakingFromSpeed(motion) ? RAMP_BRAKING_LIKELIHOOD : 1) *
-    (isClosedLink(directedLink, motion) ? 1 / (1 + relativeSpeed ** 2) : 1);
+    ((structureType === 'tunnel' ? TUNNEL_FIX_LIKELIHOOD : 1) *
+      (roadType === 'ramp' && isBrakingFromSpeed(motion) ? RAMP_BRAKING_LIKELIHOOD : 1)) /
+    (1 + getExcessSpeedRatio(directedLink, motion) ** 2);
   // Several fixes in a second are no more evidence than one. The first fix counts in full.
   return likelihoodPerSecond ** Math.min(1, motion.elapsedSeconds || 1);
 }
