@@ -1,6 +1,7 @@
 import { CORRIDOR_STEP_METERS, getPointsAlongBearing } from '@/domain/coverage/lookAhead';
 import { type GeoPoint, getBoundsAround } from '@/domain/geometry/point';
 import { getPointAtFraction } from '@/domain/geometry/polyline';
+import { orientBearing } from '@/domain/matching/directedLink';
 import { createLinkIndex } from '@/domain/matching/linkIndex';
 import type { MeterDirection } from '@/domain/matching/roadMatch';
 import { traceRoad } from '@/domain/matching/roadTrace';
@@ -31,7 +32,7 @@ export async function getRoadPointsAhead(
 
   const hasRoadEnded = link.id === start.link.id && fraction === start.fraction;
   if (hasRoadEnded) {
-    const travelBearing = direction === 'ascending' ? bearingDegrees : bearingDegrees + 180;
+    const travelBearing = orientBearing(bearingDegrees, direction);
     return [point, ...getPointsAlongBearing(point, travelBearing, distanceMeters)];
   }
   const next = { link, direction, fraction };

@@ -3,7 +3,7 @@ import type { TileKey } from '@/domain/coverage/tile';
 import type { PositionReading } from '@/domain/position/position';
 import { getRoadPointsAhead } from '@/storage/roads/roadAhead';
 
-import { fetchTiles } from '../api/roadRequests';
+import { syncTiles } from './syncTiles';
 import { selectUnavailableTileKeys, tilesStored } from '../slices/roadDataSlice';
 import { selectSettings } from '../slices/settingsSlice';
 import type { AppThunk } from '../storeTypes';
@@ -40,12 +40,8 @@ export function planLookAhead({ fix, match }: PositionReading): AppThunk<Promise
 }
 
 export function downloadTiles(tileKeys: TileKey[]): AppThunk {
-  return async (dispatch, _getState, { services, storage }) => {
-    const tiles = await storage.roads.syncTiles(
-      tileKeys,
-      (since) => dispatch(fetchTiles(tileKeys, since)),
-      services.clock.getTimeMs(),
-    );
+  return async (dispatch) => {
+    const tiles = await dispatch(syncTiles(tileKeys));
     const unavailableTileKeys = tiles.filter((tile) => !tile.isComplete).map(({ key }) => key);
     dispatch(tilesStored({ unavailableTileKeys }));
   };

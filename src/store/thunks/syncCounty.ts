@@ -11,7 +11,8 @@ import { waitForDelay } from '@/services/clock';
 import { isDatabaseFullError } from '@/storage/database';
 
 import { readRoadStorage, saveCatalog } from './catalogThunks';
-import { fetchCountyPage, fetchTiles, RoadRequestError } from '../api/roadRequests';
+import { syncTiles } from './syncTiles';
+import { fetchCountyPage, RoadRequestError } from '../api/roadRequests';
 import { noticeRaised } from '../notice';
 import {
   countyActivityChanged,
@@ -76,16 +77,12 @@ function syncPages(sync: CountySync): AppThunk {
 
 /** Adds the neighbours' roads in shared tiles, so that the county works right up to its border. */
 function syncBorderTiles(sync: CountySync): AppThunk {
-  return async (dispatch, _getState, { services, storage }) => {
+  return async (dispatch, _getState, { storage }) => {
     const remainingKeys = new Set(await storage.roads.getMissingBorderTiles(sync.countyNumber));
 
     async function syncNextBatch(): Promise<void> {
       const tileKeys = getRequestBatch([...remainingKeys]);
-      const tiles = await storage.roads.syncTiles(
-        tileKeys,
-        (since) => dispatch(fetchTiles(tileKeys, since, sync.signal)),
-        services.clock.getTimeMs(),
-      );
+      const tiles = await dispatch(syncTiles(tileKeys, sync.signal));
       tiles.forEach(({ key }) => remainingKeys.delete(key));
     }
 
