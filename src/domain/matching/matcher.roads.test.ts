@@ -207,7 +207,7 @@ test.each([
   [49.9, 'main'],
   [50.1, null],
 ])('an inaccurate fix %d m from the matched road matches %s', (distanceMeters, expectedName) => {
-  const fixes = drivePath(`0,45 90,${distanceMeters}`, { fields: { accuracy: 40 } });
+  const fixes = drivePath(`100,45 190,${distanceMeters}`, { fields: { accuracy: 40 } });
 
   expect(getRoadName(getFinalState(MAIN, fixes))).toBe(expectedName);
 });
