@@ -15,7 +15,7 @@ import {
 import { useAppDispatch, useAppSelector } from '../common/useAppStore';
 import { useFormatters } from '../common/useFormatters';
 
-export interface RoadRow extends RoadDescription {
+interface RoadRow extends RoadDescription {
   key: string;
   link: RoadLink;
   distance: string;

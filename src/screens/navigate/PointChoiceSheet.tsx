@@ -1,10 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { RoadPlate } from '@/components/reference/RoadPlate';
-import { AppText } from '@/components/ui/AppText';
-import { SelectableCard } from '@/components/ui/SelectableCard';
+import { RoadChoiceCard } from '@/components/reference/RoadChoiceCard';
 import { Sheet } from '@/components/ui/Sheet';
 import { formatShortReference } from '@/domain/reference/formatReference';
 import type { ReferencePoint } from '@/domain/reference/resolveReference';
@@ -23,18 +20,14 @@ interface PointChoiceSheetProps extends PointChoicesProps {
 
 function PointChoices({ points, onChoose }: PointChoicesProps): ReactElement[] {
   return usePointChoices(points).map(({ point, title, details, distance }) => (
-    <SelectableCard key={point.link.id} onPress={() => onChoose(point)}>
-      <RoadPlate road={point.link} />
-      <View style={styles.text}>
-        <AppText variant='bodyStrong'>{title}</AppText>
-        <AppText variant='caption' color='textSecondary'>
-          {details}
-        </AppText>
-      </View>
-      <AppText variant='bodyStrong' isTabular>
-        {distance}
-      </AppText>
-    </SelectableCard>
+    <RoadChoiceCard
+      key={point.link.id}
+      link={point.link}
+      title={title}
+      details={details}
+      distance={distance}
+      onPress={() => onChoose(point)}
+    />
   ));
 }
 
@@ -57,7 +50,3 @@ export function PointChoiceSheet({
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  text: { flex: 1 },
-});
