@@ -2,6 +2,7 @@ import type { RecordedPosition, RecordedRoad } from './recordedPosition';
 import { type CoordinateFormat, formatCoordinates } from '../geometry/formatCoordinates';
 import type { LaneSide } from '../matching/roadMatch';
 import { formatTimestamp } from '../text/formatTimestamp';
+import { formatAccuracy } from '../text/units';
 
 /** What a reader must know before relying on a position. */
 type PositionMark = 'uncertain' | 'manual' | 'lastKnown' | 'pinned';
@@ -33,7 +34,7 @@ export function describePosition(
     reference: road?.referenceText || labels.noReference,
     side: road?.side ? labels[road.side] : null,
     coordinates: formatCoordinates(point, coordinateFormat),
-    accuracy: fix?.accuracy ? `±${Math.max(1, Math.round(fix.accuracy))} m` : null,
+    accuracy: fix?.accuracy ? formatAccuracy(fix.accuracy) : null,
     marks,
   };
 }

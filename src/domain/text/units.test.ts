@@ -1,4 +1,4 @@
-import { convertSpeed, formatDistance } from './units';
+import { convertSpeed, formatAccuracy, formatDistance } from './units';
 
 test.each([
   [87.4, 'metric', '87 m'],
@@ -20,4 +20,8 @@ test.each([
   ['imperial', 56],
 ])('25 m/s in %s units is %d', (unitSystem, expected) => {
   expect(convertSpeed(25, unitSystem)).toBe(expected);
+});
+
+test('rounds an accuracy up', () => {
+  expect(formatAccuracy(4.2)).toBe('±5 m');
 });

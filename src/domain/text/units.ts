@@ -27,3 +27,8 @@ export function formatDistance(meters: number, unitSystem: UnitSystem, locale: s
 export function convertSpeed(metersPerSecond: number, unitSystem: UnitSystem): number {
   return Math.round((metersPerSecond * secondsInHour) / UNITS[unitSystem].long.meters);
 }
+
+/** Rounded up, so that it never claims a better fix than was measured. */
+export function formatAccuracy(meters: number): string {
+  return `±${Math.ceil(meters)} m`;
+}

@@ -5,6 +5,7 @@ import { shallowEqual } from 'react-redux';
 
 import { Chip } from '@/components/ui/Chip';
 import { isInaccurate, type Position } from '@/domain/position/position';
+import { formatAccuracy } from '@/domain/text/units';
 import { useVisibleSelector } from '@/hooks/common/useVisibleSelector';
 import { selectPosition } from '@/store/slices/positionSlice';
 import type { Tone } from '@/theme/palettes';
@@ -17,7 +18,7 @@ function describeAccuracy(position: Position, t: TFunction): { label: string; to
     label:
       accuracy === null
         ? t('position.gps')
-        : t('position.accuracy', { meters: Math.ceil(accuracy) }),
+        : t('position.accuracy', { accuracy: formatAccuracy(accuracy) }),
     tone: isInaccurate(position.fix) ? 'warning' : 'neutral',
   };
 }

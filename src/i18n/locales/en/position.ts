@@ -1,6 +1,6 @@
 export const position = {
   position: {
-    accuracy: 'GPS ±{{meters}} m',
+    accuracy: 'GPS {{accuracy}}',
     gps: 'GPS',
     noGps: 'No GPS',
     uncertain: 'uncertain',

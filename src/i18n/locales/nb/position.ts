@@ -3,7 +3,7 @@ import type { position as english } from '../en/position';
 
 export const position: Translation<typeof english> = {
   position: {
-    accuracy: 'GPS ±{{meters}} m',
+    accuracy: 'GPS {{accuracy}}',
     gps: 'GPS',
     noGps: 'Ingen GPS',
     uncertain: 'usikker',
