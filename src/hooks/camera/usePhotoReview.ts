@@ -74,7 +74,7 @@ export function usePhotoReview(draft: PhotoDraft, onSaved: (photo: Photo) => voi
       ? getStampLines({ ...draft, position: shownPosition, comment: shownComment }, wording)
       : [{ kind: 'marks', text: t('camera.confirmLater') }],
     commentError: isCommentTooLong
-      ? t('savedDetail.tooLong', { maxLength: MAX_COMMENT_LENGTH })
+      ? t('validation.tooLong', { max: MAX_COMMENT_LENGTH })
       : undefined,
     failureMessage,
     handleChange: (changes) => dispatch(draftChanged({ ...draft, ...changes })),

@@ -26,7 +26,10 @@ interface SavedReferenceForm {
 
 function createSchema(t: TFunction): z.ZodType<ReferenceText, ReferenceText> {
   const createTextSchema = (maxLength: number): z.ZodString =>
-    z.string().trim().max(maxLength, t('savedDetail.tooLong', { maxLength }));
+    z
+      .string()
+      .trim()
+      .max(maxLength, t('validation.tooLong', { max: maxLength }));
   return z.object({
     name: createTextSchema(MAX_NAME_LENGTH).min(1, t('savedDetail.nameRequired')),
     note: createTextSchema(MAX_NOTE_LENGTH),

@@ -37,8 +37,8 @@ test('a name of 80 and a note of 500 characters are saved', async () => {
 
 test.each([
   ['Name', 'Enter a name.', '  '],
-  ['Name', 'Use at most 80 characters.', 'a'.repeat(81)],
-  ['Note', 'Use at most 500 characters.', 'a'.repeat(501)],
+  ['Name', 'Use at most 80 characters', 'a'.repeat(81)],
+  ['Note', 'Use at most 500 characters', 'a'.repeat(501)],
 ])('%s shows the error "%s"', async (label, message, text) => {
   const app = await renderDetail();
 

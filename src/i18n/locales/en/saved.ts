@@ -64,7 +64,6 @@ export const saved = {
     note: 'Note',
     notePlaceholder: 'What did you find here?',
     nameRequired: 'Enter a name.',
-    tooLong: 'Use at most {{maxLength}} characters.',
     saveChanges: 'Save changes',
     changesSaved: 'Changes saved',
     editFailed: 'The changes were not saved',

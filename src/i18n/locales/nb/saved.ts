@@ -68,7 +68,6 @@ export const saved: Translation<typeof english> = {
     note: 'Notat',
     notePlaceholder: 'Hva fant du her?',
     nameRequired: 'Skriv inn et navn.',
-    tooLong: 'Bruk høyst {{maxLength}} tegn.',
     saveChanges: 'Lagre endringer',
     changesSaved: 'Endringene er lagret',
     editFailed: 'Endringene ble ikke lagret',
