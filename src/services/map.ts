@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
-import type { Bounds, GeoPoint } from '@/domain/geometry/point';
+import type { Bounds } from '@/domain/geometry/bounds';
+import type { GeoPoint } from '@/domain/geometry/point';
 import type { Polyline } from '@/domain/geometry/polyline';
 
 /** `zoom` is the Web Mercator level: the equator is 256 × 2^zoom points long. */

@@ -1,4 +1,5 @@
-import { type Bounds, type GeoPoint, getBoundsAround } from '@/domain/geometry/point';
+import { type Bounds, getBoundsAround } from '@/domain/geometry/bounds';
+import type { GeoPoint } from '@/domain/geometry/point';
 import { createLinkIndex, type LinkIndex } from '@/domain/matching/linkIndex';
 import type { RoadLink } from '@/domain/road/roadLink';
 

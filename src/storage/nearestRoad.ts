@@ -1,4 +1,5 @@
-import { type GeoPoint, getBoundsAround } from '@/domain/geometry/point';
+import { getBoundsAround } from '@/domain/geometry/bounds';
+import type { GeoPoint } from '@/domain/geometry/point';
 import { projectOntoPolyline } from '@/domain/geometry/polyline';
 import type { RoadPoint } from '@/domain/matching/roadMatch';
 import type { RoadLink } from '@/domain/road/roadLink';

@@ -1,5 +1,5 @@
 import { getTileKeysInBounds } from '@/domain/coverage/tile';
-import { getBoundsAround } from '@/domain/geometry/point';
+import { getBoundsAround } from '@/domain/geometry/bounds';
 import { getPolylineBounds } from '@/domain/geometry/polyline';
 import {
   getReferencedLinks,

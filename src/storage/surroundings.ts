@@ -1,5 +1,6 @@
+import { getBoundsAround } from '@/domain/geometry/bounds';
 import { isInNorway } from '@/domain/geometry/norway';
-import { type GeoPoint, getBoundsAround } from '@/domain/geometry/point';
+import type { GeoPoint } from '@/domain/geometry/point';
 import { projectOntoPolyline } from '@/domain/geometry/polyline';
 import { CANDIDATE_RADIUS_METERS } from '@/domain/matching/candidates';
 import { createLinkIndex, type LinkIndex } from '@/domain/matching/linkIndex';

@@ -1,5 +1,5 @@
 import type { TileKey } from '@/domain/coverage/tile';
-import { getBoundsAround } from '@/domain/geometry/point';
+import { getBoundsAround } from '@/domain/geometry/bounds';
 import type { RoadLink } from '@/domain/road/roadLink';
 import type { DatabaseService } from '@/services/database';
 import { openRoadStore, type RoadStore } from '@/storage/roads/roadStore';

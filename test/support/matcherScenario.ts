@@ -4,7 +4,7 @@ import type { PositionFix } from '@/domain/position/positionFix';
 import { getLinkMeter } from '@/domain/reference/roadReference';
 import type { RoadLink } from '@/domain/road/roadLink';
 
-import { createDrive, type DriveOptions, getFixTime } from '../fixtures/drives';
+import { getFixTime } from '../fixtures/drives';
 import { createLink, parseOffsets } from '../fixtures/links';
 
 /** About the median length of an NVDB segment in a town. */
@@ -44,10 +44,6 @@ export function createRoadLinks(
       toMeter: end.meter,
     }),
   );
-}
-
-export function drivePath(path: string, options?: DriveOptions): PositionFix[] {
-  return createDrive(parseOffsets(path), options);
 }
 
 /** The fixes of `parts` in order, one per second. */

@@ -6,7 +6,8 @@ import {
   resolveCamera,
   toMercator,
 } from '@/device/map/mercator';
-import type { Bounds, GeoPoint } from '@/domain/geometry/point';
+import type { Bounds } from '@/domain/geometry/bounds';
+import type { GeoPoint } from '@/domain/geometry/point';
 import type { MapViewProps } from '@/services/map';
 
 /** The view's top left corner on a world map that is `worldSize` pixels wide. */

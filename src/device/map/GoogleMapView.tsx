@@ -2,7 +2,7 @@ import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import MapView, { type Camera, PROVIDER_GOOGLE, type Region } from 'react-native-maps';
 
-import type { Bounds } from '@/domain/geometry/point';
+import type { Bounds } from '@/domain/geometry/bounds';
 import type { MapViewProps } from '@/services/map';
 import { usePalette } from '@/theme/usePalette';
 

@@ -7,7 +7,8 @@ import {
   parseTileKey,
   type TileKey,
 } from './tile';
-import { type GeoPoint, getBoundsAround, getDistanceMeters, movePoint } from '../geometry/point';
+import { getBoundsAround } from '../geometry/bounds';
+import { type GeoPoint, getDistanceMeters, movePoint } from '../geometry/point';
 import { CANDIDATE_RADIUS_METERS } from '../matching/candidates';
 import type { PositionFix } from '../position/positionFix';
 

@@ -1,4 +1,5 @@
-import type { Bounds, GeoPoint } from '../geometry/point';
+import type { Bounds } from '../geometry/bounds';
+import type { GeoPoint } from '../geometry/point';
 
 /** A tile is 0.01° of latitude by 0.02° of longitude: about 1.1 km square at 60° N. */
 export const TILE_ROWS_PER_DEGREE = 100;

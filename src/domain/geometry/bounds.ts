@@ -1,4 +1,19 @@
-import { type Bounds, getDistanceMeters } from './point';
+import { type GeoPoint, getDistanceMeters, offsetPoint } from './point';
+
+/** A WGS84 rectangle in degrees. */
+export interface Bounds {
+  south: number;
+  west: number;
+  north: number;
+  east: number;
+}
+
+/** The smallest bounds that contain the circle of `radiusMeters` around `center`. */
+export function getBoundsAround(center: GeoPoint, radiusMeters: number): Bounds {
+  const southWest = offsetPoint(center, -radiusMeters, -radiusMeters);
+  const northEast = offsetPoint(center, radiusMeters, radiusMeters);
+  return { south: southWest.lat, west: southWest.lon, north: northEast.lat, east: northEast.lon };
+}
 
 export function containsBounds(outer: Bounds, inner: Bounds): boolean {
   return (

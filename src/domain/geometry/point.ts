@@ -4,14 +4,6 @@ export interface GeoPoint {
   lon: number;
 }
 
-/** A WGS84 rectangle in degrees. */
-export interface Bounds {
-  south: number;
-  west: number;
-  north: number;
-  east: number;
-}
-
 /** A displacement in the local tangent plane. */
 export interface PlaneOffset {
   eastMeters: number;
@@ -66,11 +58,4 @@ export function movePoint(
     distanceMeters * Math.sin(radians),
     distanceMeters * Math.cos(radians),
   );
-}
-
-/** The smallest bounds that contain the circle of `radiusMeters` around `center`. */
-export function getBoundsAround(center: GeoPoint, radiusMeters: number): Bounds {
-  const southWest = offsetPoint(center, -radiusMeters, -radiusMeters);
-  const northEast = offsetPoint(center, radiusMeters, radiusMeters);
-  return { south: southWest.lat, west: southWest.lon, north: northEast.lat, east: northEast.lon };
 }

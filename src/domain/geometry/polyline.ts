@@ -1,10 +1,6 @@
 import { getBearingDegrees } from './bearing';
-import {
-  type Bounds,
-  type GeoPoint,
-  getMetersPerDegreeLongitude,
-  METERS_PER_DEGREE_LATITUDE,
-} from './point';
+import type { Bounds } from './bounds';
+import { type GeoPoint, getMetersPerDegreeLongitude, METERS_PER_DEGREE_LATITUDE } from './point';
 
 export type Vertex = [lat: number, lon: number];
 

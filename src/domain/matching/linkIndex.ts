@@ -1,5 +1,6 @@
 import { getBearingDegrees } from '../geometry/bearing';
-import { type Bounds, type GeoPoint, getBoundsAround, movePoint } from '../geometry/point';
+import { type Bounds, getBoundsAround } from '../geometry/bounds';
+import { type GeoPoint, movePoint } from '../geometry/point';
 import { getCumulativeMeters, getPolylineBounds, toPoint } from '../geometry/polyline';
 import type { RoadLink } from '../road/roadLink';
 

@@ -1,9 +1,8 @@
 import { createLinkIndex } from './linkIndex';
 import { rematchLastFix } from './matcher';
-import { createStop, getFixTime } from '../../../test/fixtures/drives';
+import { createDrive, createStop, getFixTime } from '../../../test/fixtures/drives';
 import {
   createRoadLinks,
-  drivePath,
   getFinalState,
   getMeter,
   getRoadName,
@@ -15,7 +14,7 @@ import {
 const MAIN = createRoadLinks('main', '0,0 400,0 2000,0');
 const SIDE = createRoadLinks('side', '400,0 400,400', { roadNumber: 7 });
 const PARALLEL = createRoadLinks('parallel', '0,15 2000,15', { roadNumber: 8 });
-const FIXES = drivePath('0,0 60,0');
+const FIXES = createDrive('0,0 60,0');
 const SAHARA = { lat: 23, lon: 11 };
 
 describe('an implausible fix', () => {
@@ -35,7 +34,7 @@ describe('an implausible fix', () => {
   });
 
   test('is rejected at the exit of a long tunnel', () => {
-    const [exitFix] = drivePath('1860,0 1900,0', { startSeconds: 124 });
+    const [exitFix] = createDrive('1860,0 1900,0', { startSeconds: 124 });
     const distantFix = { ...exitFix, ...SAHARA, time: getFixTime(123) };
 
     const states = matchFixes(MAIN, [...FIXES, distantFix, exitFix]);
@@ -74,7 +73,7 @@ describe('a turn into a side road is followed', () => {
     { heading: NaN, speed: NaN, accuracy: NaN },
     { heading: -1, speed: -1, accuracy: -1 },
   ])('with %p', (fields) => {
-    const states = matchFixes(links, drivePath(path, { speed: 10, error: [3, 4], fields }));
+    const states = matchFixes(links, createDrive(path, { speed: 10, error: [3, 4], fields }));
 
     expect(getRoadSequence(states)).toEqual(['main', 'side']);
   });
@@ -82,7 +81,7 @@ describe('a turn into a side road is followed', () => {
   test.each([0.2, 5])('with a fix every %d s', (intervalSeconds) => {
     const states = matchFixes(
       links,
-      drivePath(path, { speed: 10, error: [3, 4], intervalSeconds }),
+      createDrive(path, { speed: 10, error: [3, 4], intervalSeconds }),
     );
 
     expect(getRoadSequence(states)).toEqual(['main', 'side']);
@@ -92,14 +91,17 @@ describe('a turn into a side road is followed', () => {
 test('speed and heading are derived where the receiver gives none', () => {
   const { fix } = getFinalState(
     MAIN,
-    drivePath('0,0 60,0', { fields: { speed: null, heading: null } }),
+    createDrive('0,0 60,0', { fields: { speed: null, heading: null } }),
   );
 
   expect(fix).toMatchObject({ speed: expect.closeTo(15), heading: expect.closeTo(90) });
 });
 
 test('a zero speed and heading are replaced when the positions keep moving', () => {
-  const { fix } = getFinalState(MAIN, drivePath('0,0 45,0', { fields: { speed: 0, heading: 0 } }));
+  const { fix } = getFinalState(
+    MAIN,
+    createDrive('0,0 45,0', { fields: { speed: 0, heading: 0 } }),
+  );
 
   expect(fix).toMatchObject({ speed: expect.closeTo(15), heading: expect.closeTo(90) });
 });
@@ -113,7 +115,7 @@ test('a zero speed is kept when the position jumps once', () => {
 test.each([0, 5, 30])(
   'the metre stays within 30 m at 15 m/s when the receiver reports %d m/s',
   (speed) => {
-    const meters = matchFixes(MAIN, drivePath('0,0 900,0', { fields: { speed } })).map(getMeter);
+    const meters = matchFixes(MAIN, createDrive('0,0 900,0', { fields: { speed } })).map(getMeter);
 
     const errors = meters.map((meter, index) => Math.abs(meter - 15 * index));
     expect(Math.max(...errors)).toBeLessThanOrEqual(30);
@@ -124,8 +126,8 @@ describe('when the stored links change', () => {
   const resurveyed = createRoadLinks('resurveyed', '2000,1 -7,1');
 
   test('a drive continues on the links that replace its road, not on a nearer road', () => {
-    const before = getFinalState([...MAIN, ...PARALLEL], drivePath('0,0 300,0 450,9'));
-    const fixes = drivePath('465,9 600,9', { startSeconds: 31 });
+    const before = getFinalState([...MAIN, ...PARALLEL], createDrive('0,0 300,0 450,9'));
+    const fixes = createDrive('465,9 600,9', { startSeconds: 31 });
 
     const states = matchFixes([...resurveyed, ...PARALLEL], fixes, before);
 

@@ -2,14 +2,9 @@ import fc from 'fast-check';
 
 import { createLinkIndex } from './linkIndex';
 import { matchFix } from './matcher';
-import { createFix, getFixTime } from '../../../test/fixtures/drives';
+import { createDrive, createFix, getFixTime } from '../../../test/fixtures/drives';
 import { createLink } from '../../../test/fixtures/links';
-import {
-  createRoadLinks,
-  drivePath,
-  getMeter,
-  matchFixes,
-} from '../../../test/support/matcherScenario';
+import { createRoadLinks, getMeter, matchFixes } from '../../../test/support/matcherScenario';
 
 /** Few distinct points, so that networks have junctions, loops and links of zero length. */
 const coordinate = fc.constantFrom(-60, -15, 0, 1, 20, 60);
@@ -88,14 +83,14 @@ test('the filter holds at most 24 hypotheses, all finite', () => {
 });
 
 test('the state does not grow during a long drive', () => {
-  const states = matchFixes(createRoadLinks('main', '0,0 9000,0'), drivePath('0,0 9000,0'));
+  const states = matchFixes(createRoadLinks('main', '0,0 9000,0'), createDrive('0,0 9000,0'));
 
   expect(JSON.stringify(states[590]).length).toBeLessThan(1.5 * JSON.stringify(states[50]).length);
 });
 
 test('matching a fix leaves the previous state unchanged', () => {
   const links = createRoadLinks('main', '0,0 200,0');
-  const fixes = drivePath('0,0 60,0');
+  const fixes = createDrive('0,0 60,0');
   const state = matchFixes(links, fixes)[3];
   const snapshot = JSON.stringify(state);
 

@@ -1,7 +1,6 @@
-import { createFix } from '../../../test/fixtures/drives';
+import { createDrive, createFix } from '../../../test/fixtures/drives';
 import {
   createRoadLinks,
-  drivePath,
   getFinalState,
   getMeter,
   getRoadName,
@@ -13,7 +12,7 @@ import {
 const MAIN = createRoadLinks('main', '0,0 400,0 2000,0');
 
 test('the metre advances with the vehicle across short links', () => {
-  const states = matchFixes(MAIN, drivePath('5,0 80,0'));
+  const states = matchFixes(MAIN, createDrive('5,0 80,0'));
 
   expect(states.map(getMeter)).toEqual([5, 20, 35, 50, 65, 80]);
 });
@@ -25,13 +24,13 @@ describe('an overpass', () => {
   ];
 
   test.each([25, 4])('is not matched while passing under it at %d m/s', (speed) => {
-    const states = matchFixes(links, drivePath('300,0 700,0', { speed, error: [0, 8] }));
+    const states = matchFixes(links, createDrive('300,0 700,0', { speed, error: [0, 8] }));
 
     expect(getRoadSequence(states)).toEqual(['main']);
   });
 
   test.each([25, 4])('stays matched while passing over it at %d m/s', (speed) => {
-    const states = matchFixes(links, drivePath('500,-200 500,200', { speed, error: [8, 0] }));
+    const states = matchFixes(links, createDrive('500,-200 500,200', { speed, error: [8, 0] }));
 
     expect(getRoadSequence(states)).toEqual(['bridge']);
   });
@@ -42,7 +41,7 @@ test('a parallel road 15 m away is not matched while the error leans 10 m toward
 
   const states = matchFixes(
     links,
-    drivePath('0,0 450,0 525,10 1425,10 1500,0 1700,0', { fields: { heading: 90 } }),
+    createDrive('0,0 450,0 525,10 1425,10 1500,0 1700,0', { fields: { heading: 90 } }),
   );
 
   expect(getRoadSequence(states)).toEqual(['main']);
@@ -56,7 +55,7 @@ describe('an exit ramp', () => {
   });
 
   test('is matched when taken, although the error leans towards the main road', () => {
-    const fixes = drivePath('0,0 400,0 550,-15 650,-50', { speed: 20, error: [0, 6] });
+    const fixes = createDrive('0,0 400,0 550,-15 650,-50', { speed: 20, error: [0, 6] });
 
     const states = matchFixes([...MAIN, ...ramp], fixes);
 
@@ -71,13 +70,13 @@ describe('an exit ramp', () => {
     const braking = Array.from({ length: 13 }, (_, seconds) =>
       createFix([475 + 25 * seconds - seconds ** 2 / 2, -2], { speed: 25 - seconds, heading: 90 }),
     );
-    const fixes = joinDrives(drivePath('0,-2 450,-2', { speed: 25 }), braking);
+    const fixes = joinDrives(createDrive('0,-2 450,-2', { speed: 25 }), braking);
 
     expect(getRoadSequence(matchFixes([...MAIN, ...exitLane], fixes))).toEqual(['main', 'lane']);
   });
 
   test('is not matched when passed, although the error leans towards it', () => {
-    const fixes = drivePath('0,0 800,0', { speed: 20, error: [0, -6] });
+    const fixes = createDrive('0,0 800,0', { speed: 20, error: [0, -6] });
 
     expect(getRoadSequence(matchFixes([...MAIN, ...ramp], fixes))).toEqual(['main']);
   });
@@ -96,14 +95,14 @@ test('a roundabout is followed past two exits to the third', () => {
   ];
   const path = '-150,0 -14,0 -10,-10 0,-14 10,-10 14,0 10,10 0,14 0,150';
 
-  const states = matchFixes(links, drivePath(path, { speed: 7, error: [4, -4] }));
+  const states = matchFixes(links, createDrive(path, { speed: 7, error: [4, -4] }));
 
   expect(getRoadSequence(states)).toEqual(['west', 'roundabout', 'north']);
 });
 
 test('the metre follows hairpins whose next leg is nearer to the fixes', () => {
   const path = '0,0 200,0 207,7 200,14 100,14 93,21 100,28 200,28';
-  const fixes = drivePath(path, { speed: 8, error: [0, 8], fields: { accuracy: 8 } });
+  const fixes = createDrive(path, { speed: 8, error: [0, 8], fields: { accuracy: 8 } });
 
   const meters = matchFixes(createRoadLinks('pass', path), fixes).map(getMeter);
 
@@ -113,7 +112,7 @@ test('the metre follows hairpins whose next leg is nearer to the fixes', () => {
 
 test('a bend reveals the GPS error along the road, which is then removed from the metre', () => {
   const path = '0,0 0,300 100,300';
-  const fixes = drivePath('0,0 0,300 30,300', {
+  const fixes = createDrive('0,0 0,300 30,300', {
     speed: 10,
     error: [7, 0],
     fields: { accuracy: 10 },
@@ -132,15 +131,15 @@ describe('a tunnel beneath a surface road', () => {
   ];
 
   test('is not matched while fixes arrive, although it is as near', () => {
-    expect(getRoadSequence(matchFixes(links, drivePath('100,2 900,2')))).toEqual(['surface']);
+    expect(getRoadSequence(matchFixes(links, createDrive('100,2 900,2')))).toEqual(['surface']);
   });
 
   test('is followed across a gap in the fixes to its own exit', () => {
     const entrance = createRoadLinks('entrance', '-300,0 0,0');
     const neighbour = createRoadLinks('neighbour', '1000,10 1300,10', { roadNumber: 7 });
     const fixes = [
-      ...drivePath('-300,0 -20,0', { speed: 20 }),
-      ...drivePath('1020,5 1200,5', { speed: 20, startSeconds: 66 }),
+      ...createDrive('-300,0 -20,0', { speed: 20 }),
+      ...createDrive('1020,5 1200,5', { speed: 20, startSeconds: 66 }),
     ];
 
     const states = matchFixes([...neighbour, ...entrance, ...links], fixes);
@@ -162,7 +161,7 @@ test('the metre jumps where a separately metred carriageway joins the two-way ro
     }),
   ];
 
-  const states = matchFixes(links, drivePath('270,0 170,0', { speed: 20 }));
+  const states = matchFixes(links, createDrive('270,0 170,0', { speed: 20 }));
 
   expect(states.map(getMeter)).toEqual([5070, 5050, 5030, 5010, 190, 170]);
 });
@@ -170,7 +169,7 @@ test('the metre jumps where a separately metred carriageway joins the two-way ro
 test('leaving the network gives no match, and returning to another road matches it', () => {
   const links = [...MAIN, ...createRoadLinks('north', '0,200 1000,200', { roadNumber: 7 })];
 
-  const states = matchFixes(links, drivePath('0,0 200,0 200,200 400,200', { speed: 8 }));
+  const states = matchFixes(links, createDrive('0,0 200,0 200,200 400,200', { speed: 8 }));
 
   expect(getRoadSequence(states)).toEqual(['main', null, 'north']);
 });
@@ -178,7 +177,10 @@ test('leaving the network gives no match, and returning to another road matches 
 test('a wrong first match is corrected within 15 s', () => {
   const links = [...MAIN, ...createRoadLinks('parallel', '0,20 2000,20', { roadNumber: 7 })];
 
-  const states = matchFixes(links, joinDrives(drivePath('0,20 15,20'), drivePath('30,0 240,0')));
+  const states = matchFixes(
+    links,
+    joinDrives(createDrive('0,20 15,20'), createDrive('30,0 240,0')),
+  );
 
   expect(getRoadSequence(states)).toEqual(['parallel', 'main']);
 });
@@ -186,9 +188,9 @@ test('a wrong first match is corrected within 15 s', () => {
 test('a multipath burst onto a parallel road does not move the match', () => {
   const links = [...MAIN, ...createRoadLinks('parallel', '0,25 2000,25', { roadNumber: 7 })];
   const fixes = joinDrives(
-    drivePath('0,0 300,0'),
-    drivePath('315,25 375,25'),
-    drivePath('390,0 600,0'),
+    createDrive('0,0 300,0'),
+    createDrive('315,25 375,25'),
+    createDrive('390,0 600,0'),
   );
 
   expect(getRoadSequence(matchFixes(links, fixes))).toEqual(['main']);
@@ -198,7 +200,7 @@ test.each([
   [49.9, 'main'],
   [50.1, null],
 ])('a fix %d m from the only road matches %s', (distanceMeters, expectedName) => {
-  const state = getFinalState(MAIN, drivePath(`0,${distanceMeters} 100,${distanceMeters}`));
+  const state = getFinalState(MAIN, createDrive(`0,${distanceMeters} 100,${distanceMeters}`));
 
   expect(getRoadName(state)).toBe(expectedName);
 });
@@ -207,7 +209,7 @@ test.each([
   [49.9, 'main'],
   [50.1, null],
 ])('an inaccurate fix %d m from the matched road matches %s', (distanceMeters, expectedName) => {
-  const fixes = drivePath(`100,45 190,${distanceMeters}`, { fields: { accuracy: 40 } });
+  const fixes = createDrive(`100,45 190,${distanceMeters}`, { fields: { accuracy: 40 } });
 
   expect(getRoadName(getFinalState(MAIN, fixes))).toBe(expectedName);
 });

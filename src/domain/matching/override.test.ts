@@ -1,9 +1,8 @@
 import { createLinkIndex } from './linkIndex';
 import { pinRoad, releaseRoad, rematchLastFix } from './matcher';
-import { createStop } from '../../../test/fixtures/drives';
+import { createDrive, createStop } from '../../../test/fixtures/drives';
 import {
   createRoadLinks,
-  drivePath,
   getFinalState,
   getMeter,
   getRoadName,
@@ -46,7 +45,7 @@ test('a release returns to the automatic match without a new fix or a notice', (
 test('a pin follows its road across links and sections', () => {
   const nextSection = createRoadLinks('next', '200,20 400,20', { roadNumber: 7, section: 79 });
 
-  const states = matchWithPin([...LINKS, ...nextSection], 'parallel-7', drivePath('150,0 240,0'));
+  const states = matchWithPin([...LINKS, ...nextSection], 'parallel-7', createDrive('150,0 240,0'));
 
   expect(states.map(getMeter)).toEqual([150, 165, 180, 195, 10, 25, 40]);
 });
@@ -54,7 +53,7 @@ test('a pin follows its road across links and sections', () => {
 test('a pin follows its road beyond a roundabout that interrupts it', () => {
   const resumed = createRoadLinks('resumed', '240,20 600,20', { roadNumber: 7 });
 
-  const states = matchWithPin([...LINKS, ...resumed], 'parallel-0', drivePath('0,0 600,0'));
+  const states = matchWithPin([...LINKS, ...resumed], 'parallel-0', createDrive('0,0 600,0'));
 
   expect(getRoadSequence(states)).toEqual(['parallel', 'resumed']);
 });
@@ -66,7 +65,7 @@ test('a pin does not move onto a nearer arm of the same road', () => {
   ];
 
   expect(
-    getRoadSequence(matchWithPin(links, 'main-0', drivePath('0,12 380,12', { speed: 10 }))),
+    getRoadSequence(matchWithPin(links, 'main-0', createDrive('0,12 380,12', { speed: 10 }))),
   ).toEqual(['main']);
 });
 
@@ -105,13 +104,13 @@ describe('a pin on a section that starts beyond a roundabout', () => {
   ];
 
   test('shows that section while the user approaches it on the nearer one', () => {
-    const states = matchWithPin(links, 'beyond-0', drivePath('90,0 200,0', { speed: 5 }));
+    const states = matchWithPin(links, 'beyond-0', createDrive('90,0 200,0', { speed: 5 }));
 
     expect(getRoadSequence(states)).toEqual(['beyond']);
   });
 
   test('follows the road once the user has moved away by more than the accuracy', () => {
-    const states = matchWithPin(links, 'beyond-0', drivePath('90,0 82,0', { speed: 4 }));
+    const states = matchWithPin(links, 'beyond-0', createDrive('90,0 82,0', { speed: 4 }));
 
     expect(states.map(getRoadName)).toEqual(['beyond', 'beyond', 'before']);
   });
@@ -124,7 +123,7 @@ test('a pin takes the carriageway of the travel direction where a road resumes d
     ...createRoadLinks('westbound', '230,6 600,6', { travelDirection: 'backward' }),
   ];
 
-  const states = matchWithPin(links, 'two-way-0', drivePath('0,2 600,2'));
+  const states = matchWithPin(links, 'two-way-0', createDrive('0,2 600,2'));
 
   expect(getRoadSequence(states)).toEqual(['two-way', 'eastbound']);
 });
@@ -146,13 +145,13 @@ describe('on a road that divides', () => {
   ];
 
   test('a pin takes the carriageway of the travel direction, not the nearer one', () => {
-    const states = matchWithPin(links, 'two-way-0', drivePath('0,6 600,6'));
+    const states = matchWithPin(links, 'two-way-0', createDrive('0,6 600,6'));
 
     expect(getRoadSequence(states)).toEqual(['two-way', 'eastbound']);
   });
 
   test('a pin keeps a carriageway that the vehicle is not on', () => {
-    const states = matchWithPin(links, 'westbound-3', drivePath('250,-6 600,-6'));
+    const states = matchWithPin(links, 'westbound-3', createDrive('250,-6 600,-6'));
 
     expect(getRoadSequence(states)).toEqual(['westbound']);
   });

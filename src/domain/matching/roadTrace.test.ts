@@ -1,13 +1,14 @@
 import { createLinkIndex } from './linkIndex';
 import { getRoadPolyline } from './roadTrace';
+import { createDrive } from '../../../test/fixtures/drives';
 import { createLink, GRID_ORIGIN, parseOffsets } from '../../../test/fixtures/links';
-import { createRoadLinks, drivePath, getFinalState } from '../../../test/support/matcherScenario';
+import { createRoadLinks, getFinalState } from '../../../test/support/matcherScenario';
 import { getPlaneOffset } from '../geometry/point';
 import { toPoint } from '../geometry/polyline';
 
 /** The first and last point of the polyline around the end of a drive along `path`. */
 function getPolylineEnds(links, path, behindMeters, aheadMeters) {
-  const { match } = getFinalState(links, drivePath(path, { speed: 10 }));
+  const { match } = getFinalState(links, createDrive(path, { speed: 10 }));
   const polyline = getRoadPolyline(match, behindMeters, aheadMeters, createLinkIndex(links));
   return [polyline[0], polyline.at(-1)]
     .map((vertex) => Object.values(getPlaneOffset(GRID_ORIGIN, toPoint(vertex))).map(Math.round))

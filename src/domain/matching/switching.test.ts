@@ -1,9 +1,8 @@
 import { createLinkIndex } from './linkIndex';
 import { rematchLastFix } from './matcher';
-import { createFix, getFixTime } from '../../../test/fixtures/drives';
+import { createDrive, createFix, getFixTime } from '../../../test/fixtures/drives';
 import {
   createRoadLinks,
-  drivePath,
   getFinalState,
   getRoadName,
   getRoadSequence,
@@ -60,7 +59,7 @@ test('a road that is no longer within 50 m is left at once', () => {
 });
 
 test('a turn through a junction shows at the first fix after it', () => {
-  const states = matchFixes(LINKS, drivePath('265,0 300,0 300,10'));
+  const states = matchFixes(LINKS, createDrive('265,0 300,0 300,10'));
 
   expect(states.map(getRoadName)).toEqual(['main', 'main', 'main', 'side']);
 });

@@ -1,6 +1,7 @@
 import { createLinkIndex } from './linkIndex';
 import { estimateTunnelPosition } from './tunnelEstimate';
-import { createRoadLinks, drivePath, getFinalState } from '../../../test/support/matcherScenario';
+import { createDrive } from '../../../test/fixtures/drives';
+import { createRoadLinks, getFinalState } from '../../../test/support/matcherScenario';
 import { getLinkMeter } from '../reference/roadReference';
 
 const LINKS = [
@@ -10,7 +11,7 @@ const LINKS = [
 ];
 
 function estimateAfterDrive(path, elapsedSeconds, links = LINKS) {
-  const { match } = getFinalState(links, drivePath(path, { speed: 20 }));
+  const { match } = getFinalState(links, createDrive(path, { speed: 20 }));
   return estimateTunnelPosition(match, 20, elapsedSeconds, createLinkIndex(links));
 }
 

@@ -1,5 +1,6 @@
 import { getCostPerMeter, isDrivable } from './cost';
-import type { Bounds, GeoPoint } from '../geometry/point';
+import type { Bounds } from '../geometry/bounds';
+import type { GeoPoint } from '../geometry/point';
 import type { ReferencePartKind, RoadLink, TravelDirection } from '../road/roadLink';
 
 /** The graph is loaded in blocks of about 2.2 km square. */

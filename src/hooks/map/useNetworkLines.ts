@@ -1,7 +1,11 @@
 import { useEffect, useState } from 'react';
 
-import { containsBounds, getDiagonalMeters, scaleBounds } from '@/domain/geometry/bounds';
-import type { Bounds } from '@/domain/geometry/point';
+import {
+  type Bounds,
+  containsBounds,
+  getDiagonalMeters,
+  scaleBounds,
+} from '@/domain/geometry/bounds';
 import type { Polyline } from '@/domain/geometry/polyline';
 import { isNumberedPerMunicipality } from '@/domain/reference/roadReference';
 import { joinLinks } from '@/domain/road/joinLinks';

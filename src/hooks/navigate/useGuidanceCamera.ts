@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
-import { getDiagonalMeters, scaleBounds } from '@/domain/geometry/bounds';
-import { type Bounds, type GeoPoint, getDistanceMeters } from '@/domain/geometry/point';
+import { type Bounds, getDiagonalMeters, scaleBounds } from '@/domain/geometry/bounds';
+import { type GeoPoint, getDistanceMeters } from '@/domain/geometry/point';
 import { getPolylineBounds, toVertex } from '@/domain/geometry/polyline';
 import type { Route } from '@/domain/routing/route';
 import type { MapCamera } from '@/services/map';

@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { getBoundsAround } from '@/domain/geometry/point';
+import { getBoundsAround } from '@/domain/geometry/bounds';
 
 import { createDrive, createFix } from '../../../test/fixtures/drives';
 import { JUNCTION_LINKS } from '../../../test/fixtures/junction';

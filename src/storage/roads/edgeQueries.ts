@@ -1,4 +1,4 @@
-import type { Bounds } from '@/domain/geometry/point';
+import type { Bounds } from '@/domain/geometry/bounds';
 import type { RoadEdge } from '@/domain/routing/roadGraph';
 import type { SqlConnection } from '@/services/database';
 

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { getBoundsAround } from '@/domain/geometry/point';
+import { getBoundsAround } from '@/domain/geometry/bounds';
 import { getPolylineBounds } from '@/domain/geometry/polyline';
 
 import { openRoadStore } from './roadStore';

@@ -1,4 +1,4 @@
-import type { Bounds } from '@/domain/geometry/point';
+import type { Bounds } from '@/domain/geometry/bounds';
 import type { RoadReference } from '@/domain/reference/roadReference';
 import type { RoadLink } from '@/domain/road/roadLink';
 import type { SqlConnection, SqlValue } from '@/services/database';

@@ -1,5 +1,6 @@
 import { CORRIDOR_STEP_METERS, getPointsAlongBearing } from '@/domain/coverage/lookAhead';
-import { type GeoPoint, getBoundsAround } from '@/domain/geometry/point';
+import { getBoundsAround } from '@/domain/geometry/bounds';
+import type { GeoPoint } from '@/domain/geometry/point';
 import { getPointAtFraction } from '@/domain/geometry/polyline';
 import { orientBearing } from '@/domain/matching/directedLink';
 import { createLinkIndex } from '@/domain/matching/linkIndex';

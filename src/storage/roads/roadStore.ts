@@ -1,7 +1,8 @@
 import type { CountyPackage } from '@/domain/coverage/county';
 import type { UncoveredTile } from '@/domain/coverage/lookAhead';
 import { getTile, getTileKeysInBounds, type TileKey } from '@/domain/coverage/tile';
-import type { Bounds, GeoPoint } from '@/domain/geometry/point';
+import type { Bounds } from '@/domain/geometry/bounds';
+import type { GeoPoint } from '@/domain/geometry/point';
 import type { RoadLink } from '@/domain/road/roadLink';
 import type { RoadEdge } from '@/domain/routing/roadGraph';
 import type { DatabaseService } from '@/services/database';

@@ -4,7 +4,7 @@
  * cells are at least as large as the link. It therefore reaches at most one cell north and east.
  */
 import { type Tile, TILE_COLUMNS_PER_DEGREE, TILE_ROWS_PER_DEGREE } from '@/domain/coverage/tile';
-import type { Bounds } from '@/domain/geometry/point';
+import type { Bounds } from '@/domain/geometry/bounds';
 
 /** About 4 m per unit. A power of two, so that `units >> 8` is exactly the tile's row or column. */
 const UNITS_PER_TILE = 256;

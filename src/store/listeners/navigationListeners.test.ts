@@ -30,7 +30,7 @@ async function launchGuidance(target = BRIDGE_TARGET, cachedLinks: RoadLink[] = 
     ...app,
     getNavigation,
     roads: app.store.dispatch((_dispatch, _getState, { storage }) => storage.roads),
-    drivePath: (path: string, options?: DriveOptions) =>
+    createDrive: (path: string, options?: DriveOptions) =>
       app.playFixes(createDrive(path, { speed: 20, ...options })),
     getRoadMeters() {
       const { route, progress } = getNavigation();
@@ -48,19 +48,19 @@ describe('the route', () => {
   test('counts down from link to link', async () => {
     const app = await launchGuidance();
 
-    await app.drivePath('800,0 1000,0 1000,200');
+    await app.createDrive('800,0 1000,0 1000,200');
 
     expect(app.getRoadMeters()).toBe(900);
   });
 
   test('is kept while the user follows it and look-ahead stores tiles', async () => {
     const app = await launchGuidance();
-    await app.drivePath('800,0 900,0');
+    await app.createDrive('800,0 900,0');
     const { route } = app.getNavigation();
     const handleRoadsChange = jest.fn();
     app.roads.subscribe(handleRoadsChange);
 
-    await app.drivePath('920,0 1000,0 1000,200', { startSeconds: 6 });
+    await app.createDrive('920,0 1000,0 1000,200', { startSeconds: 6 });
 
     expect(handleRoadsChange).toHaveBeenCalled();
     expect(app.getNavigation().route).toBe(route);
@@ -68,7 +68,7 @@ describe('the route', () => {
 
   test('takes a shorter road that a county update brings', async () => {
     const app = await launchGuidance();
-    await app.drivePath('800,0 900,0');
+    await app.createDrive('800,0 900,0');
     app.services.roadServer.upsertLinks([createLink('shortcut', '1000,0 500,50', COUNTY_ROAD)]);
 
     app.store.dispatch(countySyncRequested(BRIDGE_LOOP_LINKS[0].county));
@@ -91,7 +91,7 @@ describe('the route', () => {
       bridge,
     ]);
 
-    await app.drivePath('900,0 1100,0');
+    await app.createDrive('900,0 1100,0');
 
     expect(app.getNavigation().route?.steps.map(({ link }) => link.id)).toEqual([
       'east',
@@ -103,14 +103,14 @@ describe('the route', () => {
   test('starts on the nearest road when the user is off the network', async () => {
     const app = await launchGuidance(EAST_TARGET);
 
-    await app.drivePath('200,-120 200,-118', { speed: 1 });
+    await app.createDrive('200,-120 200,-118', { speed: 1 });
 
     expect(app.getRoadMeters()).toBe(1350);
   });
 
   test('leads to the latest of two targets', async () => {
     const app = await launchGuidance();
-    await app.drivePath('800,0 900,0');
+    await app.createDrive('800,0 900,0');
 
     app.store.dispatch(guidanceStarted(BRIDGE_TARGET));
     app.store.dispatch(guidanceStarted(EAST_TARGET));
@@ -128,7 +128,7 @@ test.each([
   async (elapsedMs, expected) => {
     const [west, , , bridge] = BRIDGE_LOOP_LINKS;
     const app = await launchGuidance(BRIDGE_TARGET, [west, bridge]);
-    await app.drivePath('800,0 900,0');
+    await app.createDrive('800,0 900,0');
     jest.spyOn(app.roads, 'getEdgesInBounds').mockImplementation(async () => {
       await waitForDelay(app.services.clock, 100);
       return [];
@@ -147,7 +147,7 @@ describe('arrival', () => {
   test('vibrates once', async () => {
     const app = await launchGuidance(EAST_TARGET);
 
-    await app.drivePath('1400,0 1700,0');
+    await app.createDrive('1400,0 1700,0');
 
     expect(app.services.system.vibrations).toEqual(['alert']);
   });
@@ -155,7 +155,7 @@ describe('arrival', () => {
   test('is detected between two fixes that are both 50 m away', async () => {
     const app = await launchGuidance(EAST_TARGET);
 
-    await app.drivePath('1400,0 1600,0', { speed: 25, intervalSeconds: 4 });
+    await app.createDrive('1400,0 1600,0', { speed: 25, intervalSeconds: 4 });
 
     expect(app.getNavigation().arrival).toBe('atTarget');
   });
@@ -163,7 +163,7 @@ describe('arrival', () => {
   test('beneath the bridge is withdrawn when the user drives on', async () => {
     const app = await launchGuidance();
 
-    await app.drivePath('400,0 620,0');
+    await app.createDrive('400,0 620,0');
 
     expect(app.getNavigation().arrival).toBeNull();
   });
@@ -171,7 +171,7 @@ describe('arrival', () => {
   test('is announced again on the bridge', async () => {
     const app = await launchGuidance();
 
-    await app.drivePath('400,0 1000,0 1000,300 500,300 500,0');
+    await app.createDrive('400,0 1000,0 1000,300 500,300 500,0');
 
     expect(app.getNavigation().arrival).toBe('atTarget');
     expect(app.services.system.vibrations).toEqual(['alert', 'alert']);
@@ -180,7 +180,7 @@ describe('arrival', () => {
   test('is not claimed for an estimated position in a tunnel', async () => {
     const tunnel = createLink('east', '1000,0 2000,0', { structureType: 'tunnel' });
     const app = await launchGuidance(EAST_TARGET, [BRIDGE_LOOP_LINKS[0], tunnel]);
-    await app.drivePath('900,0 1040,0');
+    await app.createDrive('900,0 1040,0');
 
     await app.advanceClock(25_000);
 

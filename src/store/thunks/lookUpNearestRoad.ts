@@ -1,5 +1,6 @@
 import { getTileKeysInBounds } from '@/domain/coverage/tile';
-import { type GeoPoint, getBoundsAround } from '@/domain/geometry/point';
+import { getBoundsAround } from '@/domain/geometry/bounds';
+import type { GeoPoint } from '@/domain/geometry/point';
 import type { RoadPoint } from '@/domain/matching/roadMatch';
 import type { RoadLink } from '@/domain/road/roadLink';
 import {

@@ -1,4 +1,4 @@
-import { getBoundsAround } from '@/domain/geometry/point';
+import { getBoundsAround } from '@/domain/geometry/bounds';
 
 import { watchLinksInBounds } from './watchLinksInBounds';
 import { createLink, getGridPoint } from '../../../test/fixtures/links';
