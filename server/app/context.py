@@ -24,6 +24,10 @@ class Context:
     def open_session(self) -> Session:
         return Session(self.engine, expire_on_commit=False)
 
+    def open_read_session(self) -> Session:
+        """Without BEGIN and COMMIT, which change nothing for a reader under READ COMMITTED."""
+        return Session(self.engine, execution_options={"isolation_level": "AUTOCOMMIT"})
+
 
 def create_context(settings: Settings) -> Context:
     return Context(

@@ -25,6 +25,7 @@ from app.quotes.jobs import SEND_QUOTES_JOB
 from app.quotes.router import router as quotes_router
 from app.rate_limits import DELETE_EXPIRED_COUNTERS_JOB
 from app.roads.jobs import EXPIRE_TOMBSTONES_JOB, UPDATE_MIRROR_JOB
+from app.roads.router import corridor_router
 from app.roads.router import router as roads_router
 from app.settings import load_settings
 
@@ -37,6 +38,7 @@ ROUTERS = (
     licenses_router,
     organizations_router,
     quotes_router,
+    corridor_router,
     roads_router,
     health_router,
 )

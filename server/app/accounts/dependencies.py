@@ -11,14 +11,19 @@ from app.dependencies import AppContext, DatabaseSession
 _bearer_scheme = HTTPBearer(auto_error=False)
 
 
-def get_current_user(
-    session: DatabaseSession,
-    context: AppContext,
+async def get_bearer_token(
     credentials: Annotated[HTTPAuthorizationCredentials | None, Depends(_bearer_scheme)],
-) -> User:
+) -> str:
     if credentials is None:
         raise InvalidTokenError("The Authorization header has no bearer token")
-    return authenticate_token(session, context, credentials.credentials)
+    return credentials.credentials
+
+
+BearerToken = Annotated[str, Depends(get_bearer_token)]
+
+
+def get_current_user(session: DatabaseSession, context: AppContext, token: BearerToken) -> User:
+    return authenticate_token(session, context, token)
 
 
 async def get_client_host(request: Request) -> str:

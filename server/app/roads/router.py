@@ -4,9 +4,11 @@ from fastapi import APIRouter, Depends, Path, Query, Response
 from starlette.middleware.gzip import GZipMiddleware
 from starlette.types import Receive, Scope, Send
 
-from app.dependencies import DatabaseSession
+from app.accounts.dependencies import BearerToken
+from app.accounts.tokens import authenticate_token
+from app.dependencies import AppContext, DatabaseSession, reserve_connection
 from app.errors import describe_errors
-from app.licenses.dependencies import LICENSE_ERRORS, require_license
+from app.licenses.dependencies import LICENSE_ERRORS, check_license, require_license
 from app.roads.catalog import get_county_list, get_municipalities
 from app.roads.corridor import encode_corridor, select_tiles
 from app.roads.county_pages import encode_county_page
@@ -22,6 +24,14 @@ from app.roads.schemas import (
 )
 from app.roads.tiles import Tile
 
+# Every driving phone calls the corridor route. It checks the license itself, because each blocking
+# dependency runs in a worker thread of its own, and those switches are a quarter of its CPU time.
+corridor_router = APIRouter(
+    prefix="/roads",
+    tags=["roads"],
+    dependencies=[Depends(reserve_connection, scope="function")],
+    responses=describe_errors(*LICENSE_ERRORS),
+)
 router = APIRouter(
     prefix="/roads",
     tags=["roads"],
@@ -49,9 +59,10 @@ class CorridorResponse(EncodedJsonResponse):
         await middleware(scope, receive, send)
 
 
-@router.get("/corridor", response_model=Corridor)
+@corridor_router.get("/corridor", response_model=Corridor)
 def get_corridor(
-    session: DatabaseSession,
+    context: AppContext,
+    token: BearerToken,
     bbox: Annotated[str, Query(description="west,south,east,north in degrees")],
     tiles: Annotated[
         str | None,
@@ -62,7 +73,9 @@ def get_corridor(
     ] = None,
     since: Since = None,
 ) -> Response:
-    return CorridorResponse(encode_corridor(session, select_tiles(bbox, tiles), since))
+    with context.open_read_session() as session:
+        check_license(context, authenticate_token(session, context, token))
+        return CorridorResponse(encode_corridor(session, select_tiles(bbox, tiles), since))
 
 
 @router.get(
