@@ -6,17 +6,19 @@ const TEXT_SELECTOR = '[dir=auto], [dir=auto] span, input, textarea';
 const SCALED_PROPERTIES = ['font-size', 'line-height'];
 
 interface Fiber {
-  memoizedProps: { allowFontScaling?: boolean } | null;
+  memoizedProps: { allowFontScaling?: boolean; maxFontSizeMultiplier?: number } | null;
   return: Fiber | null;
 }
 
-/** react-native-web leaves `allowFontScaling` out of the DOM, so only React's tree has it. */
-function allowsFontScaling(element: Element): boolean {
+/** react-native-web leaves the scaling props out of the DOM, so only React's tree has them. */
+function getMaxFontScale(element: Element): number {
   const entry = Object.entries(element).find(([key]) => key.startsWith('__reactFiber$'));
   for (let fiber: Fiber | null = entry?.[1]; fiber; fiber = fiber.return) {
-    if (fiber.memoizedProps?.allowFontScaling === false) return false;
+    const { allowFontScaling, maxFontSizeMultiplier } = fiber.memoizedProps ?? {};
+    if (allowFontScaling === false) return 1;
+    if (maxFontSizeMultiplier !== undefined) return maxFontSizeMultiplier;
   }
-  return true;
+  return Infinity;
 }
 
 function scaleProperty(element: HTMLElement, property: string, fontScale: number): void {
@@ -24,7 +26,7 @@ function scaleProperty(element: HTMLElement, property: string, fontScale: number
   const parentText = element.parentElement?.closest(TEXT_SELECTOR);
   const isInherited =
     parentText && getComputedStyle(parentText).getPropertyValue(property) === value;
-  if (value.endsWith('px') && !isInherited) {
+  if (fontScale !== 1 && value.endsWith('px') && !isInherited) {
     element.style.setProperty(property, `${parseFloat(value) * fontScale}px`);
   }
 }
@@ -35,8 +37,9 @@ export function emulateFontScale(fontScale: number): void {
   const visitedElements = new WeakSet<Element>();
   new MutationObserver(() => {
     for (const element of document.querySelectorAll<HTMLElement>(TEXT_SELECTOR)) {
-      if (!visitedElements.has(element) && allowsFontScaling(element)) {
-        SCALED_PROPERTIES.forEach((property) => scaleProperty(element, property, fontScale));
+      if (!visitedElements.has(element)) {
+        const scale = Math.min(fontScale, getMaxFontScale(element));
+        SCALED_PROPERTIES.forEach((property) => scaleProperty(element, property, scale));
       }
       visitedElements.add(element);
     }

@@ -67,3 +67,14 @@ defineScenario('delete-account-refused', { email: DEV_EMAILS.administrator }, as
   await app.pressButton(t('deleteAccount.submit'));
   await scrollToText(app, t('deleteAccount.failed'));
 });
+
+defineScenario('startup-failed', {
+  ...SIGNED_OUT,
+  beforeLaunch: (page) =>
+    page.addInitScript(() => {
+      Storage.prototype.getItem = (key) => {
+        if (key.includes('session')) throw new Error(`${key} is unreadable in this scenario`);
+        return null;
+      };
+    }),
+});

@@ -6,6 +6,9 @@ import { SPACING } from '@/theme/metrics';
 import { AppText } from './AppText';
 import { ScreenFrame } from './ScreenFrame';
 
+/** The title is large already, and it does not scroll away. */
+const MAX_TITLE_FONT_SCALE = 1.2;
+
 interface TabScreenProps {
   title: string;
   subtitle?: string;
@@ -24,7 +27,7 @@ export function TabScreen({
     <ScreenFrame edges={['top']}>
       <View style={styles.header}>
         <View style={styles.titles}>
-          <AppText role='heading' variant='pageTitle'>
+          <AppText role='heading' variant='pageTitle' maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}>
             {title}
           </AppText>
           {subtitle !== undefined && <AppText color='textSecondary'>{subtitle}</AppText>}

@@ -7,7 +7,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { BAND, BAND_TEXT_STYLES } from '@/domain/stamp/bandLayout';
 import type { StampLine } from '@/domain/stamp/stampLines';
 import { RADIUS, SPACING } from '@/theme/metrics';
-import { FONT_FAMILIES, MAX_FONT_SCALE } from '@/theme/typography';
+import { FONT_FAMILIES } from '@/theme/typography';
 
 interface StampPreviewProps {
   /** The captured picture, relative to the documents directory. */
@@ -37,7 +37,7 @@ export function StampPreview({ path, lines }: StampPreviewProps): ReactElement {
       </View>
       <View accessible style={styles.band}>
         {lines.map(({ kind, text }) => (
-          <Text key={kind} maxFontSizeMultiplier={MAX_FONT_SCALE} style={getLineStyle(kind)}>
+          <Text key={kind} allowFontScaling={false} style={getLineStyle(kind)}>
             {text}
           </Text>
         ))}

@@ -14,6 +14,9 @@ import type { RootState } from '@/store/storeTypes';
 import { createStylesHook } from '@/theme/createStylesHook';
 import { MAIN_ACTION_HEIGHT, RADIUS, SHADOWS, SPACING } from '@/theme/metrics';
 
+/** Three lines at this scale still fit on the smallest map. */
+const MAX_OFFER_FONT_SCALE = 1.1;
+
 function selectAlternative(state: RootState): RoadOption | null {
   const position = selectPosition(state);
   return position.status === 'matched' ? position.alternative : null;
@@ -36,10 +39,15 @@ export function AlternativeRoadOffer(): ReactElement | null {
     >
       <Icon name='swap-horizontal' color='warning' />
       <View style={styles.text}>
-        <AppText variant='bodyStrong' isTabular>
+        <AppText variant='bodyStrong' isTabular maxFontSizeMultiplier={MAX_OFFER_FONT_SCALE}>
           {t('override.alternative', { reference })}
         </AppText>
-        <AppText variant='caption' color='textSecondary' numberOfLines={1}>
+        <AppText
+          variant='caption'
+          color='textSecondary'
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_OFFER_FONT_SCALE}
+        >
           {details}
         </AppText>
       </View>

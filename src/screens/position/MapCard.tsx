@@ -56,6 +56,8 @@ const useStyles = createStylesHook((palette) => ({
   },
   emptyCard: { alignItems: 'center', justifyContent: 'center', backgroundColor: palette.inset },
   controls: {
+    position: 'absolute',
+    width: '100%',
     flexDirection: 'row',
     alignItems: 'flex-start',
     justifyContent: 'flex-end',
