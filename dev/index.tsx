@@ -2,7 +2,6 @@ import { registerRootComponent } from 'expo';
 
 import { App } from '@/App';
 
-
 import { getLaunchOptions } from './preview/launchOptions';
 import { launchPreview } from './preview/launchPreview';
 import { DevPanel } from './preview/panel/DevPanel';

@@ -3,7 +3,6 @@ import type { TFunction } from 'i18next';
 
 import type { TabParamList } from '@/navigators/routes';
 
-
 import type { NetworkCondition } from '../fakes/fakeNetwork';
 import type { LaunchOptions } from '../preview/launchOptions';
 import type { Preview } from '../preview/launchPreview';

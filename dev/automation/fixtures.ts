@@ -4,7 +4,6 @@ import { promisify } from 'node:util';
 
 import { I18N_INSTANCES } from '@/i18n/i18n';
 
-
 import { type AppDriver, createAppDriver } from './appDriver';
 import { PYTHON_PATH, SERVER_DIRECTORY } from '../launcher/commands';
 

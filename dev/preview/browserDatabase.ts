@@ -4,7 +4,6 @@ import sqlWasmUrl from 'sql.js/dist/sql-wasm-browser.wasm';
 
 import type { DatabaseService, SqlConnection } from '@/services/database';
 
-
 import { readStoredBytes, writeStoredBytes } from './browserStorage';
 import type { TrackTask } from './taskTracker';
 import { createSqlJsConnection } from '../fakes/sqlJsConnection';

@@ -4,7 +4,6 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import type { MapPoint } from '@/device/map/mercator';
 
-
 const WHEEL_PIXELS_PER_ZOOM_LEVEL = 300;
 
 interface MapGesturesProps {

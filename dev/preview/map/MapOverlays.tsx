@@ -1,4 +1,3 @@
-
 import type { ReactElement } from 'react';
 
 import { offsetPoint } from '@/domain/geometry/point';

@@ -1,4 +1,3 @@
-
 import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 
 import { MapContainer } from '@/device/map/MapContainer';

@@ -2,7 +2,6 @@ import { type ChangeEvent, type ReactElement, use, useState } from 'react';
 
 import type { GeoPoint } from '@/domain/geometry/point';
 
-
 import { PanelSelect, PropertySelect } from './PanelSelect';
 import type { Preview } from '../launchPreview';
 import type { Drive } from '../track/drives';
