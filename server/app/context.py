@@ -3,13 +3,17 @@ from dataclasses import dataclass
 from datetime import UTC, datetime
 from email.message import EmailMessage
 from functools import partial
+from typing import TypeVar
 
 from sqlalchemy import Engine
+from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession
 from sqlalchemy.orm import Session
 
-from app.database import create_database_engine
+from app.database import create_database_engine, create_read_engine
 from app.mail import send_smtp_mail
 from app.settings import Settings
+
+Result = TypeVar("Result")
 
 
 @dataclass(frozen=True)
@@ -18,21 +22,24 @@ class Context:
 
     settings: Settings
     engine: Engine
+    read_engine: AsyncEngine
     send_mail: Callable[[EmailMessage], None]
     get_current_time: Callable[[], datetime]
 
     def open_session(self) -> Session:
         return Session(self.engine, expire_on_commit=False)
 
-    def open_read_session(self) -> Session:
-        """Without BEGIN and COMMIT, which change nothing for a reader under READ COMMITTED."""
-        return Session(self.engine, execution_options={"isolation_level": "AUTOCOMMIT"})
+    async def run_reader(self, reader: Callable[[Session], Result]) -> Result:
+        """Runs `reader`, which must not write, in the event loop without blocking it."""
+        async with AsyncSession(self.read_engine) as session:
+            return await session.run_sync(reader)
 
 
 def create_context(settings: Settings) -> Context:
     return Context(
         settings=settings,
         engine=create_database_engine(settings.database_url),
+        read_engine=create_read_engine(settings.database_url),
         send_mail=partial(send_smtp_mail, settings),
         get_current_time=partial(datetime.now, UTC),
     )

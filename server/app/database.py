@@ -4,11 +4,13 @@ from typing import Any, ClassVar
 from alembic import command
 from alembic.config import Config
 from sqlalchemy import DateTime, Engine, MetaData, Text, create_engine, make_url
+from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 from sqlalchemy.orm import DeclarativeBase, Session
 
 CONNECT_TIMEOUT_SECONDS = 5
 MAX_REQUEST_CONNECTIONS = 10
 MAX_JOB_CONNECTIONS = 10
+MAX_READ_CONNECTIONS = 4
 
 
 class Base(DeclarativeBase):
@@ -26,15 +28,31 @@ class Base(DeclarativeBase):
 
 def create_database_engine(database_url: str) -> Engine:
     return create_engine(
-        make_url(database_url).set(drivername="postgresql+psycopg"),
-        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS, "options": "-c timezone=UTC"},
+        **_get_engine_options(database_url),
         pool_size=MAX_REQUEST_CONNECTIONS,
         max_overflow=MAX_JOB_CONNECTIONS,
-        # Replaces the pooled connections that a PostgreSQL restart has closed.
-        pool_pre_ping=True,
-        # Statement parameters contain addresses and positions, which must not reach the log.
-        hide_parameters=True,
     )
+
+
+def create_read_engine(database_url: str) -> AsyncEngine:
+    return create_async_engine(
+        **_get_engine_options(database_url),
+        pool_size=MAX_READ_CONNECTIONS,
+        max_overflow=0,
+        # Under READ COMMITTED, BEGIN and COMMIT would only add round trips to a reader.
+        isolation_level="AUTOCOMMIT",
+    )
+
+
+def _get_engine_options(database_url: str) -> dict[str, Any]:
+    return {
+        "url": make_url(database_url).set(drivername="postgresql+psycopg"),
+        "connect_args": {"connect_timeout": CONNECT_TIMEOUT_SECONDS, "options": "-c timezone=UTC"},
+        # Replaces the pooled connections that a PostgreSQL restart has closed.
+        "pool_pre_ping": True,
+        # Statement parameters contain addresses and positions, which must not reach the log.
+        "hide_parameters": True,
+    }
 
 
 def lock_row(session: Session, row: Base) -> None:

@@ -76,6 +76,13 @@ def test_burst_larger_than_the_thread_and_connection_pools_completes(app, admin_
     assert send_concurrently(app, [request] * 80) == [200] * 80
 
 
+def test_burst_of_corridor_requests_waits_for_the_read_connections(app, trial_client):
+    url = "/roads/corridor?bbox=10.40,59.81,10.41,59.82"
+    request = {"method": "GET", "url": url, "headers": dict(trial_client.headers)}
+
+    assert send_concurrently(app, [request] * 80) == [200] * 80
+
+
 def test_health_reports_a_reachable_database(client):
     assert client.get("/health").json()["status"] == "ok"
 

@@ -1,12 +1,13 @@
 from typing import Annotated
 
 from fastapi import APIRouter, Depends, Path, Query, Response
+from sqlalchemy.orm import Session
 from starlette.middleware.gzip import GZipMiddleware
 from starlette.types import Receive, Scope, Send
 
 from app.accounts.dependencies import BearerToken
 from app.accounts.tokens import authenticate_token
-from app.dependencies import AppContext, DatabaseSession, reserve_connection
+from app.dependencies import AppContext, DatabaseSession
 from app.errors import describe_errors
 from app.licenses.dependencies import LICENSE_ERRORS, check_license, require_license
 from app.roads.catalog import get_county_list, get_municipalities
@@ -24,12 +25,11 @@ from app.roads.schemas import (
 )
 from app.roads.tiles import Tile
 
-# Every driving phone calls the corridor route. It checks the license itself, because each blocking
-# dependency runs in a worker thread of its own, and those switches are a quarter of its CPU time.
+# Every driving phone calls the corridor route, so it runs in the event loop. It checks the license
+# itself, because require_license needs worker threads, whose switches cost a third more CPU time.
 corridor_router = APIRouter(
     prefix="/roads",
     tags=["roads"],
-    dependencies=[Depends(reserve_connection, scope="function")],
     responses=describe_errors(*LICENSE_ERRORS),
 )
 router = APIRouter(
@@ -60,7 +60,7 @@ class CorridorResponse(EncodedJsonResponse):
 
 
 @corridor_router.get("/corridor", response_model=Corridor)
-def get_corridor(
+async def get_corridor(
     context: AppContext,
     token: BearerToken,
     bbox: Annotated[str, Query(description="west,south,east,north in degrees")],
@@ -73,9 +73,11 @@ def get_corridor(
     ] = None,
     since: Since = None,
 ) -> Response:
-    with context.open_read_session() as session:
+    def read_corridor(session: Session) -> str:
         check_license(context, authenticate_token(session, context, token))
-        return CorridorResponse(encode_corridor(session, select_tiles(bbox, tiles), since))
+        return encode_corridor(session, select_tiles(bbox, tiles), since)
+
+    return CorridorResponse(await context.run_reader(read_corridor))
 
 
 @router.get(
